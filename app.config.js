@@ -1,0 +1,54 @@
+const { version } = require('./package.json');
+const permissions = require('./native/permissions.json');
+const palette = require('./src/presentation/theme/palette.json');
+
+const APP_ID = 'app.quietprep';
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  // Every notification shows this name, so it gives no hint of confession.
+  name: 'Quiet Prep',
+  slug: 'quiet-prep',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    permissions: Object.keys(permissions.used),
+    blockedPermissions: permissions.blocked,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark-padded.png',
+      monochromeImage: './assets/mark-padded.png',
+      backgroundColor: palette.violet,
+    },
+  },
+  web: { output: 'single', favicon: './assets/splash.png' },
+  plugins: [
+    // First in the list runs last, after expo-notifications has added the push entitlement.
+    './native/withoutPush',
+    './native/withoutAndroidBackup',
+    './native/withSecureWindow',
+    ['expo-notifications', { icon: './assets/mark.png', color: palette.violet }],
+    ['expo-local-authentication', { faceIDPermission: 'Face ID opens the app when it is locked.' }],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: palette.paper,
+        dark: { backgroundColor: palette.midnight },
+      },
+    ],
+    'expo-iap',
+  ],
+};
