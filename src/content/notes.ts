@@ -1,0 +1,54 @@
+export interface Note {
+  title: string;
+  body: string;
+}
+
+export const PRIVACY: Note = {
+  title: 'What you write stays here',
+  body: 'There is no account, no cloud and no advertising. The app keeps your words on this device and never uploads them. You can erase them at any time.',
+};
+
+export const DISCLAIMER: Note = {
+  title: 'A help, not a replacement',
+  body: 'This app does not replace the sacrament, a priest, absolution, spiritual direction, therapy, medical care or emergency help. If you are distressed, please speak to a priest, a spiritual director or a health professional.',
+};
+
+export const FORGOTTEN_PENANCE: Note = {
+  title: 'If you forgot your penance',
+  body: 'A forgotten penance does not undo your absolution. Do it when you remember, or ask a priest.',
+};
+
+export const HELP: Note[] = [
+  {
+    title: 'You need not do this perfectly',
+    body: 'It is fine to tell the priest that you are nervous, or that it has been a long time. He will help you through it.',
+  },
+  {
+    title: 'If you forgot a sin',
+    body: 'A sin that you honestly forgot is forgiven with the rest. If it was a serious one, just mention it next time.',
+  },
+  FORGOTTEN_PENANCE,
+  {
+    title: 'Your confessor comes first',
+    body: 'What he has told you comes before anything in this app. If examining your conscience feeds your worry, you can stop, and tell him so.',
+  },
+  {
+    title: 'If you are distressed',
+    body: 'Please speak to a priest, a spiritual director or a health professional. If you are in danger, or thinking of harming yourself, call your local emergency number or a crisis line now.',
+  },
+];
+
+export const ABOUT: Note[] = [
+  {
+    title: 'About the questions',
+    body: 'They were written for this app with an AI model. No priest has reviewed the content, and it has no imprimatur.',
+  },
+  {
+    title: 'Purchases',
+    body: 'The unlock is bought from the app store, which keeps its own record of the purchase. The app sends it nothing that you have written.',
+  },
+  {
+    title: 'Credits',
+    body: 'The prayers follow the Baltimore Catechism (1891), which is in the public domain, with “Holy Spirit” for “Holy Ghost”. The typeface is Nunito (SIL Open Font License), and the icons are Ionicons (MIT License).',
+  },
+];

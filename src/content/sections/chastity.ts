@@ -1,0 +1,41 @@
+import type { SectionText } from './sectionText';
+
+export const CHASTITY: SectionText = {
+  id: 'chastity',
+  title: 'Love and Chastity',
+  summary: 'Faithfulness and the dignity of the body',
+  prompts: {
+    faithfulness: [
+      'Have I been unfaithful to my own vows, or disregarded someone else’s?',
+      'A promise of love can be wounded in secret as well as openly. A few plain words are all that the priest needs.',
+    ],
+    intimacy: [
+      'Have I chosen sexual intimacy outside marriage?',
+      'This asks only about what you freely chose. You need give no names and no details.',
+    ],
+    media: [
+      'Have I sought out or shared pornography?',
+      'Coming across something is not seeking it. If it has become a habit, you are far from alone, and there is help.',
+    ],
+    alone: [
+      'Have I chosen to be unchaste when alone?',
+      'Habit, anxiety and loneliness can lessen a person’s freedom. What happens in sleep or against your will is no choice at all.',
+    ],
+    thoughts: [
+      'Have I deliberately dwelt on lustful thoughts?',
+      'Attraction is not a sin, and neither is a thought that comes unasked. If you cannot tell whether you agreed to it, you need not keep searching.',
+    ],
+    consent: [
+      'Have I pressured anyone, or ignored their limits?',
+      'If this was done to you, being harmed is not a sin and the fault is not yours. A doctor, a sexual abuse helpline or the police can help, whenever you are ready.',
+    ],
+    using: [
+      'Have I played with another person’s affection, or spoken of them as an object?',
+      'Love wants the other person’s good. Consider whether your words and attention were honest and respectful.',
+    ],
+    openness: [
+      'Have I knowingly acted against the Church’s teaching on openness to new life?',
+      'Infertility is no fault, and neither is treating an illness or spacing births by natural means. If you are unsure how this applies to you, ask the priest.',
+    ],
+  },
+};

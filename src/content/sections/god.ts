@@ -1,0 +1,41 @@
+import type { SectionText } from './sectionText';
+
+export const GOD: SectionText = {
+  id: 'god',
+  title: 'Relationship with God',
+  summary: 'Prayer, trust and Sunday Mass',
+  prompts: {
+    prayer: [
+      'Have I chosen to leave prayer out of my days?',
+      'Prayer that is dry or distracted is still prayer. Think only of whether you stopped making room for it.',
+    ],
+    first: [
+      'Have I knowingly put something else in God’s place?',
+      'Good things such as work, comfort or another person’s approval can come to have the last word. Notice where your choices have been pointing.',
+    ],
+    faith: [
+      'Have I denied my faith, or chosen to turn away from it?',
+      'Having questions is part of believing. This asks about a decision to disown what you hold to be true.',
+    ],
+    superstition: [
+      'Have I turned to fortune-telling, charms or the occult for guidance or power?',
+      'The wish to know or steer the future is very human. God asks to be trusted with it.',
+    ],
+    mercy: [
+      'Have I refused God’s mercy, or counted on it as a reason to do wrong?',
+      'Low spirits and depression are not a refusal. His mercy is larger than anything you could bring to it.',
+    ],
+    name: [
+      'Have I used God’s name with contempt, or treated holy things with scorn?',
+      'A word that slips out differs from one that is meant. Unwanted thoughts are not something you chose.',
+    ],
+    mass: [
+      'Have I chosen not to go to Mass on a Sunday without a serious reason?',
+      'Illness, caring for someone, or having no way to get there are serious reasons. Think of the times when you were free to go.',
+    ],
+    rest: [
+      'Have I let needless work or busyness crowd out the Lord’s Day?',
+      'Many people have to work on Sundays. Where you had a choice, did you leave some room for God, for rest and for others?',
+    ],
+  },
+};

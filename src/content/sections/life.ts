@@ -1,0 +1,41 @@
+import type { SectionText } from './sectionText';
+
+export const LIFE: SectionText = {
+  id: 'life',
+  title: 'Respect for Life and Others',
+  summary: 'My neighbour’s life, and my own',
+  prompts: {
+    harm: [
+      'Have I chosen to hurt someone, by word or by force?',
+      'Anger can rise without being asked, so look at what you did with it. Defending yourself or another person is a different matter.',
+    ],
+    contempt: [
+      'Have I mocked, excluded or mistreated someone for who they are?',
+      'Every person bears the image of God. That includes those whose background, ability or beliefs differ from yours.',
+    ],
+    life: [
+      'Have I taken part in ending a human life, before birth or at any time after, or encouraged it?',
+      'Miscarriage is not this, nor is declining burdensome treatment, and fear or pressure can lessen a person’s freedom. Nothing here is beyond God’s mercy, and a priest can help you find healing.',
+    ],
+    safety: [
+      'Have I knowingly put others at risk?',
+      'Reckless driving is one example. An accident that you could not foresee is not a choice.',
+    ],
+    substances: [
+      'Have I chosen to misuse alcohol or drugs?',
+      'Addiction can take away much of a person’s freedom. It deserves care, and a doctor or a support group can give it.',
+    ],
+    health: [
+      'Have I freely chosen to be careless with my own life or health?',
+      'Illness, unwanted thoughts and being harmed are not sins. If you are hurting yourself or thinking of ending your life, please tell a doctor or a crisis line today, or call your emergency number.',
+    ],
+    need: [
+      'Have I turned away from someone in need whom I could have helped?',
+      'You are not asked to help everyone. Think of a person who was in front of you, and of what was within your means.',
+    ],
+    influence: [
+      'Have I led or pressed someone else to do wrong?',
+      'We shape one another more than we notice. Keep to what you intended or could plainly see.',
+    ],
+  },
+};

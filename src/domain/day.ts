@@ -1,0 +1,52 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import { Refusal } from './refusal';
+
+/** A local calendar date, `2027-03-14`. Travel never shifts one, and they sort as strings. */
+export type Day = string;
+/** A local clock reading, `20:00`. */
+export type ClockTime = string;
+/** Milliseconds since 1970. */
+export type Instant = number;
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export function dayOf(at: Instant | Date): Day {
+  return lightFormat(at, 'yyyy-MM-dd');
+}
+
+export function clockTimeOf(at: Instant | Date): ClockTime {
+  return lightFormat(at, 'HH:mm');
+}
+
+export function instantOf(day: Day, time: ClockTime = '00:00'): Instant {
+  return parseISO(`${day}T${time}`).getTime();
+}
+
+export function isDay(day: string): boolean {
+  return /^(19|[2-9]\d)\d\d-\d\d-\d\d$/.test(day) && isValid(instantOf(day));
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return dayOf(addDays(instantOf(day), days));
+}
+
+export function daysBetween(earlier: Day, later: Day): number {
+  return differenceInCalendarDays(instantOf(later), instantOf(earlier));
+}
+
+export function laterDay(a: Day | null, b: Day | null): Day | null {
+  return a !== null && (b === null || a > b) ? a : b;
+}
+
+export function acceptPastDay(day: string, today: Day): Day {
+  if (!isDay(day)) throw new Refusal('The date is not complete. Check its day, month and year.');
+  if (day > today) throw new Refusal('The date cannot be in the future.');
+  return day;
+}

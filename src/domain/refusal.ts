@@ -1,0 +1,5 @@
+/**
+ * A rule said no. The message is shown to the person as it stands, so it names the cause and
+ * never quotes what they wrote.
+ */
+export class Refusal extends Error {}

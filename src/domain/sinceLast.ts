@@ -1,0 +1,36 @@
+import { daysBetween, laterDay, type Day } from './day';
+import { estimatedDay } from './estimate';
+import type { Settings } from './settings';
+import { counted } from './wording';
+
+export interface SinceLast {
+  days: number;
+  /** False when the figure comes from the person's own estimate. */
+  exact: boolean;
+}
+
+/** `latestInHistory` is null while history is off, empty or locked. */
+export function sinceLast(
+  { lastConfessionMarkedAt, manualEstimate }: Settings,
+  latestInHistory: Day | null,
+  today: Day,
+): SinceLast | null {
+  const known = laterDay(latestInHistory, lastConfessionMarkedAt);
+  const day = known ?? (manualEstimate && estimatedDay(manualEstimate));
+  return day === null ? null : { days: Math.max(0, daysBetween(day, today)), exact: !!known };
+}
+
+const DAYS_A_YEAR = 365.25;
+
+export function roughly(days: number): string {
+  if (days < 14) return `About ${counted(days, 'day')}`;
+  if (days < 12 * 7) return `About ${counted(Math.round(days / 7), 'week')}`;
+  if (days < 2 * 365) return `About ${counted(Math.round((days * 12) / DAYS_A_YEAR), 'month')}`;
+  return `About ${counted(Math.round(days / DAYS_A_YEAR), 'year')}`;
+}
+
+export function sinceLastSentence(since: SinceLast | null): string {
+  if (since === null) return 'Time since your last confession: Not set';
+  if (since.days === 0) return 'Your last confession was today';
+  return `${roughly(since.days)} since your last confession`;
+}

@@ -1,0 +1,8 @@
+/** Groups thousands by hand: the first `Intl` call is slow on the way to Home. */
+export function numeral(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+export function counted(count: number, one: string, many: string = `${one}s`): string {
+  return `${numeral(count)} ${count === 1 ? one : many}`;
+}
