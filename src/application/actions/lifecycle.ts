@@ -1,0 +1,127 @@
+import { MINUTE } from '@/domain/day';
+import { draftKey } from '@/domain/draft';
+import { requireConfirmationWord } from '@/domain/erasure';
+
+import type { Context } from '../context';
+import type { Phase } from '../ports/device';
+import { StorageFailure, type Tables } from '../ports/storage';
+import type { State } from '../state';
+import type { LockActions } from './lock';
+import type { PurchaseActions } from './purchase';
+import type { ReminderActions } from './reminders';
+import type { RevealActions } from './reveal';
+import { sweep } from './sweep';
+
+async function readStored(tables: Tables): Promise<Partial<State>> {
+  const [settings, entitlement, active, kept, penances, drafts, [latest]] = await Promise.all([
+    tables.settings.get(),
+    tables.entitlement.get(),
+    tables.items.active(),
+    tables.items.kept(),
+    tables.penances.all(),
+    tables.drafts.all(),
+    tables.history.newest(1, 0),
+  ]);
+  return {
+    settings,
+    entitlement,
+    active,
+    kept,
+    penances,
+    drafts: Object.fromEntries(drafts.map((draft) => [draftKey(draft.slot), draft])),
+    latestInHistory: latest ?? null,
+    locked: settings.appLock,
+  };
+}
+
+interface Collaborators {
+  lock: LockActions;
+  purchase: PurchaseActions;
+  reminders: ReminderActions;
+  reveal: RevealActions;
+}
+
+export interface LifecycleActions {
+  /** Returns the way to stop. */
+  start(): () => void;
+  open(): Promise<void>;
+  /** The last resort for a database that will not open. */
+  eraseAndOpen(confirmation: string): Promise<void>;
+}
+
+export function lifecycleActions(
+  context: Context,
+  { lock, purchase, reminders, reveal }: Collaborators,
+): LifecycleActions {
+  const { store, storage, device, clock, attempt } = context;
+  let wasAway = false;
+  let nextTick: ReturnType<typeof setTimeout>;
+
+  function tick(): void {
+    clearTimeout(nextTick);
+    const now = clock.now();
+    store.setState({ now });
+    nextTick = setTimeout(tick, MINUTE - (now % MINUTE));
+  }
+
+  function catchUp(): void {
+    void attempt(lock.offerUnlock());
+    void attempt(lock.checkDevice());
+    void attempt(purchase.resume());
+    void reminders.sync();
+  }
+
+  async function open(): Promise<void> {
+    const shielded = attempt(device.shieldScreen());
+    try {
+      await storage.open();
+      store.setState({ ...(await storage.read(readStored)), now: clock.now() });
+    } catch (error) {
+      return store.setState({ status: error instanceof StorageFailure ? error.fault : 'unknown' });
+    }
+    await Promise.all([shielded, attempt(sweep(context))]);
+    store.setState({ status: 'ready' });
+    catchUp();
+  }
+
+  function onPhase(phase: Phase): void {
+    if (phase !== 'active') reveal.mask();
+    // One update, so that the cover never lifts a frame before the lock screen is up.
+    store.setState({ phase, locked: lock.lockedAfter(phase) });
+    wasAway ||= phase === 'background';
+    if (phase !== 'active' || store.getState().status !== 'ready') return;
+    tick();
+    void attempt(device.shieldScreen());
+    if (wasAway) void attempt(sweep(context));
+    wasAway = false;
+    catchUp();
+  }
+
+  return {
+    open,
+
+    start() {
+      void open();
+      tick();
+      const stops = [
+        device.onPhase(onPhase),
+        context.billing.listen(purchase.keepReceipt),
+        context.reminders.listen({
+          onTap: () => store.setState({ reminderTapped: !store.getState().inConfession }),
+          wantsSilence: () => store.getState().inConfession,
+        }),
+      ];
+      return () => {
+        stops.forEach((stop) => stop());
+        clearTimeout(nextTick);
+        void attempt(storage.close());
+      };
+    },
+
+    async eraseAndOpen(confirmation) {
+      requireConfirmationWord(confirmation);
+      await storage.destroy();
+      await open();
+    },
+  };
+}

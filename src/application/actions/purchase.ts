@@ -1,0 +1,88 @@
+import { DAY, type Instant } from '@/domain/day';
+import { Refusal } from '@/domain/refusal';
+
+import type { Context } from '../context';
+import type { Product, Receipt } from '../ports/billing';
+import { StorageFailure } from '../ports/storage';
+
+const UNAVAILABLE = 'Store unavailable, try again later';
+const WAITING = 'The purchase is waiting for approval or payment. The app will unlock by itself.';
+const PATIENCE_SECONDS = 15;
+/** Ask to Buy is invisible until approved, so an unfinished purchase is watched for this long. */
+const WATCH_FOR = 7 * DAY;
+
+/** `buy` and `restore` resolve once the app is unlocked. Any other outcome is a refusal. */
+export interface PurchaseActions {
+  caveat: string | null;
+  product(): Promise<Product>;
+  buy(): Promise<void>;
+  restore(): Promise<void>;
+  keepReceipt(receipt: Receipt): Promise<void>;
+  /** Asks the store about a purchase that is unfinished, and otherwise leaves it alone. */
+  resume(): Promise<void>;
+}
+
+export function purchaseActions({ store, billing, transact, clock }: Context): PurchaseActions {
+  /** The store's own sheet takes the app out of `active`, so time spent there is not counted. */
+  function fromStore<T>(call: Promise<T>): Promise<T> {
+    return new Promise((resolve, reject) => {
+      let waited = 0;
+      const timer = setInterval(() => {
+        if (store.getState().phase === 'active' && ++waited >= PATIENCE_SECONDS) fail();
+      }, 1000);
+      function fail(error?: unknown): void {
+        clearInterval(timer);
+        reject(error instanceof StorageFailure ? error : new Refusal(UNAVAILABLE));
+      }
+      call.then(resolve, fail).finally(() => clearInterval(timer));
+    });
+  }
+
+  const setUnfinishedSince = (unfinishedSince: Instant | null): Promise<void> =>
+    transact(({ tables, state, set }) => {
+      set({ entitlement: { ...state().entitlement, unfinishedSince } });
+      return tables.entitlement.save(state().entitlement);
+    });
+
+  return {
+    caveat: billing.caveat,
+    product: () => fromStore(billing.getProduct()),
+
+    async buy() {
+      await fromStore(billing.getProduct());
+      const earlier = store.getState().entitlement.unfinishedSince;
+      await setUnfinishedSince(clock.now());
+      const outcome = await fromStore(billing.buy());
+      if (outcome === 'purchased') return;
+      if (outcome !== 'cancelled') throw new Refusal(outcome === 'pending' ? WAITING : UNAVAILABLE);
+      await setUnfinishedSince(earlier);
+      throw new Refusal('Purchase cancelled. Nothing has changed.');
+    },
+
+    async restore() {
+      const outcome = await fromStore(billing.restore());
+      if (outcome === 'none') throw new Refusal('No purchase was found for this store account.');
+      if (outcome === 'pending') {
+        await setUnfinishedSince(clock.now());
+        throw new Refusal(WAITING);
+      }
+    },
+
+    keepReceipt: ({ productId, purchaseToken, acknowledged }) =>
+      transact(({ tables, state, set }) => {
+        const { now } = state();
+        const unfinishedSince = acknowledged ? null : now;
+        const entitlement = { unlocked: true, productId, purchaseToken, verifiedAt: now };
+        set({ entitlement: { ...entitlement, unfinishedSince } });
+        return tables.entitlement.save(state().entitlement);
+      }),
+
+    async resume() {
+      const since = store.getState().entitlement.unfinishedSince;
+      if (since === null) return;
+      // Nobody asked for this check, and being offline is no error: it runs again next time.
+      const outcome = await billing.resume().catch(() => null);
+      if (outcome === 'none' && clock.now() - since > WATCH_FOR) await setUnfinishedSince(null);
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { requireAccess } from '@/domain/entitlement';
+import { requireConfirmationWord } from '@/domain/erasure';
+import { acceptEstimate, type EstimateForm } from '@/domain/estimate';
+import { RETENTIONS, type Retention } from '@/domain/retention';
+
+import type { Context } from '../context';
+import { selectToday } from '../selectors';
+import { EMPTY } from '../state';
+import type { ReminderActions } from './reminders';
+import { eraseExpiredItems } from './sweep';
+
+export interface SettingsActions {
+  finishOnboarding(): Promise<void>;
+  setEstimate(form: EstimateForm): Promise<void>;
+  /** Clears the kept date or the estimate. There is never more than one of the two. */
+  forgetLastConfession(): Promise<void>;
+  setRetention(retention: Retention): Promise<void>;
+  setHistoryEnabled(enabled: boolean): Promise<void>;
+  deleteEverything(confirmation: string): Promise<void>;
+}
+
+export function settingsActions(
+  { transact, tell }: Context,
+  reminders: ReminderActions,
+): SettingsActions {
+  return {
+    finishOnboarding: () => transact(({ saveSettings }) => saveSettings({ onboardingDone: true })),
+
+    setEstimate: (form) =>
+      transact(async ({ state, saveSettings, eraseDraft }) => {
+        const manualEstimate = acceptEstimate(form, selectToday(state()));
+        await saveSettings({ manualEstimate, lastConfessionMarkedAt: null });
+        await eraseDraft({ kind: 'estimate' });
+      }),
+
+    forgetLastConfession: () =>
+      transact(({ saveSettings }) =>
+        saveSettings({ manualEstimate: null, lastConfessionMarkedAt: null }),
+      ),
+
+    setRetention: (retention) =>
+      transact(async (transaction) => {
+        requireAccess(transaction.state().entitlement, RETENTIONS[retention]);
+        await transaction.saveSettings({ retention });
+        await eraseExpiredItems(transaction);
+      }),
+
+    setHistoryEnabled: (historyEnabled) =>
+      transact(({ state, saveSettings }) => {
+        if (historyEnabled) requireAccess(state().entitlement);
+        return saveSettings({ historyEnabled });
+      }),
+
+    async deleteEverything(confirmation) {
+      requireConfirmationWord(confirmation);
+      await transact(async ({ tables, set, saveSettings }) => {
+        await tables.clearAllButEntitlement();
+        set(EMPTY);
+        await saveSettings({ onboardingDone: true });
+      });
+      tell(
+        (await reminders.sync())
+          ? 'Everything has been deleted.'
+          : 'Deleted, but a reminder could not be cancelled. The app will try again.',
+      );
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { isOpen } from '@/domain/penance';
+import { expiredItems } from '@/domain/retention';
+
+import type { Context, Transaction } from '../context';
+import { selectRetention } from '../selectors';
+import type { State } from '../state';
+import { eraseItems } from './list';
+import { erasePenances } from './penance';
+
+function expiredItemIds(state: State): string[] {
+  return expiredItems(state.kept, selectRetention(state), state.now).map(({ id }) => id);
+}
+
+function donePenanceIds({ penances }: State): string[] {
+  return penances.filter((penance) => !isOpen(penance)).map(({ id }) => id);
+}
+
+export function eraseExpiredItems(transaction: Transaction): Promise<void> {
+  return eraseItems(transaction, expiredItemIds(transaction.state()));
+}
+
+/** Erases confessed items that are past their keeping time, and every done penance. */
+export async function sweep({ store, transact }: Context): Promise<void> {
+  const state = store.getState();
+  if (expiredItemIds(state).length + donePenanceIds(state).length === 0) return;
+  await transact(async (transaction) => {
+    await eraseExpiredItems(transaction);
+    await erasePenances(transaction, donePenanceIds(transaction.state()));
+  });
+}

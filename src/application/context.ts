@@ -1,0 +1,82 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { draftKey, type DraftSlot } from '@/domain/draft';
+import type { Settings } from '@/domain/settings';
+
+import { failureMessage } from './failure';
+import type { Ports } from './ports';
+import type { Tables } from './ports/storage';
+import type { State } from './state';
+
+/** One transaction in progress. State changes only if all of it commits. */
+export interface Transaction {
+  tables: Tables;
+  /** The state with this transaction's changes so far, and the present time. */
+  state(): State;
+  set(change: Partial<State>): void;
+  saveSettings(change: Partial<Settings>): Promise<void>;
+  eraseDraft(slot: DraftSlot): Promise<void>;
+  /** Call after deleting records: an unsaved edit must not outlive what it was editing. */
+  eraseOrphanDrafts(): Promise<void>;
+}
+
+/** What every action works with. */
+export interface Context extends Ports {
+  store: StoreApi<State>;
+  transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
+  tell(text: string): void;
+  /** For work that no form is waiting on: a failure reaches the person as a notice. */
+  attempt(work: Promise<unknown>): Promise<void>;
+}
+
+export function createContext(ports: Ports, store: StoreApi<State>): Context {
+  function transact(work: (transaction: Transaction) => Promise<void>): Promise<void> {
+    const changes: Partial<State> = {};
+    const erasedDrafts: string[] = [];
+    const state = (): State => ({ ...store.getState(), ...changes });
+    const set = (change: Partial<State>): void => void Object.assign(changes, change);
+
+    return ports.storage.write(
+      (tables) => {
+        set({ now: ports.clock.now() });
+        return work({
+          tables,
+          state,
+          set,
+          async saveSettings(change) {
+            set({ settings: { ...state().settings, ...change } });
+            await tables.settings.save(state().settings);
+          },
+          async eraseDraft(slot) {
+            erasedDrafts.push(draftKey(slot));
+            await tables.drafts.remove(draftKey(slot));
+          },
+          async eraseOrphanDrafts() {
+            erasedDrafts.push(...(await tables.drafts.removeOrphans()));
+          },
+        });
+      },
+      () => {
+        // Typing goes on outside the queue, so drafts are taken as they stand at the commit.
+        const drafts = Object.entries(state().drafts).filter(
+          ([key]) => !erasedDrafts.includes(key),
+        );
+        if (erasedDrafts.length > 0)
+          set({ drafts: Object.fromEntries(drafts), draftProblem: null });
+        store.setState(changes);
+      },
+    );
+  }
+
+  const tell = (text: string): void => store.setState({ notice: { text } });
+
+  async function attempt(work: Promise<unknown>): Promise<void> {
+    try {
+      await work;
+    } catch (error) {
+      tell(failureMessage(error));
+    }
+  }
+
+  return { ...ports, store, transact, tell, attempt };
+}

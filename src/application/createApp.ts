@@ -1,0 +1,67 @@
+import { createStore } from 'zustand/vanilla';
+
+import { confessionActions, type ConfessionActions } from './actions/confession';
+import { draftActions, type DraftActions } from './actions/drafts';
+import { historyActions, type HistoryActions } from './actions/history';
+import { journalActions, type JournalActions } from './actions/journal';
+import { lifecycleActions, type LifecycleActions } from './actions/lifecycle';
+import { listActions, type ListActions } from './actions/list';
+import { lockActions, type LockActions } from './actions/lock';
+import { penanceActions, type PenanceActions } from './actions/penance';
+import { purchaseActions, type PurchaseActions } from './actions/purchase';
+import { reminderActions, type ReminderActions } from './actions/reminders';
+import { revealActions, type RevealActions } from './actions/reveal';
+import { settingsActions, type SettingsActions } from './actions/settings';
+import { createContext, type Context } from './context';
+import type { Ports } from './ports';
+import { initialState } from './state';
+
+/** All that the screens can reach. */
+export interface Application extends Pick<
+  Context,
+  'store' | 'device' | 'clock' | 'tell' | 'attempt'
+> {
+  confession: ConfessionActions;
+  drafts: DraftActions;
+  history: HistoryActions;
+  journal: JournalActions;
+  lifecycle: LifecycleActions;
+  list: ListActions;
+  lock: LockActions;
+  penance: PenanceActions;
+  purchase: PurchaseActions;
+  reminders: ReminderActions;
+  reveal: RevealActions;
+  settings: SettingsActions;
+}
+
+export function createApp(ports: Ports): Application {
+  const { device, clock } = ports;
+  const store = createStore(() => initialState(clock.now(), device.phase()));
+  const context = createContext(ports, store);
+  const lock = lockActions(context);
+  const purchase = purchaseActions(context);
+  const reminders = reminderActions(context);
+  const reveal = revealActions(context);
+  const penance = penanceActions(context, reminders);
+
+  return {
+    store,
+    device,
+    clock,
+    tell: context.tell,
+    attempt: context.attempt,
+    lock,
+    purchase,
+    reminders,
+    reveal,
+    penance,
+    confession: confessionActions(context, penance),
+    drafts: draftActions(context),
+    history: historyActions(context),
+    journal: journalActions(context),
+    lifecycle: lifecycleActions(context, { lock, purchase, reminders, reveal }),
+    list: listActions(context),
+    settings: settingsActions(context, reminders),
+  };
+}

@@ -1,0 +1,12 @@
+import { Refusal } from '@/domain/refusal';
+
+import { StorageFailure } from './ports/storage';
+
+/** The one way an error becomes words. A foreign error's own message is never shown. */
+export function failureMessage(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  if (!(error instanceof StorageFailure)) return 'That did not work. Please try again.';
+  return error.fault === 'full'
+    ? 'The device’s storage is full, so this was not saved. Free some space and try again.'
+    : 'The device’s storage did not respond, so nothing was changed. Please try again.';
+}

@@ -1,0 +1,28 @@
+import type { Instant } from '@/domain/day';
+
+export type Phase = 'active' | 'inactive' | 'background';
+
+export interface Clock {
+  now(): Instant;
+  uses24Hours(): boolean;
+}
+
+export interface DeviceLock {
+  /** Whether the device has a passcode or a biometric. */
+  isSet(): Promise<boolean>;
+  authenticate(): Promise<boolean>;
+}
+
+export interface Device {
+  newId(): string;
+  phase(): Phase;
+  onPhase(listener: (phase: Phase) => void): () => void;
+  /** Asks the system to keep the app's content out of the app switcher. */
+  shieldScreen(): Promise<void>;
+  /** Returns the way to let the screen sleep again. */
+  keepAwake(): () => void;
+  lightHaptic(): void;
+  /** Colours the window behind the app's own views. */
+  setBackdrop(colour: string): void;
+  hideSplash(): void;
+}

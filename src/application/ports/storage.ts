@@ -1,0 +1,86 @@
+import type { Day, Instant } from '@/domain/day';
+import type { Draft } from '@/domain/draft';
+import type { Entitlement } from '@/domain/entitlement';
+import type { EntryForm, EntryStub } from '@/domain/journal';
+import type { ActiveItem, ItemForm, KeptItem } from '@/domain/list';
+import type { Penance } from '@/domain/penance';
+import type { Settings } from '@/domain/settings';
+
+export type StorageFault = 'full' | 'newer' | 'elsewhere' | 'unknown';
+
+/** Carries only the kind of fault: a driver's own message could quote what was being saved. */
+export class StorageFailure extends Error {
+  constructor(readonly fault: StorageFault) {
+    super(`Storage failed: ${fault}`);
+  }
+}
+
+export interface ItemTable {
+  active(): Promise<ActiveItem[]>;
+  kept(): Promise<KeptItem[]>;
+  find(id: string): Promise<ItemForm | null>;
+  append(id: string, form: ItemForm, now: Instant): Promise<void>;
+  /** Resolves to false when there is no such item. */
+  rewrite(id: string, text: string, now: Instant): Promise<boolean>;
+  /** Puts one item where another stands, and closes up those between. */
+  move(id: string, ontoId: string): Promise<void>;
+  confess(ids: string[], now: Instant): Promise<void>;
+  remove(ids: string[]): Promise<void>;
+}
+
+export interface PenanceTable {
+  all(): Promise<Penance[]>;
+  save(penance: Penance): Promise<void>;
+  remove(ids: string[]): Promise<void>;
+}
+
+export interface JournalTable {
+  newest(limit: number, offset: number): Promise<EntryStub[]>;
+  find(id: string): Promise<EntryForm | null>;
+  save(id: string, form: EntryForm, now: Instant): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export interface HistoryTable {
+  newest(limit: number, offset: number): Promise<Day[]>;
+  countAfter(day: Day): Promise<number>;
+  has(day: Day): Promise<boolean>;
+  add(id: string, day: Day): Promise<void>;
+  remove(day: Day): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface DraftTable {
+  all(): Promise<Draft[]>;
+  save(draft: Draft): Promise<void>;
+  remove(key: string): Promise<void>;
+  /** Removes the drafts whose record is gone, and resolves to their keys. */
+  removeOrphans(): Promise<string[]>;
+}
+
+export interface SingleRow<T> {
+  get(): Promise<T>;
+  save(value: T): Promise<void>;
+}
+
+export interface Tables {
+  items: ItemTable;
+  penances: PenanceTable;
+  journal: JournalTable;
+  history: HistoryTable;
+  drafts: DraftTable;
+  settings: SingleRow<Settings>;
+  entitlement: SingleRow<Entitlement>;
+  clearAllButEntitlement(): Promise<void>;
+}
+
+/** Every call waits its turn in one queue. */
+export interface Storage {
+  open(): Promise<void>;
+  close(): Promise<void>;
+  /** Deletes the database itself. For one that will not open. */
+  destroy(): Promise<void>;
+  read<T>(work: (tables: Tables) => Promise<T>): Promise<T>;
+  /** One transaction. `onDurable` runs after the commit and before the next call's turn. */
+  write<T>(work: (tables: Tables) => Promise<T>, onDurable: (result: T) => void): Promise<void>;
+}

@@ -1,0 +1,75 @@
+import type { Day, Instant } from '@/domain/day';
+import type { Draft } from '@/domain/draft';
+import { FREE_TIER, type Entitlement } from '@/domain/entitlement';
+import type { EntryStub } from '@/domain/journal';
+import type { ActiveItem, KeptItem } from '@/domain/list';
+import type { Penance } from '@/domain/penance';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+
+import type { Page } from './paging';
+import type { Phase } from './ports/device';
+import type { Permission } from './ports/reminders';
+import type { StorageFault } from './ports/storage';
+
+/** What the person has written or chosen. Delete everything puts all of it back to `EMPTY`. */
+export interface PersonalState {
+  settings: Settings;
+  active: ActiveItem[];
+  kept: KeptItem[];
+  penances: Penance[];
+  drafts: Record<string, Draft>;
+  /** Why the open editor's draft is only in memory. */
+  draftProblem: string | null;
+  /** The one masked row whose words are showing. */
+  revealed: { key: string; text: string } | null;
+  latestInHistory: Day | null;
+  /** Null until their screens are first opened. */
+  journal: Page<EntryStub> | null;
+  history: (Page<Day> & { inLastYear: number }) | null;
+}
+
+export interface State extends PersonalState {
+  status: 'opening' | 'ready' | StorageFault;
+  phase: Phase;
+  /** Moves on each minute, so that screens follow the clock. */
+  now: Instant;
+  entitlement: Entitlement;
+  locked: boolean;
+  deviceHasLock: boolean;
+  inConfession: boolean;
+  permission: Permission;
+  schedulingFailed: boolean;
+  reminderTapped: boolean;
+  /** A short message for a toast. Never holds anyone's words. */
+  notice: { text: string } | null;
+}
+
+export const EMPTY: PersonalState = {
+  settings: DEFAULT_SETTINGS,
+  active: [],
+  kept: [],
+  penances: [],
+  drafts: {},
+  draftProblem: null,
+  revealed: null,
+  latestInHistory: null,
+  journal: null,
+  history: null,
+};
+
+export function initialState(now: Instant, phase: Phase): State {
+  return {
+    ...EMPTY,
+    status: 'opening',
+    phase,
+    now,
+    entitlement: FREE_TIER,
+    locked: false,
+    deviceHasLock: true,
+    inConfession: false,
+    permission: 'granted',
+    schedulingFailed: false,
+    reminderTapped: false,
+    notice: null,
+  };
+}
