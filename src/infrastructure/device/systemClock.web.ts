@@ -1,0 +1,8 @@
+import type { Clock } from '@/application/ports/device';
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  // expo-localization asks without an hour field, and a browser then leaves the answer out.
+  uses24Hours: () =>
+    !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
+};
