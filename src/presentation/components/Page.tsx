@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+
+import { space } from '../theme/scales';
+import { Frame, useScrollProps, type FrameProps } from './Frame';
+import { layout } from './layout';
+import { Text } from './Text';
+
+interface TitleProps {
+  title: string;
+  /** A small line above the title. */
+  caption?: string;
+  intro?: string;
+  /** A button at the title's right. */
+  action?: ReactNode;
+}
+
+export function Title({ title, caption, intro, action }: TitleProps): ReactElement {
+  return (
+    <View style={styles.title}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          {caption && (
+            <Text variant="note" tone="dim">
+              {caption}
+            </Text>
+          )}
+          <Text variant="title" level={1}>
+            {title}
+          </Text>
+        </View>
+        {action}
+      </View>
+      {intro && (
+        <Text variant="detail" tone="dim">
+          {intro}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export interface PageProps extends TitleProps, FrameProps {
+  /** Leaves room for the floating tab bar. */
+  overTabs?: boolean;
+}
+
+/** A titled screen whose content scrolls. */
+export function Page({ back, footer, overTabs, children, ...title }: PageProps): ReactElement {
+  return (
+    <Frame back={back} footer={footer}>
+      <ScrollView {...useScrollProps(overTabs)} tabIndex={Platform.OS === 'web' ? 0 : undefined}>
+        <View style={layout.stack}>
+          <Title {...title} />
+          {children}
+        </View>
+      </ScrollView>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingTop: space.m, paddingBottom: space.xs, gap: space.xs },
+});

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { characterCount, pasteRefusal, type TextRule } from '@/domain/text';
+import { numeral } from '@/domain/wording';
+
+import { corner, size, space } from '../theme/scales';
+import { typeStyles } from '../theme/typography';
+import { themedStyles, useTheme } from '../theme/useTheme';
+import { Problem } from './Notice';
+import { Text } from './Text';
+
+const PRIVATE: TextInputProps = {
+  autoCorrect: false,
+  spellCheck: false,
+  autoComplete: 'off',
+  textContentType: 'none',
+  importantForAutofill: 'no',
+  disableFullscreenUI: true,
+};
+
+interface Props extends Pick<
+  TextInputProps,
+  'autoFocus' | 'autoCapitalize' | 'inputMode' | 'placeholder'
+> {
+  label: string;
+  value: string;
+  onChange(value: string): void;
+  /** Shows a counter. There is no `maxLength`, which would cut a paste silently. */
+  rule?: TextRule;
+  height?: 'short' | 'tall';
+}
+
+export function TextField({ label, value, onChange, rule, height, ...rest }: Props): ReactElement {
+  const styles = useStyles();
+  const { scheme, colours } = useTheme();
+  const [turnedAway, setTurnedAway] = useState<string | null>(null);
+
+  function onChangeText(next: string): void {
+    const refusal = pasteRefusal(next, rule);
+    setTurnedAway(refusal);
+    if (!refusal) onChange(next);
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.above}>
+        <Text variant="note" tone="dim">
+          {label}
+        </Text>
+        {rule && <Counter count={characterCount(value)} max={rule.max} />}
+      </View>
+      <TextInput
+        {...PRIVATE}
+        {...rest}
+        aria-label={label}
+        value={value}
+        multiline={!!height}
+        onChangeText={onChangeText}
+        keyboardAppearance={scheme}
+        placeholderTextColor={colours.dim}
+        style={[typeStyles.body, styles.input, height && styles[height]]}
+      />
+      <Problem text={turnedAway} />
+    </View>
+  );
+}
+
+function Counter({ count, max }: { count: number; max: number }): ReactElement {
+  const over = count > max;
+  return (
+    <Text variant="note" tone={over ? 'danger' : 'dim'}>
+      {`${numeral(count)} / ${numeral(max)}${over ? ', too long' : ''}`}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  field: { gap: space.s },
+  above: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.xs,
+    paddingTop: space.xs,
+  },
+  input: {
+    minHeight: size.button,
+    padding: space.m,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    borderRadius: corner.input,
+    color: colours.text,
+    backgroundColor: colours.card,
+    outlineColor: colours.primary,
+  },
+  short: { minHeight: 84, maxHeight: 180, textAlignVertical: 'top' },
+  tall: { minHeight: 180, maxHeight: 260, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,34 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { failureMessage } from '@/application/failure';
+
+import { Spinner } from './Button';
+import { Problem } from './Notice';
+import { Page } from './Page';
+
+interface Props<Form> {
+  title: string;
+  id: string;
+  read(id: string): Promise<Form | null>;
+  children(stored: Form): ReactElement;
+}
+
+/** Shows an editor only once its record has been read, so a blank form can never overwrite it. */
+export function WithStored<Form>({ title, id, read, children }: Props<Form>): ReactElement {
+  const [stored, setStored] = useState<Form | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  useEffect(() => {
+    read(id).then(
+      (found) => (found ? setStored(found) : setProblem('This has been deleted.')),
+      (error: unknown) => setProblem(failureMessage(error)),
+    );
+  }, [read, id]);
+
+  if (stored) return children(stored);
+  return (
+    <Page back title={title}>
+      {problem ? <Problem text={problem} /> : <Spinner />}
+    </Page>
+  );
+}

@@ -1,0 +1,15 @@
+import { clockTimeOf, dayOf, type Day } from '@/domain/day';
+
+export interface PickerProps {
+  label: string;
+  mode: 'date' | 'time';
+  /** A `Day` or a `ClockTime`. In a browser it is empty while half filled in. */
+  value: string;
+  onChange(value: string): void;
+  earliest?: Day;
+  latest?: Day;
+}
+
+export function pickedValue(mode: PickerProps['mode'], picked: Date): string {
+  return mode === 'date' ? dayOf(picked) : clockTimeOf(picked);
+}

@@ -1,0 +1,73 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { draftKey, type DraftKind, type DraftSlot, type Forms } from '@/domain/draft';
+
+import { useConfirm } from '../components/sheet/useAsk';
+import { useApp, useAppState } from './useApp';
+import { useTask } from './useTask';
+
+export interface Editor<Form> {
+  form: Form;
+  update(change: Partial<Form>): void;
+  busy: boolean;
+  problem: string | null;
+  /** Runs the work, and leaves the screen if it succeeds. */
+  finish(work: (form: Form) => Promise<void>, leave?: () => void): void;
+}
+
+/** A form that lives in a draft, so that it outlasts the lock screen and the app being killed. */
+export function useEditor<K extends DraftKind>(
+  slot: DraftSlot<K>,
+  initial: Forms[K],
+): Editor<Forms[K]> {
+  const { drafts, store, attempt } = useApp();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const task = useTask();
+  const key = draftKey(slot);
+  const draft = useAppState((state) => state.drafts[key]?.form) as Forms[K] | undefined;
+  const draftProblem = useAppState((state) => state.draftProblem);
+  // Saving erases the draft. This keeps its words on screen, and unchangeable, on the way out.
+  const [submitted, setSubmitted] = useState<Forms[K] | null>(null);
+  const form = submitted ?? draft ?? initial;
+
+  usePreventRemove(!!draft && !submitted, async ({ data }) => {
+    const discards = await confirm({
+      title: 'Discard your changes?',
+      message: 'What you entered here has not been saved.',
+      action: 'Discard',
+      cancel: 'Keep editing',
+    });
+    if (!discards) return;
+    await attempt(drafts.discard(slot));
+    navigation.dispatch(data.action);
+  });
+
+  return {
+    form,
+    busy: task.busy,
+    problem: task.problem ?? (draft ? draftProblem : null),
+
+    update(change) {
+      if (submitted) return;
+      const next = { ...initial, ...store.getState().drafts[key]?.form, ...change };
+      drafts.keep(slot, JSON.stringify(next) === JSON.stringify(initial) ? null : next);
+      task.clearProblem();
+    },
+
+    finish(work, leave = navigation.goBack) {
+      if (submitted) return;
+      void task.run(async () => {
+        setSubmitted(form);
+        try {
+          await work(form);
+        } catch (error) {
+          setSubmitted(null);
+          throw error;
+        }
+        if (navigation.isFocused()) leave();
+      });
+    },
+  };
+}

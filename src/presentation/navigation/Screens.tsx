@@ -1,0 +1,81 @@
+import type { RouteProp } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { memo, type ReactElement } from 'react';
+
+import { useReduceMotion } from '../hooks/useAccessibilitySetting';
+import { ActOfContritionScreen } from '../screens/confession/ActOfContritionScreen';
+import { AfterConfessionScreen } from '../screens/confession/AfterConfessionScreen';
+import { ConfessionModeScreen } from '../screens/confession/ConfessionModeScreen';
+import { HelpScreen } from '../screens/examination/HelpScreen';
+import { SectionScreen } from '../screens/examination/SectionScreen';
+import { EntryEditorScreen } from '../screens/journal/EntryEditorScreen';
+import { JournalScreen } from '../screens/journal/JournalScreen';
+import { FinalReviewScreen } from '../screens/list/FinalReviewScreen';
+import { ItemEditorScreen } from '../screens/list/ItemEditorScreen';
+import { PenanceEditorScreen } from '../screens/penance/PenanceEditorScreen';
+import { PrayNowScreen } from '../screens/penance/PrayNowScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { DeleteEverythingScreen } from '../screens/settings/DeleteEverythingScreen';
+import { EstimateScreen } from '../screens/settings/EstimateScreen';
+import { HistoryScreen } from '../screens/settings/HistoryScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { UnlockScreen } from '../screens/settings/UnlockScreen';
+import { DARK } from '../theme/colours';
+import { ThemeContext } from '../theme/useTheme';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function isNight({ name, params }: RouteProp<Routes>): boolean {
+  return name === 'ConfessionMode' || !!(params && 'night' in params && params.night);
+}
+
+function themed(screen: { route: RouteProp<Routes>; children: ReactElement }): ReactElement {
+  if (!isNight(screen.route)) return screen.children;
+  return (
+    <ThemeContext value={DARK}>
+      <StatusBar style="light" />
+      {screen.children}
+    </ThemeContext>
+  );
+}
+
+/**
+ * Every screen is an ordinary push: a native modal would sit above the privacy cover. With Metro's
+ * inline requires, `getComponent` leaves a screen's code unread until it is first opened.
+ */
+export const Screens = memo(function Screens(): ReactElement {
+  const still = useReduceMotion();
+  return (
+    <Stack.Navigator
+      screenLayout={themed}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        gestureEnabled: route.name !== 'ConfessionMode',
+        animation: still ? 'none' : route.name === 'ConfessionMode' ? 'fade' : 'default',
+        contentStyle: isNight(route) && { backgroundColor: DARK.colours.page },
+      })}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Section" getComponent={() => SectionScreen} />
+      <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
+      <Stack.Screen name="FinalReview" getComponent={() => FinalReviewScreen} />
+      <Stack.Screen name="ConfessionMode" getComponent={() => ConfessionModeScreen} />
+      <Stack.Screen name="ActOfContrition" getComponent={() => ActOfContritionScreen} />
+      <Stack.Screen name="AfterConfession" getComponent={() => AfterConfessionScreen} />
+      <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+      <Stack.Screen name="PenanceEditor" getComponent={() => PenanceEditorScreen} />
+      <Stack.Screen name="PrayNow" getComponent={() => PrayNowScreen} />
+      <Stack.Screen name="Journal" getComponent={() => JournalScreen} />
+      <Stack.Screen name="EntryEditor" getComponent={() => EntryEditorScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Estimate" getComponent={() => EstimateScreen} />
+      <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+      <Stack.Screen name="Unlock" getComponent={() => UnlockScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen name="DeleteEverything" getComponent={() => DeleteEverythingScreen} />
+    </Stack.Navigator>
+  );
+});

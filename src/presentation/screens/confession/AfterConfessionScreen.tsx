@@ -1,0 +1,70 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { selectToday } from '@/application/selectors';
+import { isDay } from '@/domain/day';
+import { writtenBy } from '@/domain/list';
+import { isLeftBlank, penanceForm } from '@/domain/penanceForm';
+import { counted } from '@/domain/wording';
+
+import { FormPage } from '../../components/FormPage';
+import { Caption } from '../../components/Group';
+import { layout } from '../../components/layout';
+import { Footnote } from '../../components/Notice';
+import { Picker } from '../../components/picker/Picker';
+import { useApp, useAppState } from '../../hooks/useApp';
+import { useEditor } from '../../hooks/useEditor';
+import type { ScreenProps } from '../../navigation/routes';
+import { PenanceFields } from '../penance/PenanceFields';
+import { CleanupChoice } from './CleanupChoice';
+
+export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): ReactElement {
+  const { route, navigation } = props;
+  const { day, cleanup } = route.params;
+  const { confession } = useApp();
+  const editor = useEditor({ kind: 'penance' }, penanceForm());
+  const today = useAppState(selectToday);
+  const items = useAppState((state) => state.active);
+  const covered = useMemo(() => (isDay(day) ? writtenBy(items, day).length : 0), [items, day]);
+
+  function save(): void {
+    const screen = isLeftBlank(editor.form) ? 'Home' : 'Penance';
+    editor.finish(
+      (form) => confession.record(day, cleanup, form),
+      () => navigation.popTo('Tabs', { screen }),
+    );
+  }
+
+  const verb = cleanup === 'delete' ? 'deletes' : 'keeps';
+  return (
+    <FormPage
+      title="After Confession"
+      editor={editor}
+      onSave={save}
+      consequence={
+        covered > 0 && <Footnote>{`Saving ${verb} ${counted(covered, 'item')}.`}</Footnote>
+      }
+    >
+      <Caption>Date of your confession</Caption>
+      <View style={layout.wrap}>
+        <Picker
+          label="Date"
+          mode="date"
+          value={day}
+          latest={today}
+          onChange={(picked) => {
+            navigation.setParams({ day: picked });
+            editor.update({});
+          }}
+        />
+      </View>
+      <PenanceFields editor={editor} caption="Your penance (optional)" />
+      <CleanupChoice
+        cleanup={cleanup}
+        covered={covered}
+        later={isDay(day) ? items.length - covered : 0}
+        onChange={(chosen) => navigation.setParams({ cleanup: chosen })}
+      />
+    </FormPage>
+  );
+}

@@ -1,0 +1,94 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+
+import { selectSinceLast } from '@/application/selectors';
+import { OPENING_WORDS } from '@/content/prayers';
+import { dayOf } from '@/domain/day';
+import type { ActiveItem } from '@/domain/list';
+import { sinceLastSentence } from '@/domain/sinceLast';
+
+import { Frame, useScrollProps } from '../../components/Frame';
+import { byId, LIST_WINDOW } from '../../components/listWindow';
+import { MaskedRow } from '../../components/MaskedRow';
+import { Notice } from '../../components/Notice';
+import { useAsk } from '../../components/sheet/useAsk';
+import { Text } from '../../components/Text';
+import { useScreenReader } from '../../hooks/useAccessibilitySetting';
+import { useApp, useAppState } from '../../hooks/useApp';
+import { useAwake } from '../../hooks/useAwake';
+import { useBackKey } from '../../hooks/useBackKey';
+import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme/scales';
+import { ModeControls } from './ModeControls';
+
+const HEADPHONES = 'An item that you reveal is read aloud. You may want to use headphones.';
+
+function Opening(): ReactElement {
+  const since = useAppState((state) => sinceLastSentence(selectSinceLast(state)));
+  const readsAloud = useScreenReader();
+  return (
+    <View style={styles.opening}>
+      {readsAloud && <Notice announced icon="headset-outline" text={HEADPHONES} />}
+      <Text variant="heading" level={1}>
+        {OPENING_WORDS}
+      </Text>
+      <Text variant="large" tone="primary">
+        {since}
+      </Text>
+    </View>
+  );
+}
+
+function NoItems(): ReactElement {
+  return <Text tone="dim">Your list is empty. Speak in your own words; the priest will help.</Text>;
+}
+
+function renderItem({ item, index }: ListRenderItemInfo<ActiveItem>): ReactElement {
+  return <MaskedRow large place="mode" id={item.id} name={`Item ${index + 1}`} />;
+}
+
+function stayPut(): void {}
+
+export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode'>): ReactElement {
+  const { clock, reveal } = useApp();
+  const ask = useAsk();
+  const items = useAppState((state) => state.active);
+  useAwake();
+  useBackKey(useIsFocused() ? stayPut : null);
+
+  function record(): void {
+    const day = dayOf(clock.now());
+    navigation.replace('AfterConfession', { day, cleanup: 'delete', night: true });
+  }
+
+  function leave(): void {
+    reveal.mask();
+    ask({
+      title: 'Did you make your confession?',
+      options: [
+        { label: 'Yes', kind: 'filled', onChosen: record },
+        { label: 'Not now', onChosen: navigation.goBack },
+      ],
+      cancel: 'Stay here',
+    });
+  }
+
+  return (
+    <Frame footer={<ModeControls onLeave={leave} />}>
+      <FlatList
+        {...useScrollProps()}
+        {...LIST_WINDOW}
+        data={items}
+        keyExtractor={byId}
+        renderItem={renderItem}
+        ListHeaderComponent={Opening}
+        ListEmptyComponent={NoItems}
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  opening: { paddingTop: space.xl, paddingBottom: space.l, gap: space.s },
+});

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { SECTIONS, type Section } from '@/content/examination';
+
+import { Group } from '../../components/Group';
+import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { useGate } from '../../hooks/useGate';
+import { AnxiousLink } from './AnxiousLink';
+
+function SectionRow({ section }: { section: Section }): ReactElement {
+  const { navigate } = useNavigation();
+  const gate = useGate(section);
+  return (
+    <Row
+      label={section.title}
+      detail={section.summary}
+      locked={gate.locked}
+      onPress={gate.guard(() => navigate('Section', { id: section.id }))}
+    />
+  );
+}
+
+const NOT_THE_WHOLE =
+  'The two free sections are not a whole examination. Any sound examination of conscience can cover the rest, and your list takes anything you write.';
+
+export function PrepareScreen(): ReactElement {
+  const { locked } = useGate();
+  return (
+    <Page
+      overTabs
+      title="Examination"
+      intro="Ask God for light, then read slowly. Not every question will apply to you."
+    >
+      <Group note={locked ? NOT_THE_WHOLE : null}>
+        {SECTIONS.map((section) => (
+          <SectionRow key={section.id} section={section} />
+        ))}
+      </Group>
+      <AnxiousLink />
+    </Page>
+  );
+}

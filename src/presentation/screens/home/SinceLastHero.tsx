@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { selectSinceLast } from '@/application/selectors';
+import { roughly } from '@/domain/sinceLast';
+import { numeral } from '@/domain/wording';
+
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAppState } from '../../hooks/useApp';
+import { size, space } from '../../theme/scales';
+
+function Figure({ days }: { days: number }): ReactElement {
+  if (days === 0) return <Text variant="figure">Today</Text>;
+  return (
+    <Text variant="figure">
+      {numeral(days)}
+      <Text variant="label" tone="dim">
+        {days === 1 ? ' day' : ' days'}
+      </Text>
+    </Text>
+  );
+}
+
+export function SinceLastHero(): ReactElement {
+  const { navigate } = useNavigation();
+  const since = useAppState(useShallow(selectSinceLast));
+
+  return (
+    <View style={styles.hero}>
+      <Text variant="detail" tone="primary">
+        {since && !since.exact ? 'Since last confession' : 'Days since last confession'}
+      </Text>
+      {since?.exact && <Figure days={since.days} />}
+      {since?.exact === false && <Text variant="title">{roughly(since.days)}</Text>}
+      {!since && (
+        <Touchable
+          aria-label="Not set"
+          accessibilityHint="Sets the time since your last confession"
+          style={[layout.row, styles.notSet]}
+          onPress={() => navigate('Estimate')}
+        >
+          <Text variant="title" tone="dim">
+            Not set
+          </Text>
+          <Icon name="create-outline" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingVertical: space.s },
+  notSet: { minHeight: size.target, alignSelf: 'flex-start' },
+});

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { selectRetention } from '@/application/selectors';
+import { RETENTIONS } from '@/domain/retention';
+import { counted } from '@/domain/wording';
+
+import { Button, IconButton } from '../../components/Button';
+import { DraftNotice } from '../../components/DraftNotice';
+import { EmptyState } from '../../components/EmptyState';
+import { Frame } from '../../components/Frame';
+import { layout } from '../../components/layout';
+import { Title } from '../../components/Page';
+import { useConfirm } from '../../components/sheet/useAsk';
+import { useApp, useAppState } from '../../hooks/useApp';
+import { useGate } from '../../hooks/useGate';
+import { ActiveItems } from './ActiveItems';
+import { KeptItems } from './KeptItems';
+
+function WholeListActions(): ReactElement {
+  const { list, store, attempt } = useApp();
+  const { navigate } = useNavigation();
+  const confirm = useConfirm();
+  const gate = useGate();
+
+  async function markAll(): Promise<void> {
+    const state = store.getState();
+    const items = counted(state.active.length, 'item');
+    const { days } = RETENTIONS[selectRetention(state)];
+    const period = days === Infinity ? 'until you delete them' : `for ${days} days, then deleted`;
+    const confirmed = await confirm({
+      title: 'Mark all confessed?',
+      ...(days === 0
+        ? { message: `This deletes ${items} at once, for good.`, action: `Delete ${items}` }
+        : {
+            message: `${items} will be kept ${period}.`,
+            action: 'Mark confessed',
+            kind: 'filled',
+          }),
+    });
+    if (confirmed) await attempt(list.markAllConfessed());
+  }
+
+  return (
+    <View style={layout.wrap}>
+      <Button
+        label="Final Review"
+        aria-label={gate.locked ? 'Final Review, locked' : 'Final Review'}
+        icon={gate.locked ? 'lock-closed' : undefined}
+        kind="tinted"
+        style={layout.grow}
+        onPress={gate.guard(() => navigate('FinalReview', { step: 0, removed: [] }))}
+      />
+      <Button label="Mark all confessed" kind="tinted" style={layout.grow} onPress={markAll} />
+    </View>
+  );
+}
+
+function Header(): ReactElement {
+  const { navigate } = useNavigation();
+  const empty = useAppState((state) => state.active.length === 0);
+  const add = (): void => navigate('ItemEditor', {});
+
+  return (
+    <View style={layout.stack}>
+      <Title
+        title="My List"
+        action={!empty && <IconButton label="Add" icon="add" onPress={add} />}
+      />
+      <DraftNotice
+        kind="item"
+        onOpen={({ recordId, promptId }) => navigate('ItemEditor', { recordId, promptId })}
+      />
+      {empty ? (
+        <EmptyState
+          icon="list-outline"
+          headline="Your list is empty"
+          text="Write what you want to remember. It stays hidden until you tap it."
+        >
+          <Button label="Add" onPress={add} />
+          <Button
+            label="Prepare"
+            kind="tinted"
+            onPress={() => navigate('Tabs', { screen: 'Prepare' })}
+          />
+        </EmptyState>
+      ) : (
+        <WholeListActions />
+      )}
+    </View>
+  );
+}
+
+export function ListScreen(): ReactElement {
+  return (
+    <Frame>
+      <ActiveItems header={Header} footer={KeptItems} />
+    </Frame>
+  );
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+
+import { selectHistoryOn } from '@/application/selectors';
+import type { Day } from '@/domain/day';
+import { numeral } from '@/domain/wording';
+
+import { Button, IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Frame, useScrollProps } from '../../components/Frame';
+import { Group } from '../../components/Group';
+import { LIST_WINDOW } from '../../components/listWindow';
+import { Title } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { useConfirm } from '../../components/sheet/useAsk';
+import { dayInFull } from '../../format';
+import { useApp, useAppState } from '../../hooks/useApp';
+import { space } from '../../theme/scales';
+
+const FOR_GOOD = 'This cannot be undone.';
+
+function Header(): ReactElement {
+  const { history, attempt } = useApp();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const on = useAppState(selectHistoryOn);
+  const page = useAppState((state) => state.history);
+
+  async function clear(): Promise<void> {
+    if (await confirm({ title: 'Clear all dates?', message: FOR_GOOD, action: 'Clear all' })) {
+      await attempt(history.clear());
+    }
+  }
+
+  if (page && page.rows.length > 0) {
+    return (
+      <Title
+        title="History"
+        intro={`${numeral(page.inLastYear)} in the last 12 months`}
+        action={<Button label="Clear all" kind="danger" onPress={clear} />}
+      />
+    );
+  }
+  return (
+    <>
+      <Title title="History" />
+      {page && (
+        <EmptyState
+          icon="calendar-outline"
+          headline="No dates"
+          text={on ? 'A date is added when you record a confession.' : 'History is off.'}
+        >
+          <Button label="Back to Settings" kind="tinted" onPress={navigation.goBack} />
+        </EmptyState>
+      )}
+    </>
+  );
+}
+
+function DateRow({ day }: { day: Day }): ReactElement {
+  const { history, attempt } = useApp();
+  const confirm = useConfirm();
+
+  async function remove(): Promise<void> {
+    if (await confirm({ title: 'Delete this date?', message: FOR_GOOD, action: 'Delete' })) {
+      await attempt(history.remove(day));
+    }
+  }
+
+  const label = dayInFull(day);
+  const bin = <IconButton bare label={`Delete ${label}`} icon="trash-outline" onPress={remove} />;
+  return (
+    <View style={styles.date}>
+      <Group>
+        <Row label={label} trailing={bin} />
+      </Group>
+    </View>
+  );
+}
+
+const renderItem = ({ item }: ListRenderItemInfo<Day>): ReactElement => <DateRow day={item} />;
+
+export function HistoryScreen(): ReactElement {
+  const { history, attempt } = useApp();
+  const page = useAppState((state) => state.history);
+  useEffect(() => void attempt(history.load()), [history, attempt]);
+
+  return (
+    <Frame back>
+      <FlatList
+        {...useScrollProps()}
+        {...LIST_WINDOW}
+        data={page?.rows}
+        keyExtractor={String}
+        renderItem={renderItem}
+        ListHeaderComponent={Header}
+        onEndReached={() => page?.hasMore && attempt(history.loadMore())}
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({ date: { marginTop: space.s } });

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { selectHistoryDate, selectSinceLast } from '@/application/selectors';
+import { roughly } from '@/domain/sinceLast';
+
+import { Group } from '../../components/Group';
+import { Row } from '../../components/Row';
+import { useConfirm } from '../../components/sheet/useAsk';
+import { dayInFull } from '../../format';
+import { useApp, useAppState } from '../../hooks/useApp';
+
+export function LastConfessionGroup(): ReactElement {
+  const { settings, attempt } = useApp();
+  const { navigate } = useNavigation();
+  const confirm = useConfirm();
+  const keptDate = useAppState((state) => state.settings.lastConfessionMarkedAt);
+  const fromHistory = useAppState((state) => selectHistoryDate(state) !== null);
+  const hasEstimate = useAppState((state) => state.settings.manualEstimate !== null);
+  const estimate = useAppState((state) => {
+    const since = selectSinceLast(state);
+    return since && !since.exact ? roughly(since.days) : 'Not set';
+  });
+  const what = keptDate ? 'the kept date' : 'the estimate';
+
+  async function clear(): Promise<void> {
+    const message = 'The app will no longer count from it.';
+    if (await confirm({ title: `Clear ${what}?`, message, action: 'Clear' })) {
+      await attempt(settings.forgetLastConfession());
+    }
+  }
+
+  return (
+    <Group
+      caption="Last confession"
+      note="When you record a confession, that one date is kept, even with history off."
+    >
+      {keptDate && <Row label="Kept date" detail={dayInFull(keptDate)} />}
+      {fromHistory ? (
+        <Row label="Manual estimate" detail="Not used while your history holds dates" />
+      ) : (
+        <Row label="Manual estimate" detail={estimate} onPress={() => navigate('Estimate')} />
+      )}
+      {(keptDate || hasEstimate) && (
+        <Row label={`Clear ${what}`} tone="danger" trailing={null} onPress={clear} />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { selectRetention } from '@/application/selectors';
+import { expiredItems, RETENTIONS, type Retention } from '@/domain/retention';
+import { counted } from '@/domain/wording';
+
+import { Group } from '../../components/Group';
+import { ChoiceRow } from '../../components/Row';
+import { useConfirm } from '../../components/sheet/useAsk';
+import { useApp, useAppState } from '../../hooks/useApp';
+import { useGate } from '../../hooks/useGate';
+
+function RetentionRow({ retention }: { retention: Retention }): ReactElement {
+  const { settings, store, clock, attempt } = useApp();
+  const confirm = useConfirm();
+  const gate = useGate(RETENTIONS[retention]);
+  const chosen = useAppState(selectRetention) === retention;
+
+  async function choose(): Promise<void> {
+    const going = expiredItems(store.getState().kept, retention, clock.now()).length;
+    const confirmed =
+      going === 0 ||
+      (await confirm({
+        title: 'Keep items for less time?',
+        message: `${counted(going, 'confessed item')} will be deleted now.`,
+        action: `Delete ${counted(going, 'item')}`,
+      }));
+    if (confirmed) await attempt(settings.setRetention(retention));
+  }
+
+  return (
+    <ChoiceRow
+      label={RETENTIONS[retention].label}
+      chosen={chosen}
+      locked={gate.locked}
+      onPress={gate.guard(choose)}
+    />
+  );
+}
+
+export function RetentionGroup(): ReactElement {
+  return (
+    <Group
+      radio
+      caption="Confessed items"
+      note="Items still on your list are never deleted for you."
+    >
+      {(Object.keys(RETENTIONS) as Retention[]).map((retention) => (
+        <RetentionRow key={retention} retention={retention} />
+      ))}
+    </Group>
+  );
+}

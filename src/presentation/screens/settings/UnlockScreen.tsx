@@ -1,0 +1,81 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { failureMessage } from '@/application/failure';
+
+import { Button } from '../../components/Button';
+import { Group } from '../../components/Group';
+import { Icon, type IconName } from '../../components/Icon';
+import { Notice, Problem } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useApp } from '../../hooks/useApp';
+import { useGate } from '../../hooks/useGate';
+import { useTask } from '../../hooks/useTask';
+import type { ScreenProps } from '../../navigation/routes';
+
+const BENEFITS: [icon: IconName, label: string, detail: string][] = [
+  ['compass-outline', 'The complete examination', 'All eight sections'],
+  ['checkmark-done-outline', 'Guided Final Review', 'Your list, one item at a time'],
+  ['notifications-outline', 'Penance reminders', 'Discreet, and only on this device'],
+  ['book-outline', 'Private journal', 'Hidden until you tap'],
+  ['calendar-outline', 'History', 'Dates only, if you turn it on'],
+  ['time-outline', 'Longer keeping', 'Confessed items for 30 or 90 days, or until deleted'],
+];
+
+export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElement {
+  const { purchase, tell } = useApp();
+  const { locked } = useGate();
+  const [price, setPrice] = useState<string | null>(null);
+  const [priceProblem, setPriceProblem] = useState<string | null>(null);
+  const [asked, setAsked] = useState<'buy' | 'restore' | null>(null);
+  const task = useTask();
+
+  useEffect(() => {
+    purchase.product().then(
+      (product) => setPrice(product.price),
+      (error: unknown) => setPriceProblem(failureMessage(error)),
+    );
+  }, [purchase, asked]);
+
+  // Follows the entitlement and not the button, since a purchase can complete at any time.
+  useEffect(() => {
+    if (locked) return;
+    tell('Unlocked. Thank you.');
+    navigation.goBack();
+  }, [locked, navigation, tell]);
+
+  const action = (name: 'buy' | 'restore') => ({
+    waiting: task.busy && asked === name,
+    disabled: task.busy && asked !== name,
+    onPress() {
+      setAsked(name);
+      void task.run(purchase[name]);
+    },
+  });
+
+  const footer = (
+    <>
+      <Problem text={asked ? task.problem : priceProblem} />
+      {price && <Text variant="label" centred>{`${price}, once`}</Text>}
+      <Button label="Buy" {...action('buy')} />
+      <Button label="Restore" kind="text" {...action('restore')} />
+    </>
+  );
+
+  return (
+    <Page
+      back
+      title="Unlock"
+      intro="One purchase, for life. Your list, Confession Mode and the penance are always free."
+      footer={footer}
+    >
+      {purchase.caveat && <Notice icon="information-circle-outline" text={purchase.caveat} />}
+      <Group>
+        {BENEFITS.map(([icon, label, detail]) => (
+          <Row key={label} label={label} detail={detail} leading={<Icon name={icon} />} />
+        ))}
+      </Group>
+    </Page>
+  );
+}

@@ -1,0 +1,59 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { RootSiblingParent } from 'react-native-root-siblings';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { Application } from '@/application/createApp';
+
+import { ICON_FONT } from '../components/Icon';
+import { layout } from '../components/layout';
+import { AppContext, useApp, useAppState } from '../hooks/useApp';
+import { DARK, LIGHT } from '../theme/colours';
+import { FONTS } from '../theme/typography';
+import { ThemeContext } from '../theme/useTheme';
+import { Cover } from './Cover';
+import { Entrance } from './Entrance';
+import { ErrorBoundary } from './ErrorBoundary';
+import { Toaster } from './Toaster';
+
+function ThemedShell(): ReactElement {
+  const { device } = useApp();
+  const theme = useColorScheme() === 'dark' ? DARK : LIGHT;
+  const outerTheme = useAppState((state) => state.inConfession) ? DARK : theme;
+  const [fontsLoaded, fontError] = useFonts({ ...FONTS, ...ICON_FONT });
+  const opened = useAppState((state) => state.status !== 'opening');
+  // If a font fails, the system's own is better than no app.
+  const ready = opened && (fontsLoaded || fontError !== null);
+
+  useEffect(() => device.setBackdrop(outerTheme.colours.page), [device, outerTheme]);
+  useEffect(() => {
+    if (ready) device.hideSplash();
+  }, [device, ready]);
+
+  return (
+    <ThemeContext value={outerTheme}>
+      <StatusBar style="auto" />
+      <View role="main" style={layout.fill}>
+        <RootSiblingParent>
+          <ThemeContext value={theme}>
+            <ErrorBoundary>{ready && <Entrance />}</ErrorBoundary>
+          </ThemeContext>
+          {ready && <Toaster />}
+        </RootSiblingParent>
+      </View>
+      <Cover />
+    </ThemeContext>
+  );
+}
+
+export function Shell({ app }: { app: Application }): ReactElement {
+  return (
+    <AppContext value={app}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemedShell />
+      </SafeAreaProvider>
+    </AppContext>
+  );
+}

@@ -1,0 +1,51 @@
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+
+export const FONTS = { Nunito_600SemiBold, Nunito_700Bold, Nunito_800ExtraBold };
+
+interface Face {
+  family: keyof typeof FONTS;
+  size: number;
+  line: number;
+  /** How far the system's text size may enlarge it. Unset means without limit. */
+  maxScale?: number;
+}
+
+const FACES = {
+  figure: { family: 'Nunito_800ExtraBold', size: 44, line: 52, maxScale: 1.3 },
+  title: { family: 'Nunito_800ExtraBold', size: 28, line: 34, maxScale: 1.5 },
+  heading: { family: 'Nunito_700Bold', size: 22, line: 28, maxScale: 1.75 },
+  large: { family: 'Nunito_600SemiBold', size: 22, line: 32 },
+  label: { family: 'Nunito_700Bold', size: 17, line: 22 },
+  body: { family: 'Nunito_600SemiBold', size: 17, line: 24 },
+  detail: { family: 'Nunito_600SemiBold', size: 15, line: 21 },
+  note: { family: 'Nunito_600SemiBold', size: 13, line: 18 },
+  tab: { family: 'Nunito_700Bold', size: 11, line: 14, maxScale: 1.15 },
+} satisfies Record<string, Face>;
+
+export type Variant = keyof typeof FACES;
+
+export function maxScaleOf(variant: Variant): number | undefined {
+  return (FACES[variant] as Face).maxScale;
+}
+
+/** A phone scales points by its text size. A browser does that only for lengths in rem. */
+function length(points: number, maxScale?: number): number {
+  if (Platform.OS !== 'web') return points;
+  const rem = `${points / 16}rem`;
+  return (maxScale ? `min(${rem}, ${points * maxScale}px)` : rem) as unknown as number;
+}
+
+function styleOf({ family, size, line, maxScale }: Face): TextStyle {
+  return {
+    fontFamily: family,
+    fontSize: length(size, maxScale),
+    lineHeight: length(line, maxScale),
+  };
+}
+
+export const typeStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(FACES).map(([name, face]) => [name, styleOf(face)])),
+) as Record<Variant, TextStyle>;
