@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
-import { space } from '../theme/scales';
+import { size, space } from '../theme/scales';
 import { Frame, useScrollProps, type FrameProps } from './Frame';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -18,7 +18,7 @@ interface TitleProps {
 export function Title({ title, caption, intro, action }: TitleProps): ReactElement {
   return (
     <View style={styles.title}>
-      <View style={layout.row}>
+      <View style={[layout.row, styles.line]}>
         <View style={layout.fill}>
           {caption && (
             <Text variant="note" tone="dim">
@@ -60,5 +60,6 @@ export function Page({ back, footer, overTabs, children, ...title }: PageProps):
 }
 
 const styles = StyleSheet.create({
-  title: { paddingTop: space.m, paddingBottom: space.xs, gap: space.xs },
+  title: { paddingTop: space.m, paddingBottom: space.xs },
+  line: { minHeight: size.target },
 });

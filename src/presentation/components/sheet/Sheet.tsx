@@ -14,6 +14,7 @@ import { useBackKey } from '../../hooks/useBackKey';
 import { corner, MOTION_MS, size, space } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 import { Button } from '../Button';
+import { layout } from '../layout';
 import { Text } from '../Text';
 import { focusHeading } from './focus';
 import type { Question } from './useAsk';
@@ -42,6 +43,8 @@ export function Sheet({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const translateY = useRise();
+  // This keeps a confirmation's Delete from landing under the thumb that chose Delete in a menu.
+  const sideBySide = options.length === 1;
 
   const dismiss = useCallback(() => {
     onClose();
@@ -65,23 +68,25 @@ export function Sheet({
             {title}
           </Text>
           {message && (
-            <Text tone="dim" centred style={styles.message}>
+            <Text tone="dim" centred>
               {message}
             </Text>
           )}
-          {options.map(({ label, kind = 'text', onChosen }) => (
-            <Button
-              key={label}
-              label={label}
-              kind={kind}
-              style={kind !== 'filled' && styles.outlined}
-              onPress={() => {
-                onClose();
-                onChosen();
-              }}
-            />
-          ))}
-          <Button label={cancel} kind="tinted" onPress={dismiss} />
+          <View style={sideBySide ? [layout.wrap, styles.cancelFirst] : styles.stacked}>
+            {options.map(({ label, kind = 'text', onChosen }) => (
+              <Button
+                key={label}
+                label={label}
+                kind={kind}
+                style={[layout.grow, kind !== 'filled' && styles.outlined]}
+                onPress={() => {
+                  onClose();
+                  onChosen();
+                }}
+              />
+            ))}
+            <Button label={cancel} kind="tinted" style={layout.grow} onPress={dismiss} />
+          </View>
         </ScrollView>
       </Animated.View>
     </View>
@@ -108,7 +113,8 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: corner.full,
     backgroundColor: colours.line,
   },
-  content: { padding: space.l, gap: space.s },
-  message: { marginBottom: space.s },
+  content: { padding: space.l, gap: space.m },
+  stacked: { gap: space.s },
+  cancelFirst: { flexDirection: 'row-reverse' },
   outlined: { borderWidth: 1, borderColor: colours.line },
 }));

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { useApp } from '../../hooks/useApp';
 import { ThemeContext } from '../../theme/useTheme';
 import { layout, outOfReach } from '../layout';
 import { rememberFocus } from './focus';
@@ -14,12 +15,17 @@ interface Open {
 
 /** Draws sheets in the app's own tree. A `Modal` or `Alert` would sit above the privacy cover. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const { reveal } = useApp();
   const [open, setOpen] = useState<Open | null>(null);
 
-  const show = useCallback((question: ThemedQuestion) => {
-    setOpen({ question, restoreFocus: rememberFocus() });
-    Keyboard.dismiss();
-  }, []);
+  const show = useCallback(
+    (question: ThemedQuestion) => {
+      setOpen({ question, restoreFocus: rememberFocus() });
+      reveal.mask();
+      Keyboard.dismiss();
+    },
+    [reveal],
+  );
 
   const close = useCallback(() => {
     setOpen(null);

@@ -51,7 +51,7 @@ function renderItem({ item, index }: ListRenderItemInfo<ActiveItem>): ReactEleme
 function stayPut(): void {}
 
 export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode'>): ReactElement {
-  const { clock, reveal } = useApp();
+  const { clock } = useApp();
   const ask = useAsk();
   const items = useAppState((state) => state.active);
   useAwake();
@@ -63,7 +63,6 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
   }
 
   function leave(): void {
-    reveal.mask();
     ask({
       title: 'Did you make your confession?',
       options: [

@@ -63,15 +63,9 @@ export function FinalReviewScreen({ route, navigation }: ScreenProps<'FinalRevie
     await list.finishReview(removed);
     navigation.replace('ConfessionMode');
   }
-  const footer = (
-    <>
-      <Problem text={task.problem} />
-      {stepBack}
-      <Button label="Continue to Confession Mode" onPress={() => task.run(finish)} />
-    </>
-  );
+  // Continue stands away from Keep and Remove, so that a tap too many applies nothing.
   return (
-    <Page back title="Final Review" intro={place} footer={footer}>
+    <Page back title="Final Review" intro={place} footer={stepBack}>
       <Card>
         <Text variant="heading">{`${counted(items.length - going, 'item')} kept`}</Text>
         <Text tone="dim">
@@ -80,6 +74,8 @@ export function FinalReviewScreen({ route, navigation }: ScreenProps<'FinalRevie
             : `${counted(going, 'item')} will be deleted for good when you continue.`}
         </Text>
       </Card>
+      <Problem text={task.problem} />
+      <Button label="Continue to Confession Mode" onPress={() => task.run(finish)} />
     </Page>
   );
 }

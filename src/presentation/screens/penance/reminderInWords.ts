@@ -12,6 +12,6 @@ export function reminderInWords(
 ): string {
   const time = `around ${clockReading(at, uses24Hours)}`;
   return daily
-    ? `Reminder each day ${time}, next ${onDay(day, today)}`
+    ? `Reminder each day ${time}, next one ${onDay(day, today)}`
     : `Reminder ${onDay(day, today)} ${time}`;
 }
