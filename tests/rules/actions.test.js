@@ -1,0 +1,39 @@
+import { momentAt } from '@/domain/reminderTime';
+
+import { dump, startHeadless } from '../support/headless';
+
+test('the actions themselves refuse what a free user has not unlocked', async () => {
+  const app = await startHeadless();
+  const before = dump();
+  for (const attempt of [
+    () => app.addEntry('', 'Words'),
+    () => app.journal.load(),
+    () => app.journal.read('id'),
+    () => app.journal.remove('id'),
+    () => app.reveal.toggleEntry('key', 'id'),
+    () => app.history.load(),
+    () => app.history.clear(),
+    () => app.list.finishReview([]),
+    () => app.settings.setHistoryEnabled(true),
+    () => app.settings.setRetention('days30'),
+    () => app.settings.setRetention('untilDeleted'),
+    () => app.addPenance({ text: 'Words', remind: true, newTime: momentAt(Date.now() + 1e7) }),
+  ]) {
+    await expect(attempt()).rejects.toThrow('part of the lifetime unlock');
+  }
+  expect(dump()).toEqual(before);
+});
+
+test('the list holds 1,000 items, and refuses the next', async () => {
+  const app = await startHeadless();
+  for (let count = 0; count < 1000; count++) await app.addItem('Words');
+  await expect(app.addItem('One more')).rejects.toThrow('it holds 1,000 items');
+  expect(dump().listItems).toHaveLength(1000);
+});
+
+test('writes begun together are done in order, and one that is refused spoils no other', async () => {
+  const app = await startHeadless();
+  const results = await Promise.allSettled(['a', '', 'b', 'c'].map(app.addItem));
+  expect(results.map(({ status }) => status === 'fulfilled')).toEqual([true, false, true, true]);
+  expect(dump().listItems.map(({ text, position }) => text + position)).toEqual(['a1', 'b2', 'c3']);
+});

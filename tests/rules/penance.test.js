@@ -1,0 +1,64 @@
+import { DAY, HOUR, MINUTE } from '@/domain/day';
+import { blankPenance, edited } from '@/domain/penanceForm';
+import { NO_PRAYERS } from '@/domain/prayers';
+import { planReminders } from '@/domain/reminderPlan';
+import { inOneHour, momentAt, momentOn } from '@/domain/reminderTime';
+
+import { at, form } from '../support/headless';
+
+let ids = 0;
+const edit = (change, stored) =>
+  edited({ ...blankPenance('id', '2027-01-06'), ...stored }, form({ text: 'Words', ...change }), {
+    now: Date.now(),
+    mayNotify: true,
+    newId: () => `n${ids++}`,
+  });
+const reminded = (ahead, days = 1) =>
+  edit({ days, remind: true, newTime: momentAt(Date.now() + ahead) });
+
+test('exactly five minutes ahead is enough, and a millisecond less is not', () => {
+  expect(reminded(5 * MINUTE).reminder.time).toBe('12:05');
+  expect(() => reminded(5 * MINUTE - 1)).toThrow('at least 5 minutes');
+});
+
+test.each([
+  [{ days: 41 }, {}, '2 to 40 days'],
+  [{ prayers: { ...NO_PRAYERS, decade: 21 } }, {}, 'up to 20'],
+  [{ days: 3 }, { days: 9, marks: 3 }, 'already marked 3 days'],
+  [{ remind: true, newTime: momentOn('', '09:00') }, {}, 'both a day and a time'],
+])('%j is refused', (change, stored, cause) => {
+  expect(() => edit(change, stored)).toThrow(cause);
+});
+
+test('a daily reminder must begin within the 7 days that are ever scheduled', () => {
+  expect(() => reminded(8 * DAY, 9)).toThrow('within 7 days');
+  expect(() => edit({ days: 9, remind: true }, reminded(8 * DAY))).toThrow('within 7 days');
+});
+
+test('changing the prayers starts Pray now again, and changing the words does not', () => {
+  const stored = { prayers: { ...NO_PRAYERS, hailMary: 5 }, place: 4 };
+  expect(edit({ prayers: stored.prayers }, stored).place).toBe(4);
+  expect(edit({ prayers: { ...NO_PRAYERS, hailMary: 2 } }, stored).place).toBe(0);
+});
+
+test('"In 1 hour" is an hour even while the clocks go back', () => {
+  const now = at('2027-11-07T01:30-04:00');
+  expect(inOneHour(now).at).toBe(now + HOUR);
+});
+
+test('after travel a daily reminder keeps its clock time, and a single one its instant', () => {
+  const penances = [reminded(8 * HOUR), reminded(8 * HOUR, 5)];
+  global.setTimeZone('Europe/Rome');
+  const [single, daily] = planReminders(penances, Date.now()).pending;
+  expect([single.at, daily.at]).toEqual(
+    ['2027-01-06T20:00-05:00', '2027-01-06T20:00+01:00'].map(at),
+  );
+});
+
+test('at most 60 are pending: single ones first, however far off, then the soonest', () => {
+  const daily = Array.from({ length: 19 }, (_, n) => reminded(HOUR + n * MINUTE, 30));
+  const { pending } = planReminders([...daily, reminded(90 * DAY)], Date.now());
+  expect(pending).toHaveLength(60);
+  expect(pending[0].at).toBe(Date.now() + 90 * DAY);
+  expect(pending[59].at).toBe(at('2027-01-09T13:01'));
+});

@@ -1,0 +1,273 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { DAY } from '@/domain/day';
+
+import { dump } from '../support/headless';
+import {
+  addItem,
+  awayFor,
+  becomes,
+  control,
+  controls,
+  happen,
+  launchUnlocked,
+  launchWith,
+  maskedRows,
+  restart,
+  revealedList,
+  settle,
+  skip,
+  tap,
+  title,
+  valueOf,
+  visibleText,
+  wholeTree,
+  write,
+} from '../support/phone';
+import { disk } from '../support/standIns/sqlite';
+import { system } from '../support/standIns/system';
+
+const fill = async (app) => {
+  for (const words of ['Alpha', 'Beta', 'Gamma']) await app.addItem(words);
+};
+
+function holdReads() {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  disk.beforeStatement = (source) => source.startsWith('SELECT text') && held;
+  return () => happen(release);
+}
+
+describe('masking', () => {
+  beforeEach(async () => {
+    await launchWith(fill);
+    await tap('My List');
+  });
+
+  test('one item shows at a time, with a light haptic', async () => {
+    await tap('Item 1', 'Item 2');
+    expect(wholeTree()).not.toContain('Alpha');
+    expect(visibleText()).toContain('Beta');
+    expect(system.haptics).toEqual(['light', 'light']);
+  });
+
+  test.each([
+    ['a second tap', () => tap('Alpha')],
+    ['changing tab', () => tap('Home')],
+    ['opening another screen', () => tap('Confession Mode')],
+    ['opening a sheet', () => tap('Actions for Item 2')],
+    ['the app going inactive', () => becomes('inactive')],
+  ])('%s masks it again', async (_, event) => {
+    await tap('Item 1');
+    expect(wholeTree()).toContain('Alpha');
+    await event();
+    expect(wholeTree()).not.toContain('Alpha');
+  });
+
+  test('a slow reveal shows nothing once the app has been left', async () => {
+    const release = holdReads();
+    await tap('Item 1');
+    await becomes('background');
+    await release();
+    expect(wholeTree()).not.toContain('Alpha');
+  });
+});
+
+describe('the editor', () => {
+  test('items added on three days, with a restart between each, are all there in order', async () => {
+    await launchWith();
+    for (const words of ['Monday', 'Tuesday', 'Wednesday']) {
+      await tap('My List');
+      await addItem(words);
+      skip(DAY);
+      await restart();
+    }
+    await tap('My List');
+    expect(await revealedList()).toEqual(['Monday', 'Tuesday', 'Wednesday']);
+  });
+
+  test('opened and left before a slow read returns, it leaves the text unchanged', async () => {
+    await launchWith(fill);
+    const before = dump();
+    await tap('My List', 'Actions for Item 1');
+    const release = holdReads();
+    await tap('Edit');
+    expect(controls('Save')).toEqual([]);
+    await tap('Back');
+    await release();
+    expect(dump()).toEqual(before);
+  });
+
+  test('blank and over-long text is refused by name, and the draft and the original stay', async () => {
+    await launchWith(fill);
+    await tap('My List', 'Actions for Item 1', 'Edit');
+    await write(' \n\t\u200b ');
+    await tap('Save');
+    expect(visibleText()).toContain('cannot be empty');
+
+    await write('🙏'.repeat(501));
+    expect(visibleText()).toContain('501 / 500, too long');
+    await tap('Save');
+    const message = 'The item is too long: the limit is 500 characters, and this has 501.';
+    expect(visibleText()).toContain(message);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message);
+    expect(valueOf('In your own words')).toBe('🙏'.repeat(501));
+    expect(dump().listItems[0].text).toBe('Alpha');
+
+    await write('🙏'.repeat(500));
+    await tap('Save');
+    expect(dump().listItems[0].text).toBe('🙏'.repeat(500));
+  });
+
+  test('a 5 MB paste is turned away with the limit named, and what was typed stays', async () => {
+    await launchWith();
+    await tap('Add to my list');
+    await write('Typed first');
+    await write('x'.repeat(5_000_000));
+    expect(visibleText()).toContain('far too long, so it was not added. The limit is 500');
+    expect(valueOf('In your own words')).toBe('Typed first');
+  });
+
+  test('a double tap on Save makes one item', async () => {
+    await launchWith();
+    await tap('Add to my list');
+    await write('Once');
+    const save = control('Save');
+    await happen(() => [fireEvent.press(save), fireEvent.press(save)]);
+    expect(dump().listItems).toHaveLength(1);
+  });
+
+  test('a full disk says why and keeps the words, which save once there is room', async () => {
+    await launchWith();
+    await tap('Add to my list');
+    disk.setFull(true);
+    await write('Not to be lost');
+    await tap('Save');
+    expect(visibleText()).toContain('storage is full');
+    expect(valueOf('In your own words')).toBe('Not to be lost');
+
+    disk.setFull(false);
+    await tap('Save');
+    expect(dump().listItems).toMatchObject([{ text: 'Not to be lost' }]);
+  });
+
+  test('leaving with changes asks first, and leaving without does not', async () => {
+    await launchWith();
+    await tap('Add to my list', 'Cancel');
+    expect(title()).toBe('Peace be with you');
+    await tap('Add to my list');
+    await write('Half a thought');
+    await tap('Cancel', 'Keep editing');
+    expect(valueOf('In your own words')).toBe('Half a thought');
+    await tap('Cancel', 'Discard');
+    expect(title()).toBe('Peace be with you');
+    expect(dump().drafts).toEqual([]);
+  });
+
+  test('a draft outlasts the app being killed, and My List points to it without showing it', async () => {
+    await launchWith();
+    await tap('Add to my list');
+    await write('Half a thought');
+    await restart();
+    await tap('My List');
+    expect(wholeTree()).not.toContain('Half a thought');
+    await tap('Open the draft');
+    expect(valueOf('In your own words')).toBe('Half a thought');
+  });
+
+  test('from a prompt it opens empty, links the prompt, and returns to the same place', async () => {
+    await launchWith((app) => app.drafts.keep({ kind: 'item' }, { text: 'Old', promptId: null }));
+    await tap('My List', 'Prepare', 'Family', 'Have I neglected someone who depends on me?');
+    await tap('Add to my list');
+    expect(valueOf('In your own words')).toBe('');
+    await write('My own words');
+    await tap('Save');
+    expect(visibleText()).toContain('being tired is not neglect');
+    expect(dump().listItems).toMatchObject([{ text: 'My own words', promptId: 'family.care' }]);
+  });
+});
+
+describe('arranging', () => {
+  const drop = (from, to) =>
+    happen(() => screen.UNSAFE_getByType(ReorderableList).props.onReorder({ from, to }));
+
+  test('the menu and a drag both reorder, and the order is stored', async () => {
+    await launchWith(fill);
+    await tap('My List', 'Actions for Item 3', 'Move up');
+    await drop(0, 2);
+    await restart();
+    await tap('My List');
+    expect(await revealedList()).toEqual(['Gamma', 'Beta', 'Alpha']);
+  });
+
+  test('a drag that cannot be stored goes back, and the person is told', async () => {
+    await launchWith(fill);
+    await tap('My List');
+    disk.beforeStatement = (source) => source === 'COMMIT' && Promise.reject(new Error('I/O'));
+    await drop(0, 2);
+    await settle(10);
+    expect(visibleText()).toContain('nothing was changed');
+    expect(await revealedList()).toEqual(['Alpha', 'Beta', 'Gamma']);
+  });
+
+  test('deleting is confirmed first', async () => {
+    await launchWith(fill);
+    await tap('My List', 'Actions for Item 2', 'Delete', 'Cancel');
+    expect(maskedRows()).toBe(3);
+    await tap('Actions for Item 2', 'Delete', 'Delete');
+    expect(await revealedList()).toEqual(['Alpha', 'Gamma']);
+  });
+});
+
+describe('Mark all confessed', () => {
+  test('by default it says that it deletes at once, and does', async () => {
+    await launchWith(fill);
+    await tap('My List', 'Mark all confessed');
+    expect(visibleText()).toContain('This deletes 3 items at once');
+    await tap('Delete 3 items');
+    expect(dump().listItems).toEqual([]);
+  });
+
+  test('kept items stand apart, and go on the day shown even after an edit', async () => {
+    await launchWith(async (app) => {
+      await app.settings.setRetention('days7');
+      await app.addItem('Alpha');
+    });
+    await tap('My List', 'Mark all confessed', 'Mark confessed');
+    expect(visibleText()).toContain('Confessed\nWill be deleted on January 13, 2027');
+    await tap('Home');
+    expect(visibleText()).toContain('My List\nNo items');
+
+    await awayFor(6 * DAY);
+    await tap('My List', 'Actions for Confessed item 1', 'Edit');
+    await write('Edited');
+    await tap('Save');
+    await awayFor(DAY + 1);
+    expect(dump().listItems).toEqual([]);
+  });
+});
+
+describe('the Final Review', () => {
+  test('is locked for a free user', async () => {
+    await launchWith(fill);
+    await tap('My List', 'Final Review');
+    expect(title()).toBe('Unlock');
+  });
+
+  test('masks each item, steps back, and removes nothing until the summary is confirmed', async () => {
+    await launchUnlocked(fill);
+    await tap('My List', 'Final Review');
+    expect(wholeTree()).not.toContain('Alpha');
+    await tap('Item 1', 'Remove');
+    expect(wholeTree()).not.toMatch(/Alpha|Beta/);
+    await tap('Previous item', 'Keep', 'Remove', 'Keep');
+    expect(visibleText()).toContain('2 items kept\n1 item will be deleted');
+    expect(dump().listItems).toHaveLength(3);
+
+    await tap('Continue to Confession Mode');
+    expect(title()).toBe('Bless me, Father, for I have sinned.');
+    expect(await revealedList()).toEqual(['Alpha', 'Gamma']);
+  });
+});

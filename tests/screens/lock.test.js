@@ -1,0 +1,159 @@
+import { MINUTE } from '@/domain/day';
+
+import { dump, seed } from '../support/headless';
+import {
+  awayFor,
+  becomes,
+  control,
+  happen,
+  launch,
+  launchUnlocked,
+  launchWith,
+  pressBack,
+  skip,
+  tap,
+  title,
+  type,
+  valueOf,
+  visibleText,
+  wholeTree,
+} from '../support/phone';
+import { authentication, SecurityLevel } from '../support/standIns/authentication';
+import { notifications } from '../support/standIns/notifications';
+
+const LOCKED = 'The app is locked';
+
+async function withLock(app) {
+  await app.addItem('A secret item');
+  await app.addPenance({ text: 'A secret penance' });
+  await app.lock.setEnabled(true);
+  authentication.prompts = 0;
+}
+
+async function launchRefused() {
+  await seed(withLock);
+  authentication.answer = 'cancel';
+  await launch();
+}
+
+test('a cold start prompts once, and failure keeps the lock screen up', async () => {
+  await launchRefused();
+  expect(visibleText()).toContain(LOCKED);
+  expect(authentication.prompts).toBe(1);
+  authentication.answer = 'reject';
+  await tap('Open');
+  expect(visibleText()).toContain(LOCKED);
+  authentication.answer = 'pass';
+  await tap('Open');
+  expect(title()).toBe('Peace be with you');
+});
+
+test('locked, no note is in the view tree or the accessibility tree', async () => {
+  await launchWith(withLock);
+  await tap('Penance', 'My List', 'Item 1');
+  expect(wholeTree()).toMatch(/secret item[^]*secret penance/);
+  authentication.answer = 'cancel';
+  await awayFor(2 * MINUTE);
+  expect(visibleText()).toContain(LOCKED);
+  expect(wholeTree()).not.toMatch(/secret|penance|confession/i);
+});
+
+test('cancel, Back and a reminder tap leave it locked, and the tap waits behind it', async () => {
+  await launchRefused();
+  await pressBack();
+  await happen(notifications.tap);
+  await awayFor(1000);
+  expect(visibleText()).toContain(LOCKED);
+  authentication.answer = 'pass';
+  await tap('Open');
+  expect(title()).toBe('Penance');
+});
+
+test.each([
+  ['just under two minutes away', () => awayFor(2 * MINUTE - 1), false],
+  ['two minutes away', () => awayFor(2 * MINUTE), true],
+  ['a clock set backwards', () => awayFor(-1000), true],
+  [
+    'ten minutes inactive but not away',
+    async () => {
+      await becomes('inactive');
+      skip(10 * MINUTE);
+      await becomes('active');
+    },
+    false,
+  ],
+])('after %s', async (_, event, locks) => {
+  await launchWith(withLock);
+  authentication.answer = 'cancel';
+  await event();
+  expect(visibleText().includes(LOCKED)).toBe(locks);
+});
+
+test('a slow prompt neither locks again nor asks twice', async () => {
+  await seed(withLock);
+  authentication.minutesTaken = 3;
+  await launch();
+  expect(title()).toBe('Peace be with you');
+  expect(authentication.prompts).toBe(1);
+});
+
+test('with fingerprints removed the passcode opens it; with no passcode it says to set one', async () => {
+  await launchRefused();
+  Object.assign(authentication, { answer: 'pass', level: SecurityLevel.NONE });
+  await tap('Open');
+  expect(visibleText()).toContain('no longer has a passcode');
+  authentication.level = SecurityLevel.SECRET;
+  await tap('Open');
+  expect(title()).toBe('Peace be with you');
+});
+
+test('a passcode-only phone can turn it on, and turning it off needs the passcode too', async () => {
+  authentication.level = SecurityLevel.SECRET;
+  await launchWith();
+  await tap('Settings', 'App lock');
+  expect(control('App lock')).toBeChecked();
+  authentication.answer = 'cancel';
+  await tap('App lock');
+  expect(visibleText()).toContain('the lock is unchanged');
+  expect(dump().settings[0].appLock).toBe(1);
+});
+
+test('with no passcode or biometric the toggle is disabled, with the reason', async () => {
+  authentication.level = SecurityLevel.NONE;
+  await launchWith();
+  await tap('Settings');
+  expect(control('App lock')).toBeDisabled();
+  expect(visibleText()).toContain('The lock needs a phone with a passcode');
+});
+
+test.each([
+  ['item', ['Add to my list'], 'In your own words'],
+  ['journal', ['Journal', 'New entry'], 'Entry'],
+  ['penance', ['Penance', 'Add penance'], 'In your own words'],
+  ['After Confession', ['I went to confession'], 'In your own words'],
+])(
+  '400 characters in the %s editor outlast 3 minutes away and a failure',
+  async (_, taps, field) => {
+    const words = 'A thought.'.repeat(40);
+    await launchUnlocked(withLock);
+    await tap(...taps);
+    await type(field, words);
+    authentication.answer = 'cancel';
+    await awayFor(3 * MINUTE);
+    expect(wholeTree()).not.toContain('A thought');
+    authentication.answer = 'pass';
+    await tap('Open');
+    expect(valueOf(field)).toBe(words);
+  },
+);
+
+test('unlocking returns to Confession Mode, whatever reminder was tapped meanwhile', async () => {
+  await launchWith(withLock);
+  await tap('Confession Mode');
+  authentication.answer = 'cancel';
+  await awayFor(3 * MINUTE);
+  await happen(notifications.tap);
+  authentication.answer = 'pass';
+  await tap('Open');
+  expect(title()).toBe('Bless me, Father, for I have sinned.');
+});

@@ -1,0 +1,239 @@
+import { Linking } from 'react-native';
+
+import { DAY, HOUR, MINUTE } from '@/domain/day';
+import { momentOn } from '@/domain/reminderTime';
+
+import { at, dump, seed } from '../support/headless';
+import {
+  awayFor,
+  control,
+  controls,
+  happen,
+  holdDone,
+  kill,
+  launch,
+  launchUnlocked,
+  launchWith,
+  pick,
+  restart,
+  settle,
+  skip,
+  tap,
+  title,
+  valueOf,
+  visibleText,
+  write,
+} from '../support/phone';
+import { notifications } from '../support/standIns/notifications';
+import { system } from '../support/standIns/system';
+
+async function beginPenance() {
+  await launchUnlocked();
+  await tap('Penance', 'Add penance');
+  await write('A kindness');
+}
+
+async function withReminderAtOne(change) {
+  notifications.permission = 'granted';
+  const newTime = momentOn('2027-01-06', '13:00');
+  await launchUnlocked((app) =>
+    app.addPenance({ text: 'A kindness', remind: true, newTime, ...change }),
+  );
+}
+
+async function oneOClockComes() {
+  await settle(HOUR);
+  await happen(notifications.deliverDue);
+}
+
+describe('setting one', () => {
+  test('it is off by default, and permission is asked only when it is turned on', async () => {
+    await beginPenance();
+    expect(control('Remind me')).not.toBeChecked();
+    expect(notifications.requests).toEqual([]);
+    await tap('Remind me');
+    expect(notifications.requests).toEqual([
+      { ios: expect.objectContaining({ allowBadge: false }) },
+    ]);
+  });
+
+  test.each([
+    ['In 1 hour', '2027-01-06T13:00'],
+    ['This evening', '2027-01-06T19:00'],
+    ['Tomorrow morning', '2027-01-07T09:00'],
+  ])('"%s" is due at %s', async (preset, local) => {
+    await beginPenance();
+    await tap('Remind me', preset, 'Save');
+    expect(notifications.times()).toEqual([at(local)]);
+  });
+
+  test('a preset that is too near is not offered, and times follow a 24-hour phone', async () => {
+    system.uses24Hours = true;
+    jest.setSystemTime(at('2027-01-06T18:56'));
+    await beginPenance();
+    await tap('Remind me');
+    expect(controls('This evening')).toEqual([]);
+    await pick('Reminder day', '2027-02-20T12:00');
+    await tap('Save');
+    expect(visibleText()).toContain('Reminder on February 20, 2027 around 19:56');
+  });
+
+  test('the five minutes are checked at Save, and a reminder needs a penance', async () => {
+    await beginPenance();
+    await tap('Remind me');
+    await pick('Reminder time', '2027-01-06T12:05');
+    await settle(1000);
+    await tap('Save');
+    expect(visibleText()).toContain('too near. A reminder must be at least 5 minutes ahead');
+    await tap('In 1 hour');
+    await write('');
+    await tap('Save');
+    expect(visibleText()).toContain('A reminder needs a penance');
+    expect(dump().penances).toEqual([]);
+  });
+
+  test('editing only the words never trips that rule', async () => {
+    await withReminderAtOne();
+    await settle(58 * MINUTE);
+    await tap('Penance', 'Edit penance');
+    await write('Two kindnesses');
+    await tap('Save');
+    expect(title()).toBe('Penance');
+    expect(notifications.times()).toEqual([at('2027-01-06T13:00')]);
+  });
+
+  test('the permission dialog outlasts the chosen time: the person is told, and nothing is dropped', async () => {
+    let allow;
+    notifications.answer = new Promise((resolve) => (allow = resolve));
+    await beginPenance();
+    await tap('Remind me');
+    skip(2 * HOUR);
+    await happen(() => allow('granted'));
+    await tap('Save');
+    expect(visibleText()).toContain('That time has gone by');
+    expect(valueOf('In your own words')).toBe('A kindness');
+    await tap('Tomorrow morning', 'Save');
+    expect(notifications.times()).toEqual([at('2027-01-07T09:00')]);
+  });
+
+  test('New York, 13 March 2027, daily at 20:00: it is due at 20:00 on the 14th and the 15th', async () => {
+    jest.setSystemTime(at('2027-03-13T10:00'));
+    await beginPenance();
+    await tap('Each day', 'Remind me');
+    await pick('Reminder time', '2027-03-13T20:00');
+    await tap('Save');
+    expect(notifications.times().slice(0, 3)).toEqual(
+      ['2027-03-13T20:00-05:00', '2027-03-14T20:00-04:00', '2027-03-15T20:00-04:00'].map(at),
+    );
+    expect(notifications.pending.size).toBe(7);
+  });
+
+  test('for a free user it is locked, opens Unlock, and returns to the draft', async () => {
+    await launchWith();
+    await tap('Penance', 'Add penance');
+    await write('A kindness');
+    await tap('Remind me', 'Buy');
+    expect(valueOf('In your own words')).toBe('A kindness');
+    await tap('Remind me', 'Save');
+    expect(notifications.pending.size).toBe(1);
+  });
+});
+
+describe('when the phone says no', () => {
+  test('the notice links to settings, and goes on return from them', async () => {
+    notifications.answer = 'denied';
+    await beginPenance();
+    await tap('Remind me', 'Open settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+    notifications.permission = 'granted';
+    await awayFor(5000);
+    expect(visibleText()).not.toContain('Notifications are off');
+    await tap('Save');
+    expect(notifications.pending.size).toBe(1);
+  });
+
+  test('permission withdrawn later shows on the card, and the reminder returns with it', async () => {
+    await withReminderAtOne();
+    notifications.permission = 'denied';
+    await awayFor(5000);
+    await tap('Penance');
+    expect(visibleText()).toContain('Notifications are off');
+    notifications.permission = 'granted';
+    await awayFor(5000);
+    expect(notifications.times()).toEqual([at('2027-01-06T13:00')]);
+  });
+
+  test('if scheduling fails the penance is saved, the person is told, and it is tried again', async () => {
+    await beginPenance();
+    notifications.failing = true;
+    await tap('Remind me', 'Save');
+    await settle(10);
+    expect(visibleText()).toContain('The penance is saved, but its reminder could not be set.');
+    expect(visibleText()).toMatch(/A kindness\nThe reminder could not be set/);
+    notifications.failing = false;
+    await awayFor(5000);
+    expect(visibleText()).toContain('Reminder today around 1:00 PM');
+    expect(notifications.pending.size).toBe(1);
+  });
+
+  test('after a force stop, the next launch sets the alarm again', async () => {
+    await withReminderAtOne();
+    await kill();
+    notifications.forceStop();
+    await launch();
+    await oneOClockComes();
+    expect(notifications.tray.size).toBe(1);
+  });
+});
+
+describe('when its time comes', () => {
+  test('nothing is delivered: the penance still shows, and offers "Remind me again"', async () => {
+    await withReminderAtOne();
+    await awayFor(DAY);
+    expect(visibleText()).toContain('Penance\nOpen');
+    await tap('Penance');
+    expect(visibleText()).toContain('A kindness');
+    await tap('Remind me again', 'This evening');
+    expect(notifications.times()).toEqual([at('2027-01-07T19:00')]);
+  });
+
+  test.each([
+    ['Mark done', ['Mark done']],
+    ['deleting', ['Delete penance', 'Delete']],
+    ['turning it off', ['Edit penance', 'Remind me', 'Save']],
+  ])('%s leaves nothing pending or in the tray', async (_, taps) => {
+    await withReminderAtOne({ days: 2 });
+    await oneOClockComes();
+    await awayFor(1000);
+    expect(notifications.tray.size).toBe(1);
+    await tap('Penance', ...taps);
+    expect(notifications.tray.size).toBe(0);
+    // Marking a daily penance settles only today.
+    expect(notifications.pending.size).toBe(taps[0] === 'Mark done' ? 7 : 0);
+  });
+
+  test('a tap opens Penance, from another screen and from a cold start', async () => {
+    await seed();
+    notifications.tap();
+    await launch();
+    expect(title()).toBe('Penance');
+    await restart();
+    expect(title()).toBe('Peace be with you');
+    await tap('Settings', 'About');
+    await happen(notifications.tap);
+    expect(title()).toBe('Penance');
+  });
+
+  test('in Confession Mode it makes no sound or banner, and a tap pulls nobody out', async () => {
+    await withReminderAtOne();
+    await tap('Confession Mode', 'Act of Contrition');
+    await oneOClockComes();
+    await happen(notifications.tap);
+    expect([notifications.sounds, notifications.tray.size]).toEqual([0, 0]);
+    expect(title()).toBe('Act of Contrition');
+    await tap('Back');
+    await holdDone();
+    await tap('Not now');
+    expect(title()).toBe('Peace be with you');
+  });
+});

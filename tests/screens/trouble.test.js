@@ -1,0 +1,80 @@
+import fs from 'node:fs';
+
+import { render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated, Text } from 'react-native';
+
+import { ErrorBoundary } from '@/presentation/shell/ErrorBoundary';
+
+import { seed } from '../support/headless';
+import { launch, launchWith, tap, title, type, visibleText } from '../support/phone';
+import { disk } from '../support/standIns/sqlite';
+
+const seedItem = () => seed((app) => app.addItem('Alpha'));
+
+test.each([
+  [
+    'damaged',
+    () => fs.writeFileSync(disk.file, 'not a database'.repeat(99)),
+    'could not be opened',
+  ],
+  ['newer', () => disk.query('PRAGMA user_version = 99'), 'needs an update'],
+])(
+  'a %s database is left untouched, until it is erased with the usual word',
+  async (_, harm, words) => {
+    await seedItem();
+    harm();
+    const before = disk.files();
+    await launch();
+    await tap('Try again');
+    expect(title()).toContain(words);
+    await tap('Erase and start again', 'Delete everything');
+    expect(disk.files()).toEqual(before);
+
+    await type('Type DELETE to confirm', 'DELETE');
+    await tap('Delete everything');
+    expect(title()).toBe('Welcome');
+    expect(disk.holds('Alpha')).toBe(false);
+  },
+);
+
+test('after a passing fault, Try again opens everything', async () => {
+  await seedItem();
+  disk.beforeStatement = () => Promise.reject(new Error('disk I/O error'));
+  await launch();
+  disk.beforeStatement = null;
+  await tap('Try again');
+  expect(visibleText()).toContain('My List\n1 item');
+});
+
+test('a screen that throws gives way to a calm one, which can try again', async () => {
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new Error('The details');
+    return <Text>Mended</Text>;
+  }
+  render(
+    <ErrorBoundary>
+      <Fragile />
+    </ErrorBoundary>,
+  );
+  expect(title()).toBe('Something went wrong');
+  expect(visibleText()).not.toContain('The details');
+  broken = false;
+  await tap('Try again');
+  expect(visibleText()).toBe('Mended');
+  quiet.mockRestore();
+});
+
+test.each([true, false])('with Reduce Motion %s, screens and sheets follow it', async (still) => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(still);
+  const timing = jest.spyOn(Animated, 'timing');
+  await launchWith((app) => app.addItem('Alpha'));
+  await tap('My List');
+  timing.mockClear();
+  await tap('Mark all confessed');
+  expect(timing.mock.calls.length === 0).toBe(still);
+  await tap('Cancel', 'Add');
+  const top = screen.root.findAll(({ type: host }) => host === 'RNSScreen').at(-1);
+  expect(top.props.stackAnimation === 'none').toBe(still);
+});

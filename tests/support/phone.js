@@ -1,0 +1,135 @@
+// What a person does with the whole app, by the names that they see or hear.
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { App } from '@/App';
+
+import { seed } from './headless';
+import { disk } from './standIns/sqlite';
+import { setAppState } from './standIns/system';
+
+export const MASK = '••••• tap to reveal';
+export const ANDROID = Platform.OS === 'android';
+
+export const settle = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function happen(event) {
+  await act(async () => void (await event()));
+  await settle();
+}
+
+export async function launch() {
+  render(<App />);
+  await settle();
+}
+
+export async function launchWith(fill) {
+  await seed(fill);
+  await launch();
+}
+
+export const launchUnlocked = (fill) =>
+  launchWith(async (app) => {
+    await app.unlock();
+    await fill?.(app);
+  });
+
+export async function kill() {
+  disk.crash();
+  screen.unmount();
+  await settle();
+}
+
+export async function restart() {
+  await kill();
+  await launch();
+}
+
+export const becomes = (state) => happen(() => setAppState(state));
+
+/** Moves the clock on without running timers, as for an app that is asleep. */
+export const skip = (ms) => jest.setSystemTime(Date.now() + ms);
+
+export async function awayFor(ms) {
+  await becomes('background');
+  skip(ms);
+  await becomes('active');
+}
+
+export const pressBack = () => happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+/** Controls whose name is this, or starts with this and a comma. */
+export function controls(name) {
+  return screen.queryAllByLabelText(name, {
+    normalizer: (label) => (label.startsWith(`${name},`) ? name : label),
+  });
+}
+
+export function control(name) {
+  const found = controls(name).at(-1);
+  if (!found) throw new Error(`There is no "${name}" among: ${visibleText()}`);
+  return found;
+}
+
+export async function tap(...names) {
+  for (const name of names) {
+    fireEvent.press(control(name));
+    await settle();
+  }
+}
+
+export async function type(label, words) {
+  fireEvent.changeText(control(label), words);
+  await settle();
+}
+
+export const write = (words) => type('In your own words', words);
+
+export const valueOf = (label) => control(label).props.value;
+
+export async function pick(label, local) {
+  if (ANDROID) await tap(label);
+  const picker = ANDROID ? DateTimePickerAndroid.open.mock.lastCall[0] : control(label).props;
+  await happen(() => picker.onValueChange({}, new Date(local)));
+}
+
+export const holdDone = () => happen(() => fireEvent(control('Done'), 'longPress'));
+
+export async function addItem(words) {
+  await tap('Add');
+  await write(words);
+  await tap('Save');
+}
+
+function linesOf(node) {
+  if (!node || typeof node === 'string') return [node ?? ''];
+  if (Array.isArray(node)) return node.flatMap(linesOf);
+  if (node.props['aria-hidden'] || node.props.accessibilityElementsHidden) return [];
+  const lines = linesOf(node.children).filter(Boolean);
+  return node.type === 'Text' ? [lines.join('')] : lines;
+}
+
+/** All the words on the screen that is in front, a line for each piece of text. */
+export const visibleText = () => linesOf(screen.toJSON()).join('\n');
+
+export const maskedRows = () => screen.queryAllByText(MASK).length;
+
+/** Every string in the view tree, hidden screens and accessibility props included. */
+export function wholeTree(node = screen.toJSON()) {
+  if (!node || typeof node === 'string') return node ?? '';
+  if (Array.isArray(node)) return node.map((child) => wholeTree(child)).join('\n');
+  const props = Object.values(node.props).filter((value) => typeof value === 'string');
+  return [...props, wholeTree(node.children)].join('\n');
+}
+
+export const title = () => screen.getAllByRole('heading')[0].props.children;
+
+export async function revealedList() {
+  const words = [];
+  for (let place = 1; controls(`Item ${place}`).length > 0; place++) {
+    await tap(`Item ${place}`);
+    words.push(screen.getByRole('button', { expanded: true }).props.accessibilityLabel);
+  }
+  return words;
+}
