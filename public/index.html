@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* The toast library sets its own pointer events inline. */
+      #toasts * {
+        pointer-events: none !important;
+      }
     </style>
   </head>
   <body>

@@ -8,5 +8,5 @@ export function failureMessage(error: unknown): string {
   if (!(error instanceof StorageFailure)) return 'That did not work. Please try again.';
   return error.fault === 'full'
     ? 'The device’s storage is full, so this was not saved. Free some space and try again.'
-    : 'The device’s storage did not respond, so nothing was changed. Please try again.';
+    : 'The device’s storage failed, so nothing was changed. Check that it is not full, and try again.';
 }

@@ -9,7 +9,7 @@ export interface TextRule {
 }
 
 /** Past this many UTF-16 units a field turns the paste away, since laying it out would freeze. */
-const FIELD_CAPACITY = 50_000;
+export const FIELD_CAPACITY = 20_000;
 
 const INVISIBLE = /^[\s\u200b-\u200f\u2060]*$/;
 

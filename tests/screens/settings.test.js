@@ -114,7 +114,9 @@ describe('history', () => {
     await tap('Settings');
     expect(controls('Manual estimate')).toEqual([]);
     await tap('History');
-    expect(visibleText()).toContain('2 in the last 12 months\nJanuary 1, 2027\nJanuary 7, 2026\n');
+    expect(visibleText()).toContain(
+      '2 in the last 12 months\nClear all\nJanuary 1, 2027\nJanuary 7, 2026\n',
+    );
     await tap('Delete January 1, 2027', 'Delete', 'Back', 'Back');
     expect(visibleText()).toContain('364 days');
     await tap('Settings', 'History', 'Clear all', 'Clear all', 'Back', 'Back');

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { characterCount, pasteRefusal, type TextRule } from '@/domain/text';
+import { characterCount, FIELD_CAPACITY, pasteRefusal, type TextRule } from '@/domain/text';
 import { numeral } from '@/domain/wording';
 
 import { corner, size, space } from '../theme/scales';
@@ -19,6 +19,9 @@ const PRIVATE: TextInputProps = {
   disableFullscreenUI: true,
 };
 
+/** The system cuts a huge paste to this before laying it out. What is left is still turned away. */
+const CUT_AT = FIELD_CAPACITY + 100;
+
 interface Props extends Pick<
   TextInputProps,
   'autoFocus' | 'autoCapitalize' | 'inputMode' | 'placeholder'
@@ -26,7 +29,7 @@ interface Props extends Pick<
   label: string;
   value: string;
   onChange(value: string): void;
-  /** Shows a counter. There is no `maxLength`, which would cut a paste silently. */
+  /** Shows a counter. Text past the rule's limit stays in the field, for Save to refuse. */
   rule?: TextRule;
   height?: 'short' | 'tall';
 }
@@ -55,6 +58,7 @@ export function TextField({ label, value, onChange, rule, height, ...rest }: Pro
         {...rest}
         aria-label={label}
         value={value}
+        maxLength={CUT_AT}
         multiline={!!height}
         onChangeText={onChangeText}
         keyboardAppearance={scheme}

@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { RootSiblingParent } from 'react-native-root-siblings';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Application } from '@/application/createApp';
@@ -36,12 +35,10 @@ function ThemedShell(): ReactElement {
     <ThemeContext value={outerTheme}>
       <StatusBar style="auto" />
       <View role="main" style={layout.fill}>
-        <RootSiblingParent>
-          <ThemeContext value={theme}>
-            <ErrorBoundary>{ready && <Entrance />}</ErrorBoundary>
-          </ThemeContext>
-          {ready && <Toaster />}
-        </RootSiblingParent>
+        <ThemeContext value={theme}>
+          <ErrorBoundary>{ready && <Entrance />}</ErrorBoundary>
+        </ThemeContext>
+        {ready && <Toaster />}
       </View>
       <Cover />
     </ThemeContext>

@@ -1,16 +1,17 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { RootSiblingParent } from 'react-native-root-siblings';
 import Toast from 'react-native-root-toast';
 
 import { useApp, useAppState } from '../hooks/useApp';
 import { DARK } from '../theme/colours';
-import { corner, size, space } from '../theme/scales';
+import { corner, space } from '../theme/scales';
 import { typeStyles } from '../theme/typography';
 
-const SHOWN_MS = 4000;
+const readingTime = (text: string): number => 1500 + 60 * text.length;
 
-/** Shows the application's notice for a few seconds, above the tab bar, and announces it. */
-export function Toaster(): null {
+/** Shows and announces the application's notice: at the top, clear of the keyboard and the thumb. */
+export function Toaster(): ReactElement {
   const { store } = useApp();
   const notice = useAppState((state) => (state.locked ? null : state.notice));
 
@@ -19,7 +20,7 @@ export function Toaster(): null {
     AccessibilityInfo.announceForAccessibility(notice.text);
     const toast = Toast.show(notice.text, {
       duration: 0,
-      position: -(size.tabBar + space.xxxl),
+      position: space.m,
       animation: false,
       shadow: false,
       opacity: 1,
@@ -28,16 +29,21 @@ export function Toaster(): null {
       textStyle: typeStyles.detail,
       containerStyle: styles.toast,
     });
-    const timer = setTimeout(() => store.setState({ notice: null }), SHOWN_MS);
+    const timer = setTimeout(() => store.setState({ notice: null }), readingTime(notice.text));
     return () => {
       clearTimeout(timer);
       Toast.hide(toast);
     };
   }, [notice, store]);
 
-  return null;
+  return (
+    <View id="toasts" style={styles.layer}>
+      <RootSiblingParent>{null}</RootSiblingParent>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   toast: { paddingVertical: space.m, paddingHorizontal: space.l, borderRadius: corner.button },
 });

@@ -28,13 +28,13 @@ export function ModeControls({ onLeave }: { onLeave(): void }): ReactElement {
           <Button label={LEAVE} kind="text" onPress={leave} />
         </Notice>
       )}
-      <Button
-        label="Act of Contrition"
-        kind="tinted"
-        onPress={() => navigate('ActOfContrition', { night: true })}
-      />
       <View style={layout.wrap}>
-        <AnxiousLink night />
+        <Button
+          label="Act of Contrition"
+          kind="tinted"
+          style={layout.grow}
+          onPress={() => navigate('ActOfContrition', { night: true })}
+        />
         <Button
           label="Done"
           kind="tinted"
@@ -47,6 +47,7 @@ export function ModeControls({ onLeave }: { onLeave(): void }): ReactElement {
           onPress={() => setHinted(true)}
         />
       </View>
+      <AnxiousLink night />
     </>
   );
 }

@@ -35,11 +35,10 @@ function Header(): ReactElement {
 
   if (page && page.rows.length > 0) {
     return (
-      <Title
-        title="History"
-        intro={`${numeral(page.inLastYear)} in the last 12 months`}
-        action={<Button label="Clear all" kind="danger" onPress={clear} />}
-      />
+      <>
+        <Title title="History" intro={`${numeral(page.inLastYear)} in the last 12 months`} />
+        <Button label="Clear all" kind="danger" style={styles.clear} onPress={clear} />
+      </>
     );
   }
   return (
@@ -101,4 +100,7 @@ export function HistoryScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ date: { marginTop: space.s } });
+const styles = StyleSheet.create({
+  date: { marginTop: space.s },
+  clear: { alignSelf: 'flex-end' },
+});
