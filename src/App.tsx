@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { createApp, type Application } from '@/application/createApp';
+import { createApp } from '@/application/createApp';
 import { createDeviceBilling } from '@/infrastructure/billing/deviceBilling';
 import { deviceLock } from '@/infrastructure/device/deviceLock';
 import { createExpoDevice } from '@/infrastructure/device/expoDevice';
@@ -9,9 +9,12 @@ import { createDeviceReminders } from '@/infrastructure/reminders/deviceReminder
 import { createSqliteStorage } from '@/infrastructure/sqlite/sqliteStorage';
 import { Shell } from '@/presentation/shell/Shell';
 
-/** Where a module has a `.web` twin, Metro takes that one for the browser. */
-function wire(): Application {
-  return createApp({
+/**
+ * Wires adapters to ports, and begins opening the database before anything is drawn. Where a module
+ * has a `.web` twin, Metro takes that one for the browser.
+ */
+export function startApp(): { Root(): ReactElement; stop(): void } {
+  const app = createApp({
     storage: createSqliteStorage(),
     reminders: createDeviceReminders(),
     billing: createDeviceBilling(),
@@ -19,10 +22,5 @@ function wire(): Application {
     device: createExpoDevice(),
     clock: systemClock,
   });
-}
-
-export function App(): ReactElement {
-  const [app] = useState(wire);
-  useEffect(() => app.lifecycle.start(), [app]);
-  return <Shell app={app} />;
+  return { stop: app.lifecycle.start(), Root: () => <Shell app={app} /> };
 }

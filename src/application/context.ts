@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Instant } from '@/domain/day';
 import { draftKey, type DraftSlot } from '@/domain/draft';
 import type { Settings } from '@/domain/settings';
 
@@ -33,12 +34,13 @@ export function createContext(ports: Ports, store: StoreApi<State>): Context {
   function transact(work: (transaction: Transaction) => Promise<void>): Promise<void> {
     const changes: Partial<State> = {};
     const erasedDrafts: string[] = [];
-    const state = (): State => ({ ...store.getState(), ...changes });
+    let now: Instant;
+    const state = (): State => ({ ...store.getState(), ...changes, now });
     const set = (change: Partial<State>): void => void Object.assign(changes, change);
 
     return ports.storage.write(
       (tables) => {
-        set({ now: ports.clock.now() });
+        now = ports.clock.now();
         return work({
           tables,
           state,

@@ -3,7 +3,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { App } from '@/App';
+import { startApp } from '@/App';
 
 import { seed } from './headless';
 import { disk } from './standIns/sqlite';
@@ -19,8 +19,11 @@ export async function happen(event) {
   await settle();
 }
 
+let running;
+
 export async function launch() {
-  render(<App />);
+  running = startApp();
+  render(<running.Root />);
   await settle();
 }
 
@@ -38,6 +41,7 @@ export const launchUnlocked = (fill) =>
 export async function kill() {
   disk.crash();
   screen.unmount();
+  running.stop();
   await settle();
 }
 

@@ -1,10 +1,15 @@
 import type { DraftSlot } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
-import { acceptEntry, type EntryForm } from '@/domain/journal';
+import { acceptEntry, type EntryForm, type EntryStub } from '@/domain/journal';
 
 import type { Context, Transaction } from '../context';
 import { reread, withNextPage } from '../paging';
 import type { JournalTable } from '../ports/storage';
+
+function changeRows({ state, set }: Transaction, change: (rows: EntryStub[]) => EntryStub[]): void {
+  const { journal } = state();
+  if (journal) set({ journal: { ...journal, rows: change(journal.rows) } });
+}
 
 export interface JournalActions {
   load(): Promise<void>;
@@ -27,11 +32,9 @@ export function journalActions({ store, storage, transact, device }: Context): J
     });
 
   const changing = (work: (transaction: Transaction) => Promise<void>): Promise<void> =>
-    transact(async (transaction) => {
-      const { tables, state, set } = transaction;
-      requireAccess(state().entitlement);
-      await work(transaction);
-      set({ journal: await reread(state().journal, tables.journal.newest), revealed: null });
+    transact((transaction) => {
+      requireAccess(transaction.state().entitlement);
+      return work(transaction);
     });
 
   return {
@@ -40,15 +43,18 @@ export function journalActions({ store, storage, transact, device }: Context): J
     read: (id) => reading((journal) => journal.find(id)),
 
     save: (slot, form) =>
-      changing(async ({ tables, state, eraseDraft }) => {
-        await tables.journal.save(slot.recordId ?? device.newId(), acceptEntry(form), state().now);
-        await eraseDraft(slot);
+      changing(async (transaction) => {
+        const stub = { id: slot.recordId ?? device.newId(), createdAt: transaction.state().now };
+        await transaction.tables.journal.save(stub.id, acceptEntry(form), stub.createdAt);
+        await transaction.eraseDraft(slot);
+        if (!slot.recordId) changeRows(transaction, (rows) => [stub, ...rows]);
       }),
 
     remove: (id) =>
-      changing(async ({ tables, eraseOrphanDrafts }) => {
-        await tables.journal.remove(id);
-        await eraseOrphanDrafts();
+      changing(async (transaction) => {
+        await transaction.tables.journal.remove(id);
+        await transaction.eraseOrphanDrafts();
+        changeRows(transaction, (rows) => rows.filter((row) => row.id !== id));
       }),
   };
 }

@@ -64,6 +64,11 @@ export function lifecycleActions(
     nextTick = setTimeout(tick, MINUTE - (now % MINUTE));
   }
 
+  /** Only in front: before that, Android may have no window to protect. */
+  async function shield(): Promise<void> {
+    if (store.getState().phase === 'active') await attempt(device.shieldScreen());
+  }
+
   function catchUp(): void {
     void attempt(lock.offerUnlock());
     void attempt(lock.checkDevice());
@@ -72,7 +77,7 @@ export function lifecycleActions(
   }
 
   async function open(): Promise<void> {
-    const shielded = attempt(device.shieldScreen());
+    const shielded = shield();
     try {
       await storage.open();
       store.setState({ ...(await storage.read(readStored)), now: clock.now() });
@@ -88,10 +93,10 @@ export function lifecycleActions(
     if (phase !== 'active') reveal.mask();
     // One update, so that the cover never lifts a frame before the lock screen is up.
     store.setState({ phase, locked: lock.lockedAfter(phase) });
+    void shield();
     wasAway ||= phase === 'background';
     if (phase !== 'active' || store.getState().status !== 'ready') return;
     tick();
-    void attempt(device.shieldScreen());
     if (wasAway) void attempt(sweep(context));
     wasAway = false;
     catchUp();

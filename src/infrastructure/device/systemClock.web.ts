@@ -1,8 +1,10 @@
 import type { Clock } from '@/application/ports/device';
 
+let hour12: boolean | undefined;
+
 export const systemClock: Clock = {
   now: () => Date.now(),
   // expo-localization asks without an hour field, and a browser then leaves the answer out.
   uses24Hours: () =>
-    !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
+    !(hour12 ??= new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12),
 };

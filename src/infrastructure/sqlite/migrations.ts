@@ -49,7 +49,6 @@ export const MIGRATIONS: string[][] = [
        title TEXT NOT NULL,
        body TEXT NOT NULL
      )`,
-    `CREATE INDEX journalEntriesByDate ON journalEntries (createdAt)`,
     `CREATE TABLE confessionDates (id TEXT PRIMARY KEY, date TEXT NOT NULL UNIQUE)`,
     `CREATE TABLE drafts (
        id TEXT PRIMARY KEY,

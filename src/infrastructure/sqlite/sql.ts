@@ -31,7 +31,7 @@ export function createSql(database: SQLiteDatabase): Sql {
     try {
       return await collect(await statement.executeAsync<Row>(values));
     } finally {
-      await Promise.allSettled([statement.finalizeAsync()]);
+      void Promise.allSettled([statement.finalizeAsync()]);
     }
   }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
 
 import { size, space } from '../theme/scales';
 
@@ -18,6 +18,8 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  /** In a browser, keeps a screen that is not in front from being painted or reached by keyboard. */
+  asleep: Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle, default: {} }),
   column: {
     width: '100%',
     maxWidth: size.column + 2 * space.l,

@@ -1,39 +1,31 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { layout, outOfReach } from '../components/layout';
 import { PrepareScreen } from '../screens/examination/PrepareScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { ListScreen } from '../screens/list/ListScreen';
 import { PenanceScreen } from '../screens/penance/PenanceScreen';
+import { getListScreen } from './listScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const OPTIONS = { headerShown: false };
+// TabScene decides when each tab is first drawn.
+const OPTIONS = { headerShown: false, lazy: false };
 
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
-/** A browser leaves the other tabs in the page, where the keyboard would still reach them. */
-function Scene({ children }: { children: ReactElement }): ReactElement {
-  return (
-    <View style={layout.fill} {...outOfReach(!useIsFocused())}>
-      {children}
-    </View>
-  );
-}
-
-const scene = ({ children }: { children: ReactElement }): ReactElement => <Scene>{children}</Scene>;
+const scene = (props: { children: ReactElement }): ReactElement => (
+  <TabScene>{props.children}</TabScene>
+);
 
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={tabBar} screenLayout={scene} screenOptions={OPTIONS}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Prepare" getComponent={() => PrepareScreen} />
-      <Tab.Screen name="List" getComponent={() => ListScreen} />
+      <Tab.Screen name="List" getComponent={getListScreen} />
       <Tab.Screen name="Penance" getComponent={() => PenanceScreen} />
     </Tab.Navigator>
   );
