@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { HOUR, MINUTE } from '@/domain/day';
 import { penanceForm } from '@/domain/penanceForm';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView, TextInput } from 'react-native';
 
 import { DAY, HOUR } from '@/domain/day';
 import { DARK } from '@/presentation/theme/colours';
@@ -142,6 +142,19 @@ describe('After Confession', () => {
       settings: [{ retention: 'days7' }],
       listItems: [{ status: 'confessed' }],
     });
+  });
+
+  test('on iOS, the penance field is brought above the keyboard', async () => {
+    await launchWith();
+    await tap('I went to confession');
+    const field = { measureLayout: (_, found) => found(0, 480, 358, 84) };
+    const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
+    const page = screen.UNSAFE_getAllByType(ScrollView).findLast(({ props }) => props.onLayout);
+    await happen(() => page.props.onLayout({ nativeEvent: { layout: { height: 300 } } }));
+    focused.mockRestore();
+    expect(page.instance.scrollTo.mock.calls).toEqual(
+      ANDROID ? [] : [[{ y: 280, animated: false }]],
+    );
   });
 
   test('it offers a free user nothing for sale, and ends on the penance', async () => {

@@ -125,7 +125,7 @@ describe('the editor', () => {
     await launchWith();
     await tap('Add to my list');
     await write('Typed first');
-    await write('x'.repeat(5_000_000));
+    await write('x'.repeat(5_000_000).slice(0, control('In your own words').props.maxLength));
     expect(visibleText()).toContain('far too long, so it was not added. The limit is 500');
     expect(valueOf('In your own words')).toBe('Typed first');
   });

@@ -147,7 +147,7 @@ test.each([
   },
 );
 
-test('unlocking returns to Confession Mode, whatever reminder was tapped meanwhile', async () => {
+test('unlocking returns to Confession Mode, which a reminder tap and Back still do not leave', async () => {
   await launchWith(withLock);
   await tap('Confession Mode');
   authentication.answer = 'cancel';
@@ -155,5 +155,6 @@ test('unlocking returns to Confession Mode, whatever reminder was tapped meanwhi
   await happen(notifications.tap);
   authentication.answer = 'pass';
   await tap('Open');
+  await pressBack();
   expect(title()).toBe('Bless me, Father, for I have sinned.');
 });

@@ -1,7 +1,7 @@
 import { DAY } from '@/domain/day';
 import { PAGE_SIZE } from '@/infrastructure/sqlite/migrations';
 
-import { form, idle, startHeadless } from '../support/headless';
+import { dump, form, idle, startHeadless } from '../support/headless';
 import { disk } from '../support/standIns/sqlite';
 import { setAppState } from '../support/standIns/system';
 
@@ -11,7 +11,7 @@ const WORDS = `${MARKER} `.repeat(20);
 const itemId = (app) => app.state().active.at(-1).id;
 const itemSlot = (app) => ({ kind: 'item', recordId: itemId(app) });
 const penanceId = (app) => app.state().penances[0].id;
-const entryId = (app) => app.state().journal.rows[0].id;
+const entryId = () => dump().journalEntries[0].id;
 
 const WRITE = {
   item: (app) => app.addItem(WORDS),
@@ -46,9 +46,9 @@ test.each([
   [
     'entry',
     'an edit',
-    (app) => app.journal.save({ kind: 'entry', recordId: entryId(app) }, { title: '', body: 'x' }),
+    (app) => app.journal.save({ kind: 'entry', recordId: entryId() }, { title: '', body: 'x' }),
   ],
-  ['entry', 'a delete', (app) => app.journal.remove(entryId(app))],
+  ['entry', 'a delete', (app) => app.journal.remove(entryId())],
   ['draft', 'discarding', (app) => app.drafts.discard({ kind: 'penance' })],
   ['draft', 'typing over it', (app) => app.drafts.keep({ kind: 'penance' }, form({ text: 'x' }))],
   ['unsaved edit', 'deleting its item', (app) => app.list.remove(itemId(app))],
@@ -58,7 +58,7 @@ test.each([
     'Delete everything',
     (app) => app.settings.deleteEverything('DELETE'),
   ]),
-])('the words of a %s are in no byte on disk after %s', async (what, _, erase) => {
+])('%s: its words are in no byte on disk after %s', async (what, _, erase) => {
   const app = await startHeadless();
   await app.unlock();
   for (let count = 0; count < 12; count++) await app.addItem('A neighbour');

@@ -64,7 +64,10 @@ export function createDeviceBilling(): Billing {
     return 'purchased';
   }
 
-  /** An error comes twice, as an event and as a rejection. The first answer settles `buy`. */
+  /**
+   * An error comes twice, as an event and as a rejection, so only the first answer settles `buy`.
+   * A late purchase that cannot be stored stays unfinished, and `resume` brings it back.
+   */
   function answer(outcome: Promise<BuyOutcome>): void {
     if (buyer) buyer(outcome);
     else void Promise.allSettled([outcome]);

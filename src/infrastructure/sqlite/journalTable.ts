@@ -6,7 +6,11 @@ export function journalTable(sql: Sql): JournalTable {
   return {
     // The order of writing, which is the order of dates unless the phone's clock was wrong.
     newest: (limit, offset) =>
-      sql.all('SELECT id, createdAt FROM journalEntries ORDER BY rowid DESC LIMIT ? OFFSET ?', limit, offset),
+      sql.all(
+        'SELECT id, createdAt FROM journalEntries ORDER BY rowid DESC LIMIT ? OFFSET ?',
+        limit,
+        offset,
+      ),
 
     find: (id) => sql.first('SELECT title, body FROM journalEntries WHERE id = ?', id),
 

@@ -1,5 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { size, space } from '../theme/scales';
 import { Frame, useScrollProps, type FrameProps } from './Frame';
@@ -47,10 +54,30 @@ export interface PageProps extends TitleProps, FrameProps {
 
 /** A titled screen whose content scrolls. */
 export function Page({ back, footer, overTabs, children, ...title }: PageProps): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  // Android and browsers follow the focused field when the keyboard takes its room. iOS does not.
+  function followField({ nativeEvent }: LayoutChangeEvent): void {
+    if (Platform.OS !== 'ios' || !content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      content.current,
+      (_x, top, _w, height) => {
+        const y = Math.min(top, top + height + space.l - nativeEvent.layout.height);
+        if (y > 0) scroller.current?.scrollTo({ y, animated: false });
+      },
+    );
+  }
+
   return (
     <Frame back={back} footer={footer}>
-      <ScrollView {...useScrollProps(overTabs)} tabIndex={Platform.OS === 'web' ? 0 : undefined}>
-        <View style={layout.stack}>
+      <ScrollView
+        {...useScrollProps(overTabs)}
+        ref={scroller}
+        onLayout={followField}
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      >
+        <View ref={content} style={layout.stack}>
           <Title {...title} />
           {children}
         </View>

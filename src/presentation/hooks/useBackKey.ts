@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Takes over Android's Back while there is a handler. The newest one wins. */
-export function useBackKey(handler: (() => void) | null): void {
+/** Takes over Android's Back while the caller is mounted. */
+export function useBackKey(handler: () => void): void {
   useEffect(() => {
-    if (!handler) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handler();
       return true;

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 
 /** Escape stands for Android's Back. */
-export function useBackKey(handler: (() => void) | null): void {
+export function useBackKey(handler: () => void): void {
   useEffect(() => {
-    if (!handler) return;
     const onKey = ({ key }: KeyboardEvent): void => {
       if (key === 'Escape') handler();
     };

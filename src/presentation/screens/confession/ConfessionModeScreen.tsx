@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { selectSinceLast } from '@/application/selectors';
@@ -17,7 +16,6 @@ import { Text } from '../../components/Text';
 import { useScreenReader } from '../../hooks/useAccessibilitySetting';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useAwake } from '../../hooks/useAwake';
-import { useBackKey } from '../../hooks/useBackKey';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/scales';
 import { ModeControls } from './ModeControls';
@@ -48,14 +46,20 @@ function renderItem({ item, index }: ListRenderItemInfo<ActiveItem>): ReactEleme
   return <MaskedRow large place="mode" id={item.id} name={`Item ${index + 1}`} />;
 }
 
-function stayPut(): void {}
-
 export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode'>): ReactElement {
   const { clock } = useApp();
   const ask = useAsk();
   const items = useAppState((state) => state.active);
   useAwake();
-  useBackKey(useIsFocused() ? stayPut : null);
+
+  // Android's Back arrives as GO_BACK. The mode's own ways out pop or replace it.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (event.data.action.type === 'GO_BACK') event.preventDefault();
+      }),
+    [navigation],
+  );
 
   function record(): void {
     const day = dayOf(clock.now());
@@ -67,7 +71,7 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
       title: 'Did you make your confession?',
       options: [
         { label: 'Yes', kind: 'filled', onChosen: record },
-        { label: 'Not now', onChosen: navigation.goBack },
+        { label: 'Not now', onChosen: () => navigation.pop() },
       ],
       cancel: 'Stay here',
     });
@@ -78,6 +82,7 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
       <FlatList
         {...useScrollProps()}
         {...LIST_WINDOW}
+        initialNumToRender={7}
         data={items}
         keyExtractor={byId}
         renderItem={renderItem}

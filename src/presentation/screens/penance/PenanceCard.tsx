@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { selectToday } from '@/application/selectors';
@@ -21,13 +21,16 @@ function Actions({ penance }: { penance: Penance }): ReactElement {
   const { navigate } = useNavigation();
   const today = useAppState(selectToday);
   const { id, prayers } = penance;
+  const awaiting = awaitsMark(penance, today);
+  // Only a mark made since the card appeared is news to announce.
+  const [appearedAwaiting] = useState(awaiting);
 
-  if (!awaitsMark(penance, today)) {
+  if (!awaiting) {
     const text = isOpen(penance)
       ? 'Done for today.'
       : 'Done. It will be erased when you next open the app.';
     return (
-      <Notice announced icon="checkmark-circle" text={text}>
+      <Notice announced={appearedAwaiting} icon="checkmark-circle" text={text}>
         <Button label="Undo" kind="text" onPress={() => attempt(actions.undoMark(id))} />
       </Notice>
     );

@@ -56,7 +56,9 @@ export function PenanceFields({ editor, caption, stored, offersUnlock }: Props):
           onPress={() => update({ days: daily ? 1 : dailyDays })}
         />
         {daily && <DaysField days={form.days} onChange={(days) => update({ days })} />}
-        {(offersUnlock || !locked) && <ReminderFields editor={editor} stored={stored} />}
+        {(offersUnlock || !locked || form.remind) && (
+          <ReminderFields editor={editor} stored={stored} />
+        )}
       </Group>
     </>
   );

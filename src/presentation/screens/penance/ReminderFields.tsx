@@ -71,7 +71,7 @@ export function ReminderFields({ editor, stored }: Props): ReactElement {
   const gate = useGate();
   const asking = useTask();
   const permitted = useAppState((state) => state.permission === 'granted');
-  const on = editor.form.remind && !gate.locked;
+  const on = editor.form.remind;
 
   function toggle(): void {
     if (on) return editor.update({ remind: false, newTime: null });
@@ -83,7 +83,12 @@ export function ReminderFields({ editor, stored }: Props): ReactElement {
 
   return (
     <>
-      <SwitchRow label="Remind me" on={on} locked={gate.locked} onPress={gate.guard(toggle)} />
+      <SwitchRow
+        label="Remind me"
+        on={on}
+        locked={gate.locked && !on}
+        onPress={on ? toggle : gate.guard(toggle)}
+      />
       {on && (
         <View style={styles.fields}>
           <Problem text={asking.problem} />

@@ -36,7 +36,7 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
       (product) => setPrice(product.price),
       (error: unknown) => setPriceProblem(failureMessage(error)),
     );
-  }, [purchase, asked]);
+  }, [purchase]);
 
   // Follows the entitlement and not the button, since a purchase can complete at any time.
   useEffect(() => {
