@@ -37,7 +37,7 @@ export function Toaster(): ReactElement {
   }, [notice, store]);
 
   return (
-    <View id="toasts" style={styles.layer}>
+    <View id="toasts" style={[styles.layer, !notice && styles.unused]}>
       <RootSiblingParent>{null}</RootSiblingParent>
     </View>
   );
@@ -45,5 +45,6 @@ export function Toaster(): ReactElement {
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  unused: { display: 'none' },
   toast: { paddingVertical: space.m, paddingHorizontal: space.l, borderRadius: corner.button },
 });

@@ -50,3 +50,10 @@ export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
       }),
     );
 }
+
+/** Every deletion of a record is confirmed in the same words. */
+export function useConfirmDelete(): (what: string) => Promise<boolean> {
+  const confirm = useConfirm();
+  return (what) =>
+    confirm({ title: `Delete this ${what}?`, message: 'This cannot be undone.', action: 'Delete' });
+}

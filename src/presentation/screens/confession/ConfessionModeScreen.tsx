@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { selectSinceLast } from '@/application/selectors';
 import { OPENING_WORDS } from '@/content/prayers';
@@ -7,8 +7,8 @@ import { dayOf } from '@/domain/day';
 import type { ActiveItem } from '@/domain/list';
 import { sinceLastSentence } from '@/domain/sinceLast';
 
-import { Frame, useScrollProps } from '../../components/Frame';
-import { byId, LIST_WINDOW } from '../../components/listWindow';
+import { Frame } from '../../components/Frame';
+import { RowList } from '../../components/RowList';
 import { MaskedRow } from '../../components/MaskedRow';
 import { Notice } from '../../components/Notice';
 import { useAsk } from '../../components/sheet/useAsk';
@@ -79,12 +79,9 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
 
   return (
     <Frame footer={<ModeControls onLeave={leave} />}>
-      <FlatList
-        {...useScrollProps()}
-        {...LIST_WINDOW}
+      <RowList
         initialNumToRender={7}
         data={items}
-        keyExtractor={byId}
         renderItem={renderItem}
         ListHeaderComponent={Opening}
         ListEmptyComponent={NoItems}

@@ -4,7 +4,7 @@ import { ENTRY_BODY, ENTRY_TITLE, type EntryForm } from '@/domain/journal';
 
 import { Button } from '../../components/Button';
 import { FormPage } from '../../components/FormPage';
-import { useConfirm } from '../../components/sheet/useAsk';
+import { useConfirmDelete } from '../../components/sheet/useAsk';
 import { TextField } from '../../components/TextField';
 import { WithStored } from '../../components/WithStored';
 import { useApp } from '../../hooks/useApp';
@@ -14,15 +14,12 @@ import type { ScreenProps } from '../../navigation/routes';
 function EntryEditor(props: { recordId?: string; initial: EntryForm }): ReactElement {
   const { recordId, initial } = props;
   const { journal } = useApp();
-  const confirm = useConfirm();
+  const confirm = useConfirmDelete();
   const slot = { kind: 'entry', recordId } as const;
   const editor = useEditor(slot, initial);
 
   async function remove(id: string): Promise<void> {
-    const message = 'This cannot be undone.';
-    if (await confirm({ title: 'Delete this entry?', message, action: 'Delete' })) {
-      editor.finish(() => journal.remove(id));
-    }
+    if (await confirm('entry')) editor.finish(() => journal.remove(id));
   }
 
   return (

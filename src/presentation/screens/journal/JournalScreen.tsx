@@ -1,42 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, type ReactElement } from 'react';
-import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+import type { ListRenderItemInfo } from 'react-native';
 
 import { dayOf } from '@/domain/day';
 import type { EntryStub } from '@/domain/journal';
 
-import { Button, IconButton } from '../../components/Button';
-import { DraftNotice } from '../../components/DraftNotice';
-import { EmptyState } from '../../components/EmptyState';
-import { Frame, useScrollProps } from '../../components/Frame';
-import { layout } from '../../components/layout';
-import { byId, LIST_WINDOW } from '../../components/listWindow';
+import { IconButton } from '../../components/Button';
+import { CollectionHeader } from '../../components/CollectionHeader';
+import { Frame } from '../../components/Frame';
+import { RowList } from '../../components/RowList';
 import { MaskedRow } from '../../components/MaskedRow';
-import { Title } from '../../components/Page';
 import { dayInFull } from '../../format';
 import { useApp, useAppState } from '../../hooks/useApp';
+
+const EMPTY = {
+  icon: 'book-outline',
+  headline: 'No entries',
+  text: 'A place for what you want to keep. Entries stay until you delete them.',
+} as const;
 
 function Header(): ReactElement {
   const { navigate } = useNavigation();
   const empty = useAppState((state) => state.journal?.rows.length === 0);
-  const add = (): void => navigate('EntryEditor', {});
   return (
-    <View style={layout.stack}>
-      <Title
-        title="Journal"
-        action={!empty && <IconButton label="New entry" icon="add" onPress={add} />}
-      />
-      <DraftNotice kind="entry" onOpen={({ recordId }) => navigate('EntryEditor', { recordId })} />
-      {empty && (
-        <EmptyState
-          icon="book-outline"
-          headline="No entries"
-          text="A place for what you want to keep. Entries stay until you delete them."
-        >
-          <Button label="New entry" onPress={add} />
-        </EmptyState>
-      )}
-    </View>
+    <CollectionHeader
+      title="Journal"
+      kind="entry"
+      addLabel="New entry"
+      openEditor={(place) => navigate('EntryEditor', place)}
+      empty={empty && EMPTY}
+    />
   );
 }
 
@@ -67,11 +60,8 @@ export function JournalScreen(): ReactElement {
 
   return (
     <Frame back>
-      <FlatList
-        {...useScrollProps()}
-        {...LIST_WINDOW}
+      <RowList
         data={page?.rows}
-        keyExtractor={byId}
         renderItem={renderItem}
         ListHeaderComponent={Header}
         onEndReached={() => page?.hasMore && attempt(journal.loadMore())}

@@ -9,7 +9,7 @@ import { moved, type ActiveItem } from '@/domain/list';
 
 import { useScrollProps } from '../../components/Frame';
 import { layout } from '../../components/layout';
-import { byId, LIST_WINDOW } from '../../components/listWindow';
+import { LIST_PROPS } from '../../components/RowList';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { ActiveRow } from './ActiveRow';
 
@@ -43,9 +43,8 @@ export function ActiveItems({ header, footer }: Props): ReactElement {
   return (
     <GestureHandlerRootView style={layout.fill}>
       <ReorderableList
-        {...LIST_WINDOW}
+        {...LIST_PROPS}
         data={items}
-        keyExtractor={byId}
         renderItem={renderItem}
         panGesture={pan}
         onReorder={onReorder}

@@ -6,12 +6,10 @@ import { selectRetention } from '@/application/selectors';
 import { RETENTIONS } from '@/domain/retention';
 import { counted } from '@/domain/wording';
 
-import { Button, IconButton } from '../../components/Button';
-import { DraftNotice } from '../../components/DraftNotice';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/Button';
+import { CollectionHeader } from '../../components/CollectionHeader';
 import { Frame } from '../../components/Frame';
 import { layout } from '../../components/layout';
-import { Title } from '../../components/Page';
 import { useConfirm } from '../../components/sheet/useAsk';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useGate } from '../../hooks/useGate';
@@ -57,38 +55,33 @@ function WholeListActions(): ReactElement {
   );
 }
 
+const EMPTY = {
+  icon: 'list-outline',
+  headline: 'Your list is empty',
+  text: 'Write what you want to remember. It stays hidden until you tap it.',
+} as const;
+
 function Header(): ReactElement {
   const { navigate } = useNavigation();
   const empty = useAppState((state) => state.active.length === 0);
-  const add = (): void => navigate('ItemEditor', {});
-
   return (
-    <View style={layout.stack}>
-      <Title
-        title="My List"
-        action={!empty && <IconButton label="Add" icon="add" onPress={add} />}
-      />
-      <DraftNotice
-        kind="item"
-        onOpen={({ recordId, promptId }) => navigate('ItemEditor', { recordId, promptId })}
-      />
+    <CollectionHeader
+      title="My List"
+      kind="item"
+      addLabel="Add"
+      openEditor={(place) => navigate('ItemEditor', place)}
+      empty={empty && EMPTY}
+    >
       {empty ? (
-        <EmptyState
-          icon="list-outline"
-          headline="Your list is empty"
-          text="Write what you want to remember. It stays hidden until you tap it."
-        >
-          <Button label="Add" onPress={add} />
-          <Button
-            label="Prepare"
-            kind="tinted"
-            onPress={() => navigate('Tabs', { screen: 'Prepare' })}
-          />
-        </EmptyState>
+        <Button
+          label="Prepare"
+          kind="tinted"
+          onPress={() => navigate('Tabs', { screen: 'Prepare' })}
+        />
       ) : (
         <WholeListActions />
       )}
-    </View>
+    </CollectionHeader>
   );
 }
 

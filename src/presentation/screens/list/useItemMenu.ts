@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useAsk, useConfirm, type Option } from '../../components/sheet/useAsk';
+import { useAsk, useConfirmDelete, type Option } from '../../components/sheet/useAsk';
 import { useApp } from '../../hooks/useApp';
 
 interface ItemMenu {
@@ -13,13 +13,10 @@ export function useItemMenu(id: string, name: string, index?: number): ItemMenu 
   const { list, store, attempt, tell } = useApp();
   const { navigate } = useNavigation();
   const ask = useAsk();
-  const confirm = useConfirm();
+  const confirm = useConfirmDelete();
 
   async function confirmDelete(): Promise<void> {
-    const message = 'This cannot be undone.';
-    if (await confirm({ title: 'Delete this item?', message, action: 'Delete' })) {
-      await attempt(list.remove(id));
-    }
+    if (await confirm('item')) await attempt(list.remove(id));
   }
 
   function move(label: string, by: number): Option[] {

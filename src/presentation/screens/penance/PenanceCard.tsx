@@ -10,7 +10,7 @@ import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { useConfirm } from '../../components/sheet/useAsk';
+import { useConfirmDelete } from '../../components/sheet/useAsk';
 import { Text } from '../../components/Text';
 import { onDay } from '../../format';
 import { useApp, useAppState } from '../../hooks/useApp';
@@ -55,14 +55,11 @@ export const PenanceCard = memo(function PenanceCard(props: { penance: Penance }
   const { id, text, prayers, days, marks } = penance;
   const { penance: actions, attempt } = useApp();
   const { navigate } = useNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmDelete();
   const today = useAppState(selectToday);
 
   async function remove(): Promise<void> {
-    const message = 'Its reminder goes with it. This cannot be undone.';
-    if (await confirm({ title: 'Delete this penance?', message, action: 'Delete' })) {
-      await attempt(actions.remove(id));
-    }
+    if (await confirm('penance')) await attempt(actions.remove(id));
   }
 
   return (

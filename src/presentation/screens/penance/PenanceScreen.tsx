@@ -1,44 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import type { Penance } from '@/domain/penance';
 
-import { Button, IconButton } from '../../components/Button';
-import { DraftNotice } from '../../components/DraftNotice';
-import { EmptyState } from '../../components/EmptyState';
-import { Frame, useScrollProps } from '../../components/Frame';
-import { layout } from '../../components/layout';
-import { byId, LIST_WINDOW } from '../../components/listWindow';
-import { Title } from '../../components/Page';
+import { Button } from '../../components/Button';
+import { CollectionHeader } from '../../components/CollectionHeader';
+import { Frame } from '../../components/Frame';
+import { RowList } from '../../components/RowList';
 import { useAppState } from '../../hooks/useApp';
 import { space } from '../../theme/scales';
 import { PenanceCard } from './PenanceCard';
 
+const EMPTY = {
+  icon: 'leaf-outline',
+  headline: 'No penance recorded',
+  text: 'When you are given one, you can keep it here until it is done.',
+} as const;
+
 function Header(): ReactElement {
   const { navigate } = useNavigation();
   const empty = useAppState((state) => state.penances.length === 0);
-  const add = (): void => navigate('PenanceEditor', {});
   return (
-    <View style={layout.stack}>
-      <Title
-        title="Penance"
-        action={!empty && <IconButton label="Add penance" icon="add" onPress={add} />}
-      />
-      <DraftNotice
-        kind="penance"
-        onOpen={({ recordId }) => navigate('PenanceEditor', { recordId })}
-      />
-      {empty && (
-        <EmptyState
-          icon="leaf-outline"
-          headline="No penance recorded"
-          text="When you are given one, you can keep it here until it is done."
-        >
-          <Button label="Add penance" onPress={add} />
-        </EmptyState>
-      )}
-    </View>
+    <CollectionHeader
+      title="Penance"
+      kind="penance"
+      addLabel="Add penance"
+      openEditor={(place) => navigate('PenanceEditor', place)}
+      empty={empty && EMPTY}
+    />
   );
 }
 
@@ -66,12 +56,10 @@ export function PenanceScreen(): ReactElement {
   const penances = useAppState((state) => state.penances);
   return (
     <Frame>
-      <FlatList
-        {...useScrollProps(true)}
-        {...LIST_WINDOW}
+      <RowList
+        overTabs
         initialNumToRender={3}
         data={penances}
-        keyExtractor={byId}
         renderItem={renderItem}
         ListHeaderComponent={Header}
         ListFooterComponent={Footer}

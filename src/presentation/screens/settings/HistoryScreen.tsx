@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { selectHistoryOn } from '@/application/selectors';
 import type { Day } from '@/domain/day';
@@ -8,17 +8,15 @@ import { numeral } from '@/domain/wording';
 
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Frame, useScrollProps } from '../../components/Frame';
+import { Frame } from '../../components/Frame';
 import { Group } from '../../components/Group';
-import { LIST_WINDOW } from '../../components/listWindow';
+import { RowList } from '../../components/RowList';
 import { Title } from '../../components/Page';
 import { Row } from '../../components/Row';
-import { useConfirm } from '../../components/sheet/useAsk';
+import { useConfirm, useConfirmDelete } from '../../components/sheet/useAsk';
 import { dayInFull } from '../../format';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { space } from '../../theme/scales';
-
-const FOR_GOOD = 'This cannot be undone.';
 
 function Header(): ReactElement {
   const { history, attempt } = useApp();
@@ -28,7 +26,13 @@ function Header(): ReactElement {
   const page = useAppState((state) => state.history);
 
   async function clear(): Promise<void> {
-    if (await confirm({ title: 'Clear all dates?', message: FOR_GOOD, action: 'Clear all' })) {
+    if (
+      await confirm({
+        title: 'Clear all dates?',
+        message: 'This cannot be undone.',
+        action: 'Clear all',
+      })
+    ) {
       await attempt(history.clear());
     }
   }
@@ -59,12 +63,10 @@ function Header(): ReactElement {
 
 function DateRow({ day }: { day: Day }): ReactElement {
   const { history, attempt } = useApp();
-  const confirm = useConfirm();
+  const confirm = useConfirmDelete();
 
   async function remove(): Promise<void> {
-    if (await confirm({ title: 'Delete this date?', message: FOR_GOOD, action: 'Delete' })) {
-      await attempt(history.remove(day));
-    }
+    if (await confirm('date')) await attempt(history.remove(day));
   }
 
   const label = dayInFull(day);
@@ -87,11 +89,8 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <Frame back>
-      <FlatList
-        {...useScrollProps()}
-        {...LIST_WINDOW}
+      <RowList
         data={page?.rows}
-        keyExtractor={String}
         renderItem={renderItem}
         ListHeaderComponent={Header}
         onEndReached={() => page?.hasMore && attempt(history.loadMore())}
