@@ -63,7 +63,11 @@ for (const colorScheme of ['light', 'dark']) {
   test(`axe finds nothing on any screen, ${colorScheme}`, async ({ page, url }) => {
     await page.emulateMedia({ colorScheme });
     const faults = await faultsOnTour(page, url, async () => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      await page.locator('#toasts').waitFor({ state: 'hidden' });
+      const { violations, passes } = await new AxeBuilder({ page }).analyze();
+      // axe passes over the contrast of any text that has something drawn above it.
+      const measured = [...passes, ...violations].some(({ id }) => id === 'color-contrast');
+      if (!measured) return ['contrast was not measured'];
       return violations.map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`);
     });
     expect(faults).toEqual([]);

@@ -1,12 +1,7 @@
 // The application over the real phone adapters, without its screens.
+import { devicePorts } from '@/App';
 import { createApp } from '@/application/createApp';
 import { penanceForm } from '@/domain/penanceForm';
-import { createDeviceBilling } from '@/infrastructure/billing/deviceBilling';
-import { deviceLock } from '@/infrastructure/device/deviceLock';
-import { createExpoDevice } from '@/infrastructure/device/expoDevice';
-import { systemClock } from '@/infrastructure/device/systemClock';
-import { createDeviceReminders } from '@/infrastructure/reminders/deviceReminders';
-import { createSqliteStorage } from '@/infrastructure/sqlite/sqliteStorage';
 
 import { disk } from './standIns/sqlite';
 
@@ -17,15 +12,7 @@ export const at = (local) => new Date(local).getTime();
 export const form = (change) => ({ ...penanceForm(), ...change });
 
 export async function startHeadless(ports = {}) {
-  const app = createApp({
-    storage: createSqliteStorage(),
-    reminders: createDeviceReminders(),
-    billing: createDeviceBilling(),
-    lock: deviceLock,
-    device: createExpoDevice(),
-    clock: systemClock,
-    ...ports,
-  });
+  const app = createApp({ ...devicePorts(), ...ports });
   const stop = app.lifecycle.start();
   await idle();
   return {
