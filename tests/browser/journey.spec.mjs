@@ -1,3 +1,4 @@
+import { browserDatabase, filledDatabase } from '../../bench/data.mjs';
 import { personAt } from '../../scripts/lib/person.mjs';
 import { expect, test } from './fixtures.mjs';
 
@@ -52,6 +53,36 @@ test('from first launch, through confession, to an empty list', async ({ page, p
   await expect(person.control('Penance, Open')).toBeVisible();
   await person.tap('My List');
   await expect(person.text('Your list is empty')).toBeVisible();
+});
+
+test('long lists scroll to their ends, in a browser that is never idle', async ({
+  page,
+  person,
+  url,
+  context,
+}) => {
+  await person.begin(url);
+  await page.goto('about:blank');
+  const empty = await browserDatabase({ context, url });
+  const size = { items: 40, entries: 70, dates: 0, penances: 0 };
+  await browserDatabase({ context, url }, filledDatabase(empty, size, null));
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.goto(url);
+
+  async function scrollTo(last) {
+    await expect(async () => {
+      await page.mouse.move(100 + Math.random() * 150, 400);
+      await page.mouse.wheel(0, 600);
+      await expect(last).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [600], timeout: 90_000 });
+  }
+  await person.tap('My List');
+  await scrollTo(person.control('Item 40'));
+  await person.tap('Home', 'Journal');
+  const oldest = await page.evaluate(() =>
+    new Date(Date.now() - 71 * 86_400_000).toLocaleDateString('en-US', { dateStyle: 'long' }),
+  );
+  await scrollTo(person.text(oldest));
 });
 
 test('a swipe asks before it deletes', async ({ page, person, url }) => {

@@ -24,7 +24,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Points to a draft left behind when the app was closed, so that none lingers unseen. */
+/** Points to a draft that was kept, or left when the app closed, so that none lingers unseen. */
 function DraftNotice({
   kind,
   openEditor,

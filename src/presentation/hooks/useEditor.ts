@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { draftKey, type DraftKind, type DraftSlot, type Forms } from '@/domain/draft';
 
-import { useConfirm } from '../components/sheet/useAsk';
+import { useAsk } from '../components/sheet/useAsk';
 import { useApp, useAppState } from './useApp';
 import { useTask } from './useTask';
 
@@ -23,7 +23,7 @@ export function useEditor<K extends DraftKind>(
 ): Editor<Forms[K]> {
   const { drafts, store, attempt } = useApp();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const ask = useAsk();
   const task = useTask();
   const key = draftKey(slot);
   const draft = useAppState((state) => state.drafts[key]?.form) as Forms[K] | undefined;
@@ -32,16 +32,20 @@ export function useEditor<K extends DraftKind>(
   const [submitted, setSubmitted] = useState<Forms[K] | null>(null);
   const form = submitted ?? draft ?? initial;
 
-  usePreventRemove(!!draft && !submitted, async ({ data }) => {
-    const discards = await confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered here has not been saved.',
-      action: 'Discard',
+  usePreventRemove(!!draft && !submitted, ({ data }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    ask({
+      title: 'Leave without saving?',
+      options: [
+        { label: 'Keep as a draft', onChosen: leave },
+        {
+          label: 'Discard',
+          kind: 'danger',
+          onChosen: () => attempt(drafts.discard(slot)).then(leave),
+        },
+      ],
       cancel: 'Keep editing',
     });
-    if (!discards) return;
-    await attempt(drafts.discard(slot));
-    navigation.dispatch(data.action);
   });
 
   return {

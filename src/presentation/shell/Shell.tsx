@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { InteractionManager, Platform, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Application } from '@/application/createApp';
@@ -16,6 +16,9 @@ import { Cover } from './Cover';
 import { Entrance } from './Entrance';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Toaster } from './Toaster';
+
+// In a browser, lists otherwise wait to draw more rows for an idle callback that may never come.
+if (Platform.OS === 'web') InteractionManager.setDeadline(16);
 
 function ThemedShell(): ReactElement {
   const { device } = useApp();

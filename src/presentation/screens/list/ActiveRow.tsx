@@ -1,5 +1,5 @@
 import { memo, useRef, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
@@ -64,5 +64,6 @@ export const ActiveRow = memo(function ActiveRow(props: {
 
 const styles = StyleSheet.create({
   bin: { width: 2 * size.target, marginTop: space.s },
-  handle: { alignSelf: 'stretch' },
+  // Without `touchAction`, a browser takes a finger's drag for a scroll.
+  handle: { alignSelf: 'stretch', ...Platform.select({ web: { touchAction: 'none' } }) },
 });
