@@ -66,6 +66,12 @@ describe('masking', () => {
     expect(wholeTree()).not.toContain('Alpha');
   });
 
+  test('a reveal redraws no other row', async () => {
+    const before = control('Item 3').props;
+    await tap('Item 1', 'Item 2');
+    expect(control('Item 3').props).toBe(before);
+  });
+
   test('a slow reveal shows nothing once the app has been left', async () => {
     const release = holdReads();
     await tap('Item 1');
