@@ -8,6 +8,7 @@ import { failureMessage } from './failure';
 import type { Ports } from './ports';
 import type { Tables } from './ports/storage';
 import type { State } from './state';
+import { without } from './without';
 
 /** One transaction in progress. State changes only if all of it commits. */
 export interface Transaction {
@@ -60,11 +61,11 @@ export function createContext(ports: Ports, store: StoreApi<State>): Context {
       },
       () => {
         // Typing goes on outside the queue, so drafts are taken as they stand at the commit.
-        const drafts = Object.entries(state().drafts).filter(
-          ([key]) => !erasedDrafts.includes(key),
-        );
-        if (erasedDrafts.length > 0)
-          set({ drafts: Object.fromEntries(drafts), draftProblem: null });
+        const { drafts, draftProblems } = state();
+        set({
+          drafts: without(drafts, erasedDrafts),
+          draftProblems: without(draftProblems, erasedDrafts),
+        });
         store.setState(changes);
       },
     );

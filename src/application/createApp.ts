@@ -39,6 +39,7 @@ export function createApp(ports: Ports): Application {
   const { device, clock } = ports;
   const store = createStore(() => initialState(clock.now(), device.phase()));
   const context = createContext(ports, store);
+  const drafts = draftActions(context);
   const lock = lockActions(context);
   const purchase = purchaseActions(context);
   const reminders = reminderActions(context);
@@ -51,16 +52,16 @@ export function createApp(ports: Ports): Application {
     clock,
     tell: context.tell,
     attempt: context.attempt,
+    drafts,
     lock,
     purchase,
     reminders,
     reveal,
     penance,
     confession: confessionActions(context, penance),
-    drafts: draftActions(context),
     history: historyActions(context),
     journal: journalActions(context),
-    lifecycle: lifecycleActions(context, { lock, purchase, reminders, reveal }),
+    lifecycle: lifecycleActions(context, { drafts, lock, purchase, reminders, reveal }),
     list: listActions(context),
     settings: settingsActions(context, reminders),
   };

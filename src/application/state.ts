@@ -18,8 +18,8 @@ export interface PersonalState {
   kept: KeptItem[];
   penances: Penance[];
   drafts: Record<string, Draft>;
-  /** Why the open editor's draft is only in memory. */
-  draftProblem: string | null;
+  /** For each draft whose last change is only in memory, the reason. */
+  draftProblems: Record<string, string>;
   /** The one masked row whose words are showing. */
   revealed: { key: string; text: string } | null;
   latestInHistory: Day | null;
@@ -50,7 +50,7 @@ export const EMPTY: PersonalState = {
   kept: [],
   penances: [],
   drafts: {},
-  draftProblem: null,
+  draftProblems: {},
   revealed: null,
   latestInHistory: null,
   journal: null,

@@ -165,6 +165,7 @@ test('when the browser’s storage is full, it says so and keeps the words', asy
   await person.tap('Add to my list');
   await person.field('In your own words').fill('Not to be lost');
   await person.tap('Save');
+  await expect(person.control('Save')).toHaveAttribute('aria-busy', 'false');
   await expect(page.getByRole('alert')).toContainText('Check that it is not full');
 
   await session.send('Storage.overrideQuotaForOrigin', { origin });

@@ -159,6 +159,46 @@ describe('the editor', () => {
     expect(dump().listItems).toMatchObject([{ text: 'Not to be lost' }]);
   });
 
+  test('while Save is at work, no earlier failure is shown as if it were the answer', async () => {
+    await launchWith();
+    await tap('Add to my list');
+    disk.setFull(true);
+    await write('Not to be lost');
+    expect(visibleText()).toContain('storage is full');
+    disk.beforeStatement = () => new Promise(() => {});
+    await tap('Save');
+    expect(control('Save')).toBeBusy();
+    expect(visibleText()).not.toContain('storage is full');
+  });
+
+  test('a draft that could not be stored says so on leaving, and is stored on return', async () => {
+    await launchWith();
+    await tap('Add to my list');
+    disk.setFull(true);
+    await write('Not to be lost');
+    await tap('Cancel');
+    expect(visibleText()).toContain('would be lost if the app closed');
+    await tap('Keep as a draft');
+    await becomes('background');
+    disk.setFull(false);
+    await becomes('active');
+    await restart();
+    await tap('My List', 'Open the draft');
+    expect(valueOf('In your own words')).toBe('Not to be lost');
+  });
+
+  test('one draft’s failure is not shown on another, nor cleared by it', async () => {
+    await launchWith((app) => app.drafts.keep({ kind: 'estimate' }, { value: '2', unit: 'years' }));
+    await tap('Add to my list');
+    disk.setFull(true);
+    await write('Not to be lost');
+    disk.setFull(false);
+    await tap('Cancel', 'Keep as a draft', 'Not set');
+    expect(visibleText()).not.toContain('storage is full');
+    await tap('Save', 'Add to my list');
+    expect(visibleText()).toContain('storage is full');
+  });
+
   test('leaving with changes asks first, and leaving without does not', async () => {
     await launchWith();
     await tap('Add to my list', 'Cancel');

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { Phase } from '../ports/device';
 import { StorageFailure, type Tables } from '../ports/storage';
 import type { State } from '../state';
+import type { DraftActions } from './drafts';
 import type { LockActions } from './lock';
 import type { PurchaseActions } from './purchase';
 import type { ReminderActions } from './reminders';
@@ -35,6 +36,7 @@ async function readStored(tables: Tables): Promise<Partial<State>> {
 }
 
 interface Collaborators {
+  drafts: DraftActions;
   lock: LockActions;
   purchase: PurchaseActions;
   reminders: ReminderActions;
@@ -51,7 +53,7 @@ export interface LifecycleActions {
 
 export function lifecycleActions(
   context: Context,
-  { lock, purchase, reminders, reveal }: Collaborators,
+  { drafts, lock, purchase, reminders, reveal }: Collaborators,
 ): LifecycleActions {
   const { store, storage, device, clock, attempt } = context;
   let wasAway = false;
@@ -94,6 +96,7 @@ export function lifecycleActions(
     // One update, so that the cover never lifts a frame before the lock screen is up.
     store.setState({ phase, locked: lock.lockedAfter(phase) });
     void shield();
+    drafts.retry();
     wasAway ||= phase === 'background';
     if (phase !== 'active' || store.getState().status !== 'ready') return;
     tick();

@@ -7,6 +7,8 @@ import { useAsk } from '../components/sheet/useAsk';
 import { useApp, useAppState } from './useApp';
 import { useTask } from './useTask';
 
+const NOT_STORED = 'This draft could not be stored yet, so it would be lost if the app closed.';
+
 export interface Editor<Form> {
   form: Form;
   update(change: Partial<Form>): void;
@@ -27,7 +29,7 @@ export function useEditor<K extends DraftKind>(
   const task = useTask();
   const key = draftKey(slot);
   const draft = useAppState((state) => state.drafts[key]?.form) as Forms[K] | undefined;
-  const draftProblem = useAppState((state) => state.draftProblem);
+  const draftProblem = useAppState((state) => state.draftProblems[key]);
   // Saving erases the draft. This keeps its words on screen, and unchangeable, on the way out.
   const [submitted, setSubmitted] = useState<Forms[K] | null>(null);
   const form = submitted ?? draft ?? initial;
@@ -36,6 +38,7 @@ export function useEditor<K extends DraftKind>(
     const leave = (): void => navigation.dispatch(data.action);
     ask({
       title: 'Leave without saving?',
+      message: draftProblem && NOT_STORED,
       options: [
         { label: 'Keep as a draft', onChosen: leave },
         {
@@ -51,7 +54,7 @@ export function useEditor<K extends DraftKind>(
   return {
     form,
     busy: task.busy,
-    problem: task.problem ?? (draft ? draftProblem : null),
+    problem: task.busy ? null : (task.problem ?? draftProblem ?? null),
 
     update(change) {
       if (submitted) return;
