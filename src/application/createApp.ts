@@ -58,7 +58,7 @@ export function createApp(ports: Ports): Application {
     reminders,
     reveal,
     penance,
-    confession: confessionActions(context, penance),
+    confession: confessionActions(context, penance, drafts),
     history: historyActions(context),
     journal: journalActions(context),
     lifecycle: lifecycleActions(context, { drafts, lock, purchase, reminders, reveal }),

@@ -1,3 +1,4 @@
+import type { ConfessionForm } from './confession';
 import type { EstimateForm } from './estimate';
 import type { EntryForm } from './journal';
 import type { ItemForm } from './list';
@@ -7,6 +8,7 @@ export interface Forms {
   item: ItemForm;
   entry: EntryForm;
   penance: PenanceForm;
+  confession: ConfessionForm;
   estimate: EstimateForm;
 }
 

@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@/domain/day';
 import { momentAt } from '@/domain/reminderTime';
 
-import { dump, form } from '../support/headless';
+import { dump } from '../support/headless';
 import {
   addItem,
   becomes,
@@ -75,7 +75,7 @@ test('3. Item exists: saving it empty is refused with a message, and the origina
 test('4. History on, last date 45 days ago: Confession Mode says "About 6 weeks since your last confession"', async () => {
   await launchUnlocked(async (app) => {
     await app.settings.setHistoryEnabled(true);
-    await app.confession.record('2026-11-22', 'delete', form());
+    await app.confess('2026-11-22');
     await app.settings.forgetLastConfession();
   });
   expect(visibleText()).toContain('Days since last confession\n45 days');
@@ -145,7 +145,7 @@ test('9. Data in all entities: Delete everything empties them, leaves no reminde
   notifications.permission = 'granted';
   await launchUnlocked(async (app) => {
     await app.settings.setHistoryEnabled(true);
-    await app.confession.record('2027-01-02', 'delete', form());
+    await app.confess('2027-01-02');
     await threeItems(app);
     await app.addEntry('A title', 'A body');
     app.drafts.keep({ kind: 'entry' }, { title: '', body: 'Unsaved' });

@@ -4,7 +4,7 @@ import { AccessibilityInfo, ScrollView, TextInput } from 'react-native';
 import { DAY, HOUR } from '@/domain/day';
 import { DARK } from '@/presentation/theme/colours';
 
-import { dump, form } from '../support/headless';
+import { dump } from '../support/headless';
 import {
   ANDROID,
   control,
@@ -15,6 +15,7 @@ import {
   maskedRows,
   pick,
   pressBack,
+  restart,
   revealedList,
   settle,
   skip,
@@ -91,7 +92,7 @@ describe('Confession Mode', () => {
 describe('After Confession', () => {
   test('one made 3 days ago replaces one 60 days ago, and yesterday’s item stays', async () => {
     await launchWith(async (app) => {
-      await app.confession.record('2026-11-07', 'delete', form());
+      await app.confess('2026-11-07');
       skip(-5 * DAY);
       await app.addItem('Before it');
       skip(4 * DAY);
@@ -142,6 +143,51 @@ describe('After Confession', () => {
       settings: [{ retention: 'days7' }],
       listItems: [{ status: 'confessed' }],
     });
+  });
+
+  test('its date and its choice to keep outlast a kill, and the draft finishes the job', async () => {
+    await launchWith(async (app) => {
+      skip(-5 * DAY);
+      await app.addItem('Alpha');
+    });
+    await tap('I went to confession', 'Keep for 7 days', 'Hail Mary');
+    await pick('Date', '2027-01-03T12:00');
+    skip(DAY);
+    await restart();
+    await tap('Penance', 'Open the draft', 'Save');
+    expect(dump()).toMatchObject({
+      settings: [{ lastConfessionMarkedAt: '2027-01-03' }],
+      listItems: [{ status: 'confessed', text: 'Alpha' }],
+      penances: [{ assignedOn: '2027-01-03' }],
+      drafts: [],
+    });
+  });
+
+  test('leaving asks first when only the cleanup choice has changed', async () => {
+    await launchWith((app) => app.addItem('Alpha'));
+    await tap('I went to confession', 'Keep for 7 days', 'Cancel');
+    expect(title()).toBe('Leave without saving?');
+  });
+
+  test('a confession just made is dated today, whatever an older draft says', async () => {
+    await launchWith();
+    await tap('I went to confession', 'Hail Mary', 'Cancel', 'Keep as a draft');
+    skip(20 * DAY);
+    await restart();
+    await tap('Confession Mode');
+    await holdDone();
+    await tap('Yes', 'Save');
+    expect(dump().settings[0].lastConfessionMarkedAt).toBe('2027-01-26');
+  });
+
+  test('it leaves alone a penance half entered on the Penance screen', async () => {
+    await launchWith();
+    await tap('Penance', 'Add penance');
+    await write('An older one');
+    await tap('Cancel', 'Keep as a draft', 'Home', 'I went to confession');
+    expect(valueOf('In your own words')).toBe('');
+    await tap('Save', 'Penance', 'Open the draft');
+    expect(valueOf('In your own words')).toBe('An older one');
   });
 
   test('on iOS, the penance field is brought above the keyboard', async () => {

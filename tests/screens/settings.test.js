@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import { DAY, shiftDay } from '@/domain/day';
 
-import { dump, form } from '../support/headless';
+import { dump } from '../support/headless';
 import {
   awayFor,
   control,
@@ -26,7 +26,7 @@ const withDates =
   (...days) =>
   async (app) => {
     await app.settings.setHistoryEnabled(true);
-    for (const day of days) await app.confession.record(day, 'delete', form());
+    for (const day of days) await app.confess(day);
   };
 
 async function pagesOfTheList() {
@@ -50,7 +50,7 @@ describe('the manual estimate', () => {
   });
 
   test('bad input is refused by name and changes nothing', async () => {
-    await launchWith((app) => app.confession.record('2027-01-01', 'delete', form()));
+    await launchWith((app) => app.confess('2027-01-01'));
     const { settings } = dump();
     await tap('Settings', 'Manual estimate', 'Years');
     for (const [typed, cause] of [
@@ -68,7 +68,7 @@ describe('the manual estimate', () => {
   });
 
   test('the kept date is shown, and can be cleared', async () => {
-    await launchWith((app) => app.confession.record('2027-01-01', 'delete', form()));
+    await launchWith((app) => app.confess('2027-01-01'));
     await tap('Settings');
     expect(visibleText()).toMatch(/Kept date\nJanuary 1, 2027[^]*even with history off/);
     await tap('Clear the kept date', 'Clear', 'Back');

@@ -1,6 +1,6 @@
 import { DAY } from '@/domain/day';
 
-import { dump, form } from '../support/headless';
+import { dump } from '../support/headless';
 import {
   ANDROID,
   awayFor,
@@ -134,7 +134,7 @@ test('losing the unlock hides the journal and history, deletes neither, and keep
   await launchUnlocked(async (app) => {
     await app.settings.setRetention('untilDeleted');
     await app.settings.setHistoryEnabled(true);
-    await app.confession.record('2027-01-01', 'delete', form());
+    await app.confess('2027-01-01');
     await app.addEntry('', 'Still here');
   });
   await kill();

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { confessionForm } from '@/domain/confession';
 import { DAY, HOUR } from '@/domain/day';
 import { planReminders } from '@/domain/reminderPlan';
 import { momentAt } from '@/domain/reminderTime';
@@ -19,18 +20,16 @@ async function fill(app) {
   await app.unlock();
   await app.settings.setHistoryEnabled(true);
   await app.addItem('Kept');
-  await app.confession.record('2027-01-06', 'keep', reminded('First penance'));
+  await app.confess('2027-01-06', 'keep', reminded('First penance'));
   await app.addPenance({ text: 'Second penance' });
   for (const words of ['a', 'b', 'c']) await app.addItem(words);
   await app.addEntry('Title', 'Body');
-  app.drafts.keep({ kind: 'penance' }, form({ text: 'Draft' }));
+  app.drafts.keep({ kind: 'confession' }, { ...confessionForm('2027-01-07'), text: 'Draft' });
 }
 
 const OPERATIONS = {
-  'After Confession, deleting': (app) =>
-    app.confession.record('2027-01-07', 'delete', reminded('New')),
-  'After Confession, keeping': (app) =>
-    app.confession.record('2027-01-07', 'keep', reminded('New')),
+  'After Confession, deleting': (app) => app.confess('2027-01-07', 'delete', reminded('New')),
+  'After Confession, keeping': (app) => app.confess('2027-01-07', 'keep', reminded('New')),
   reorder: (app) => app.list.move(app.state().active[0].id, 2),
   'the sweep'() {
     jest.setSystemTime(Date.now() + 8 * DAY);

@@ -27,7 +27,7 @@ function weekAway() {
   setAppState('active');
 }
 
-const afterConfession = (cleanup) => (app) => app.confession.record('2027-01-06', cleanup, form());
+const afterConfession = (cleanup) => (app) => app.confess('2027-01-06', cleanup);
 
 test.each([
   ['item', 'an edit', (app) => app.list.save(itemSlot(app), { text: 'x', promptId: null })],

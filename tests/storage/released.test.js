@@ -54,6 +54,7 @@ test('format 1 opens whole', async () => {
     { title: 'Unsaved', body: '' },
     form({ text: 'Half entered' }),
     { value: '2', unit: 'years' },
+    form({ text: 'Just given', day: '2027-01-05', cleanup: 'keep' }),
   ]);
   expect(settings).toEqual({
     onboardingDone: true,

@@ -20,6 +20,8 @@ export async function startHeadless(ports = {}) {
     state: app.store.getState,
     addItem: (text) => app.list.save({ kind: 'item' }, { text, promptId: null }),
     addPenance: (change) => app.penance.save({ kind: 'penance' }, form(change)),
+    confess: (day, cleanup = 'delete', penance = form()) =>
+      app.confession.record({ ...penance, day, cleanup }),
     addEntry: (title, body) => app.journal.save({ kind: 'entry' }, { title, body }),
     unlock: () =>
       app.purchase.keepReceipt({

@@ -1,19 +1,24 @@
-import { acceptPastDay, laterDay } from '@/domain/day';
+import type { ConfessionForm } from '@/domain/confession';
+import { acceptPastDay, laterDay, type Day } from '@/domain/day';
+import { draftKey } from '@/domain/draft';
 import { writtenBy } from '@/domain/list';
-import { isLeftBlank, type PenanceForm } from '@/domain/penanceForm';
+import { isLeftBlank } from '@/domain/penanceForm';
 import { retentionWhenKeeping } from '@/domain/retention';
 
 import type { Context } from '../context';
 import { selectHistoryOn, selectRetention, selectToday } from '../selectors';
+import type { DraftActions } from './drafts';
 import { refreshHistory } from './history';
 import { eraseItems, keepAsConfessed } from './list';
 import type { PenanceActions } from './penance';
 
-export type Cleanup = 'delete' | 'keep';
+const SLOT = { kind: 'confession' } as const;
 
 export interface ConfessionActions {
   /** Date, penance and cleanup all happen, or none does. */
-  record(day: string, cleanup: Cleanup, penance: PenanceForm): Promise<void>;
+  record(form: ConfessionForm): Promise<void>;
+  /** For a confession just made, which must not take the date of a draft left from another. */
+  redateDraft(day: Day): void;
   /** While it is open, reminders arrive in silence and a tap on one does nothing. */
   setModeOpen(open: boolean): void;
 }
@@ -21,18 +26,19 @@ export interface ConfessionActions {
 export function confessionActions(
   { store, device }: Context,
   penances: PenanceActions,
+  drafts: DraftActions,
 ): ConfessionActions {
   return {
-    record: (chosenDay, cleanup, penance) =>
-      penances.saving(penance, async (transaction, writePenance) => {
+    record: (form) =>
+      penances.saving(form, async (transaction, writePenance) => {
         const state = transaction.state();
-        const day = acceptPastDay(chosenDay, selectToday(state));
+        const day = acceptPastDay(form.day, selectToday(state));
 
-        if (!isLeftBlank(penance)) await writePenance({ assignedOn: day });
-        await transaction.eraseDraft({ kind: 'penance' });
+        if (!isLeftBlank(form)) await writePenance({ assignedOn: day });
+        await transaction.eraseDraft(SLOT);
 
         const ids = writtenBy(state.active, day).map(({ id }) => id);
-        const keeps = cleanup === 'keep' && ids.length > 0;
+        const keeps = form.cleanup === 'keep' && ids.length > 0;
         await (keeps ? keepAsConfessed : eraseItems)(transaction, ids);
 
         await transaction.saveSettings({
@@ -45,6 +51,11 @@ export function confessionActions(
           await refreshHistory(transaction);
         }
       }),
+
+    redateDraft(day) {
+      const form = store.getState().drafts[draftKey(SLOT)]?.form as ConfessionForm | undefined;
+      if (form) drafts.keep(SLOT, { ...form, day });
+    },
 
     setModeOpen: (inConfession) => store.setState({ inConfession }),
   };

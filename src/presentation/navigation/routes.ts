@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Cleanup } from '@/application/actions/confession';
+import type { Day } from '@/domain/day';
 
 export type TabRoutes = {
   Home: undefined;
@@ -21,7 +21,7 @@ export type Routes = {
   FinalReview: { step: number; removed: string[] };
   ConfessionMode: undefined;
   ActOfContrition: Night;
-  AfterConfession: Night & { day: string; cleanup: Cleanup };
+  AfterConfession: Night & { openedOn: Day };
   Help: Night & { topic?: 'penance' };
   PenanceEditor: { recordId?: string };
   PrayNow: { id: string; finished?: boolean };

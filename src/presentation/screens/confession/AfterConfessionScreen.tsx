@@ -2,9 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { selectToday } from '@/application/selectors';
+import { confessionForm } from '@/domain/confession';
 import { isDay } from '@/domain/day';
 import { writtenBy } from '@/domain/list';
-import { isLeftBlank, penanceForm } from '@/domain/penanceForm';
+import { isLeftBlank } from '@/domain/penanceForm';
 import { counted } from '@/domain/wording';
 
 import { FormPage } from '../../components/FormPage';
@@ -20,19 +21,16 @@ import { CleanupChoice } from './CleanupChoice';
 
 export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): ReactElement {
   const { route, navigation } = props;
-  const { day, cleanup } = route.params;
   const { confession } = useApp();
-  const editor = useEditor({ kind: 'penance' }, penanceForm());
+  const editor = useEditor({ kind: 'confession' }, confessionForm(route.params.openedOn));
+  const { day, cleanup } = editor.form;
   const today = useAppState(selectToday);
   const items = useAppState((state) => state.active);
   const covered = useMemo(() => (isDay(day) ? writtenBy(items, day).length : 0), [items, day]);
 
   function save(): void {
     const screen = isLeftBlank(editor.form) ? 'Home' : 'Penance';
-    editor.finish(
-      (form) => confession.record(day, cleanup, form),
-      () => navigation.popTo('Tabs', { screen }),
-    );
+    editor.finish(confession.record, () => navigation.popTo('Tabs', { screen }));
   }
 
   const verb = cleanup === 'delete' ? 'deletes' : 'keeps';
@@ -52,10 +50,7 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
           mode="date"
           value={day}
           latest={today}
-          onChange={(picked) => {
-            navigation.setParams({ day: picked });
-            editor.update({});
-          }}
+          onChange={(picked) => editor.update({ day: picked })}
         />
       </View>
       <PenanceFields editor={editor} caption="Your penance (optional)" />
@@ -63,7 +58,7 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
         cleanup={cleanup}
         covered={covered}
         later={isDay(day) ? items.length - covered : 0}
-        onChange={(chosen) => navigation.setParams({ cleanup: chosen })}
+        onChange={(chosen) => editor.update({ cleanup: chosen })}
       />
     </FormPage>
   );

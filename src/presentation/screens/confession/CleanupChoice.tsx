@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Cleanup } from '@/application/actions/confession';
 import { selectRetention } from '@/application/selectors';
+import type { Cleanup } from '@/domain/confession';
 import { RETENTIONS, retentionWhenKeeping } from '@/domain/retention';
 import { counted } from '@/domain/wording';
 

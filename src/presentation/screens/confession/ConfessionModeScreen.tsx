@@ -47,7 +47,7 @@ function renderItem({ item, index }: ListRenderItemInfo<ActiveItem>): ReactEleme
 }
 
 export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode'>): ReactElement {
-  const { clock } = useApp();
+  const { clock, confession } = useApp();
   const ask = useAsk();
   const items = useAppState((state) => state.active);
   useAwake();
@@ -62,8 +62,9 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
   );
 
   function record(): void {
-    const day = dayOf(clock.now());
-    navigation.replace('AfterConfession', { day, cleanup: 'delete', night: true });
+    const today = dayOf(clock.now());
+    confession.redateDraft(today);
+    navigation.replace('AfterConfession', { openedOn: today, night: true });
   }
 
   function leave(): void {

@@ -37,7 +37,7 @@ export function HomeScreen(): ReactElement {
       <Button
         label="I went to confession"
         kind="tinted"
-        onPress={() => navigate('AfterConfession', { day: today, cleanup: 'delete' })}
+        onPress={() => navigate('AfterConfession', { openedOn: today })}
       />
       <LinkCard
         icon="compass-outline"

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
+import { selectToday } from '@/application/selectors';
 import type { Penance } from '@/domain/penance';
 
 import { Button } from '../../components/Button';
 import { CollectionHeader } from '../../components/CollectionHeader';
+import { DraftNotice } from '../../components/DraftNotice';
 import { Frame } from '../../components/Frame';
 import { RowList } from '../../components/RowList';
 import { useAppState } from '../../hooks/useApp';
@@ -21,12 +23,20 @@ const EMPTY = {
 function Header(): ReactElement {
   const { navigate } = useNavigation();
   const empty = useAppState((state) => state.penances.length === 0);
+  const today = useAppState(selectToday);
   return (
     <CollectionHeader
       title="Penance"
       kind="penance"
       addLabel="Add penance"
       openEditor={(place) => navigate('PenanceEditor', place)}
+      notice={
+        <DraftNotice
+          kind="confession"
+          text="After Confession was not saved."
+          onOpen={() => navigate('AfterConfession', { openedOn: today })}
+        />
+      }
       empty={empty && EMPTY}
     />
   );
