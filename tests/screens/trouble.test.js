@@ -37,6 +37,19 @@ test.each([
   },
 );
 
+test('erasing a damaged database takes a leftover rollback journal with it', async () => {
+  await seedItem();
+  fs.writeFileSync(disk.file, 'not a database'.repeat(99));
+  await launch();
+  fs.copyFileSync(disk.file, `${disk.file}-journal`);
+  fs.appendFileSync(`${disk.file}-journal`, 'Alpha');
+  await tap('Erase and start again');
+  await type('Type DELETE to confirm', 'DELETE');
+  await tap('Delete everything');
+  expect(title()).toBe('Welcome');
+  expect(disk.holds('Alpha')).toBe(false);
+});
+
 test('after a passing fault, Try again opens everything', async () => {
   await seedItem();
   disk.beforeStatement = () => Promise.reject(new Error('disk I/O error'));

@@ -31,7 +31,8 @@ export function createSql(database: SQLiteDatabase): Sql {
     try {
       return await collect(await statement.executeAsync<Row>(values));
     } finally {
-      void Promise.allSettled([statement.finalizeAsync()]);
+      // Awaited: a phone runs these calls concurrently, and an open statement holds its table.
+      await Promise.allSettled([statement.finalizeAsync()]);
     }
   }
 

@@ -72,8 +72,12 @@ export async function openDatabaseAsync(name) {
   const connection = new Database(path.join(disk.folder, name));
   connections.add(connection);
 
+  // On a phone, calls run on a concurrent queue, and a half-read statement holds its table locked.
+  let unfinished = 0;
+
   return {
     async execAsync(source) {
+      if (unfinished > 0) throw new Error('database table is locked');
       await disk.beforeStatement?.(source);
       // Waiting on the real disk would only slow the tests.
       connection.exec(source.replace(/synchronous = \w+/, 'synchronous = OFF'));
@@ -81,6 +85,7 @@ export async function openDatabaseAsync(name) {
 
     prepareAsync: async (source) => ({
       async executeAsync(values) {
+        unfinished++;
         await disk.beforeStatement?.(source);
         const rows = connection.all(source, values);
         const { changes } = connection.get('SELECT changes() AS changes');
@@ -90,7 +95,10 @@ export async function openDatabaseAsync(name) {
           getFirstAsync: async () => rows[0] ?? null,
         };
       },
-      async finalizeAsync() {},
+      async finalizeAsync() {
+        for (let turns = 0; turns < 20; turns++) await null;
+        unfinished--;
+      },
     }),
 
     async closeAsync() {
