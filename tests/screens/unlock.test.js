@@ -83,6 +83,13 @@ test('Restore times out too, and says when there is nothing to restore', async (
   expect(visibleText()).toContain(UNAVAILABLE);
 });
 
+test('dismissing the App Store’s sign-in is not blamed on the store', async () => {
+  await launchWith();
+  store.mood = 'cancel';
+  await tap('Journal', 'Restore');
+  expect(visibleText()).toContain(ANDROID ? 'No purchase was found' : 'Restore cancelled');
+});
+
 test('a purchase that completes 40 seconds after Buy unlocks and is acknowledged', async () => {
   await buyWhileStoreIs('silent');
   await settle(40_000);

@@ -61,6 +61,7 @@ export function purchaseActions({ store, billing, transact, clock }: Context): P
 
     async restore() {
       const outcome = await fromStore(billing.restore());
+      if (outcome === 'cancelled') throw new Refusal('Restore cancelled. Nothing has changed.');
       if (outcome === 'none') throw new Refusal('No purchase was found for this store account.');
       if (outcome === 'pending') {
         await setUnfinishedSince(clock.now());

@@ -27,7 +27,7 @@ export interface Billing {
   listen(keep: (receipt: Receipt) => Promise<void>): () => void;
   getProduct(): Promise<Product>;
   buy(): Promise<BuyOutcome>;
-  restore(): Promise<RestoreOutcome>;
+  restore(): Promise<RestoreOutcome | 'cancelled'>;
   /** Like `restore`, but never asks the person to sign in. */
   resume(): Promise<RestoreOutcome>;
 }

@@ -136,7 +136,12 @@ export function createDeviceBilling(): Billing {
 
     async restore() {
       await connect();
-      await restorePurchases();
+      try {
+        await restorePurchases();
+      } catch (error) {
+        if ((error as { code?: unknown }).code === ErrorCode.UserCancelled) return 'cancelled';
+        throw error;
+      }
       return resume();
     },
   };

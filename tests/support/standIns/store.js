@@ -91,7 +91,13 @@ export async function finishTransaction({ purchase, isConsumable }) {
   if (android) store.owned[0].isAcknowledgedAndroid = true;
 }
 
-export const restorePurchases = contact;
+/** Only the App Store asks the person to sign in. */
+export async function restorePurchases() {
+  await contact();
+  if (!android && store.mood === 'cancel') {
+    throw Object.assign(new Error('Dismissed'), { code: ErrorCode.UserCancelled });
+  }
+}
 
 export async function getAvailablePurchases() {
   await contact();
