@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Linking } from 'react-native';
 
 import { DAY, HOUR, MINUTE } from '@/domain/day';
@@ -5,6 +6,7 @@ import { momentOn } from '@/domain/reminderTime';
 
 import { at, dump, seed } from '../support/headless';
 import {
+  ANDROID,
   awayFor,
   control,
   controls,
@@ -195,6 +197,21 @@ describe('when its time comes', () => {
     expect(visibleText()).toContain('A kindness');
     await tap('Remind me again', 'This evening');
     expect(notifications.times()).toEqual([at('2027-01-07T19:00')]);
+  });
+
+  test('for one that has passed, the picker shows its real day, and a new time means today', async () => {
+    await withReminderAtOne();
+    await awayFor(2 * DAY);
+    await tap('Penance', 'Remind me again', 'Another time');
+    if (ANDROID) await tap('Reminder day');
+    const { value, minimumDate } = ANDROID
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : control('Reminder day').props;
+    // A system picker shows its minimum in place of a value below it, and reports no change.
+    expect(minimumDate.getTime()).toBeLessThanOrEqual(value.getTime());
+    await pick('Reminder time', '2001-01-10T20:00');
+    await tap('Save');
+    expect(notifications.times()).toEqual([at('2027-01-08T20:00')]);
   });
 
   test.each([

@@ -22,8 +22,9 @@ export function Picker(props: PickerProps): ReactElement {
   const options = {
     mode,
     value: new Date(at),
-    minimumDate: earliest ? new Date(instantOf(earliest)) : undefined,
-    maximumDate: latest ? new Date(instantOf(latest, '23:59')) : undefined,
+    // The bounds stretch to the value, or the picker would show a day that the form does not hold.
+    minimumDate: earliest ? new Date(Math.min(at, instantOf(earliest))) : undefined,
+    maximumDate: latest ? new Date(Math.max(at, instantOf(latest, '23:59'))) : undefined,
     onValueChange: (_: unknown, picked: Date) => onChange(pickedValue(mode, picked)),
   };
 

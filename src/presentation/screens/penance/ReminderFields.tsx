@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectToday } from '@/application/selectors';
+import { isDay } from '@/domain/day';
 import { isDaily, type Penance } from '@/domain/penance';
 import type { PenanceForm } from '@/domain/penanceForm';
 import { reminderMoment } from '@/domain/reminderPlan';
@@ -30,6 +31,7 @@ function TimeFields({ editor: { form, update }, stored }: Props): ReactElement {
   const now = useAppState((state) => state.now);
   const today = useAppState(selectToday);
   const moment = form.newTime ?? (stored && reminderMoment(stored, now)) ?? inOneHour(now);
+  const dayHasPassed = isDay(moment.day) && moment.day < today;
 
   return (
     <>
@@ -53,7 +55,9 @@ function TimeFields({ editor: { form, update }, stored }: Props): ReactElement {
           label="Reminder time"
           mode="time"
           value={moment.time}
-          onChange={(time) => update({ newTime: momentOn(moment.day, time) })}
+          onChange={(time) =>
+            update({ newTime: momentOn(dayHasPassed ? today : moment.day, time) })
+          }
         />
       </View>
       {moment.at > now && (
