@@ -87,6 +87,7 @@ module.exports = defineConfig([
         },
       ],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
     },
     ignores: ['**/*.json'],

@@ -55,12 +55,18 @@ export interface PenanceActions {
 export function penanceActions(context: Context, reminders: ReminderActions): PenanceActions {
   const { store, transact, device, tell } = context;
 
-  async function change(work: (transaction: Transaction) => Promise<void>, ifUnsynced: string) {
+  async function change(
+    work: (transaction: Transaction) => Promise<void>,
+    ifUnsynced: string,
+  ): Promise<void> {
     await transact(work);
     void reminders.sync().then((matched) => matched || tell(ifUnsynced));
   }
 
-  const changeOne = (id: string, update: (penance: Penance, today: Day) => Penance) =>
+  const changeOne = (
+    id: string,
+    update: (penance: Penance, today: Day) => Penance,
+  ): Promise<void> =>
     change((transaction) => {
       const today = selectToday(transaction.state());
       return putPenance(transaction, update(storedPenance(transaction, id), today));

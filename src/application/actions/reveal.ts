@@ -19,7 +19,10 @@ export function revealActions({ store, storage, device }: Context): RevealAction
     if (store.getState().revealed) store.setState({ revealed: null });
   }
 
-  async function toggle(key: string, read: (tables: Tables) => Promise<string | undefined>) {
+  async function toggle(
+    key: string,
+    read: (tables: Tables) => Promise<string | undefined>,
+  ): Promise<void> {
     if (store.getState().revealed?.key === key) return mask();
     wanted = key;
     const text = await storage.read(read);

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 
 import { failureMessage } from '@/application/failure';
 
@@ -45,7 +45,7 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
     navigation.goBack();
   }, [locked, navigation, tell]);
 
-  const action = (name: 'buy' | 'restore') => ({
+  const action = (name: 'buy' | 'restore'): Omit<ComponentProps<typeof Button>, 'label'> => ({
     waiting: task.busy && asked === name,
     disabled: task.busy && asked !== name,
     onPress() {
