@@ -10,7 +10,7 @@ test('the actions themselves refuse what a free user has not unlocked', async ()
     () => app.journal.load(),
     () => app.journal.read('id'),
     () => app.journal.remove('id'),
-    () => app.reveal.toggleEntry('key', 'id'),
+    () => app.reveal.toggle({ key: 'key', kind: 'entry', id: 'id' }),
     () => app.history.load(),
     () => app.history.clear(),
     () => app.list.finishReview([]),

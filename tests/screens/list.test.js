@@ -72,6 +72,37 @@ describe('masking', () => {
     expect(control('Item 3').props).toBe(before);
   });
 
+  const touch = (name) => happen(() => fireEvent(control(name), 'pressIn'));
+
+  test('a finger that lands shows nothing, and when it lifts no read is left to wait for', async () => {
+    await touch('Item 1');
+    expect(wholeTree()).not.toContain('Alpha');
+    holdReads();
+    await tap('Item 1');
+    expect(visibleText()).toContain('Alpha');
+  });
+
+  test('words read for a touch that became a scroll are not shown after an edit', async () => {
+    await touch('Item 1');
+    await tap('Actions for Item 1', 'Edit');
+    await write('Changed');
+    await tap('Save', 'Item 1');
+    expect(visibleText()).toContain('Changed');
+  });
+
+  test('a read that fails is reported only if the tap is completed, and the next tap reads again', async () => {
+    disk.beforeStatement = () => Promise.reject(new Error('I/O'));
+    await touch('Item 1');
+    await settle(10);
+    expect(visibleText()).not.toContain('storage failed');
+    await tap('Item 1');
+    await settle(10);
+    expect(visibleText()).toContain('storage failed');
+    disk.beforeStatement = null;
+    await tap('Item 1');
+    expect(visibleText()).toContain('Alpha');
+  });
+
   test('a slow reveal shows nothing once the app has been left', async () => {
     const release = holdReads();
     await tap('Item 1');
@@ -157,6 +188,20 @@ describe('the editor', () => {
     disk.setFull(false);
     await tap('Save');
     expect(dump().listItems).toMatchObject([{ text: 'Not to be lost' }]);
+  });
+
+  test('saving does not redraw the form, and typing meanwhile leaves no draft behind', async () => {
+    await launchWith();
+    await tap('Add to my list');
+    await write('Once');
+    const before = control('In your own words').props;
+    let release;
+    disk.beforeStatement = (source) => source === 'COMMIT' && new Promise((go) => (release = go));
+    await tap('Save');
+    await write('Once more');
+    expect(control('In your own words').props).toBe(before);
+    await happen(release);
+    expect(dump()).toMatchObject({ listItems: [{ text: 'Once' }], drafts: [] });
   });
 
   test('while Save is at work, no earlier failure is shown as if it were the answer', async () => {

@@ -4,42 +4,67 @@ import { entryPreview } from '@/domain/journal';
 import type { Context } from '../context';
 import type { Tables } from '../ports/storage';
 
-/** `key` names the row, so the same item on two screens is not revealed on both. */
+export interface MaskedRecord {
+  /** Names the row, so the same item on two screens is not revealed on both. */
+  key: string;
+  kind: 'item' | 'entry';
+  id: string;
+}
+
 export interface RevealActions {
-  toggleItem(key: string, id: string): Promise<void>;
-  toggleEntry(key: string, id: string): Promise<void>;
+  /** Begins the read as a finger lands, so that the words are ready when it lifts. Shows nothing. */
+  anticipate(record: MaskedRecord): void;
+  toggle(record: MaskedRecord): Promise<void>;
   mask(): void;
 }
 
+interface Reading {
+  key: string;
+  text: Promise<string | undefined>;
+}
+
 export function revealActions({ store, storage, device }: Context): RevealActions {
-  let wanted: string | null = null;
+  let latest: Reading | null = null;
 
   function mask(): void {
-    wanted = null;
+    latest = null;
     if (store.getState().revealed) store.setState({ revealed: null });
   }
 
-  async function toggle(
-    key: string,
-    read: (tables: Tables) => Promise<string | undefined>,
-  ): Promise<void> {
-    if (store.getState().revealed?.key === key) return mask();
-    wanted = key;
-    const text = await storage.read(read);
-    // The person may have left, or tapped another row, while the database was busy.
-    if (wanted !== key || text === undefined) return;
-    store.setState({ revealed: { key, text } });
-    device.lightHaptic();
+  async function wordsOf({ kind, id }: MaskedRecord, tables: Tables): Promise<string | undefined> {
+    if (kind === 'item') return (await tables.items.find(id))?.text;
+    requireAccess(store.getState().entitlement);
+    const entry = await tables.journal.find(id);
+    return entry ? entryPreview(entry) : undefined;
   }
+
+  function read(record: MaskedRecord): Reading {
+    latest = { key: record.key, text: storage.read((tables) => wordsOf(record, tables)) };
+    return latest;
+  }
+
+  const isRevealed = ({ key }: MaskedRecord): boolean => store.getState().revealed?.key === key;
 
   return {
     mask,
-    toggleItem: (key, id) => toggle(key, async ({ items }) => (await items.find(id))?.text),
-    toggleEntry: (key, id) =>
-      toggle(key, async ({ journal }) => {
-        requireAccess(store.getState().entitlement);
-        const entry = await journal.find(id);
-        return entry ? entryPreview(entry) : undefined;
-      }),
+
+    anticipate(record) {
+      // A failure matters only if the tap is completed, and `toggle` reports it then.
+      if (!isRevealed(record)) void Promise.allSettled([read(record).text]);
+    },
+
+    async toggle(record) {
+      if (isRevealed(record)) return mask();
+      const reading = latest?.key === record.key ? latest : read(record);
+      try {
+        const text = await reading.text;
+        // The person may have left, or touched another row, while the database was busy.
+        if (latest !== reading || text === undefined) return;
+        store.setState({ revealed: { key: record.key, text } });
+        device.lightHaptic();
+      } finally {
+        if (latest === reading) latest = null;
+      }
+    },
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -22,14 +22,14 @@ export interface FrameProps {
   children: ReactNode;
 }
 
-function BackBar(): ReactElement {
+const BackBar = memo(function BackBar(): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={[layout.column, fixed.backBar]}>
       <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
     </View>
   );
-}
+});
 
 /** The one owner of a screen's insets and keyboard. Its child is the part that scrolls. */
 export function Frame({ back, footer, children }: FrameProps): ReactElement {

@@ -1,5 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import type { MaskedRecord } from '@/application/actions/reveal';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useApp, useAppState } from '../hooks/useApp';
@@ -14,7 +16,7 @@ interface Props {
   /** The screen that it is on. */
   place: string;
   id: string;
-  kind?: 'item' | 'entry';
+  kind?: MaskedRecord['kind'];
   /** What a screen reader calls it while it is hidden. */
   name: string;
   caption?: string;
@@ -24,13 +26,13 @@ interface Props {
 }
 
 /** Holds no words until tapped: they are read from the database then, and dropped on masking. */
-export function MaskedRow(props: Props): ReactElement {
+export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
   const { place, id, kind = 'item', name, caption, large, leading, trailing } = props;
   const styles = useStyles();
   const { reveal, attempt } = useApp();
   const key = `${place}:${id}`;
   const text = useAppState(({ revealed }) => (revealed?.key === key ? revealed.text : null));
-  const toggle = kind === 'item' ? reveal.toggleItem : reveal.toggleEntry;
+  const record = { key, kind, id };
   useAnnouncement(text);
 
   return (
@@ -40,7 +42,8 @@ export function MaskedRow(props: Props): ReactElement {
         aria-label={text ?? [name, caption, 'hidden, tap to reveal'].filter(Boolean).join(', ')}
         aria-expanded={text !== null}
         style={[styles.words, large && styles.large, !!leading && styles.led]}
-        onPress={() => attempt(toggle(key, id))}
+        onPressIn={() => reveal.anticipate(record)}
+        onPress={() => attempt(reveal.toggle(record))}
       >
         {caption && (
           <Text variant="note" tone="dim">
@@ -54,7 +57,7 @@ export function MaskedRow(props: Props): ReactElement {
       {trailing}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   row: {

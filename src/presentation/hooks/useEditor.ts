@@ -1,19 +1,19 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 
 import { draftKey, type DraftKind, type DraftSlot, type Forms } from '@/domain/draft';
 
-import { useAsk } from '../components/sheet/useAsk';
 import { useApp, useAppState } from './useApp';
-import { useTask } from './useTask';
+import { useRunner, type Runner } from './useTask';
 
-const NOT_STORED = 'This draft could not be stored yet, so it would be lost if the app closed.';
+/** What FormPage needs of an editor. */
+export interface EditorStatus extends Pick<Runner, 'progress'> {
+  slot: DraftSlot;
+}
 
-export interface Editor<Form> {
+export interface Editor<Form> extends EditorStatus {
   form: Form;
   update(change: Partial<Form>): void;
-  busy: boolean;
-  problem: string | null;
   /** Runs the work, and leaves the screen if it succeeds. */
   finish(work: (form: Form) => Promise<void>, leave?: () => void): void;
 }
@@ -23,54 +23,35 @@ export function useEditor<K extends DraftKind>(
   slot: DraftSlot<K>,
   initial: Forms[K],
 ): Editor<Forms[K]> {
-  const { drafts, store, attempt } = useApp();
+  const { drafts, store } = useApp();
   const navigation = useNavigation();
-  const ask = useAsk();
-  const task = useTask();
+  const { progress, run } = useRunner();
   const key = draftKey(slot);
-  const draft = useAppState((state) => state.drafts[key]?.form) as Forms[K] | undefined;
-  const draftProblem = useAppState((state) => state.draftProblems[key]);
   // Saving erases the draft. This keeps its words on screen, and unchangeable, on the way out.
-  const [submitted, setSubmitted] = useState<Forms[K] | null>(null);
-  const form = submitted ?? draft ?? initial;
-
-  usePreventRemove(!!draft && !submitted, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
-    ask({
-      title: 'Leave without saving?',
-      message: draftProblem && NOT_STORED,
-      options: [
-        { label: 'Keep as a draft', onChosen: leave },
-        {
-          label: 'Discard',
-          kind: 'danger',
-          onChosen: () => attempt(drafts.discard(slot)).then(leave),
-        },
-      ],
-      cancel: 'Keep editing',
-    });
-  });
+  const submitted = useRef<Forms[K] | null>(null);
+  const changed = useAppState((state) => submitted.current ?? state.drafts[key]?.form);
+  const form = (changed as Forms[K] | undefined) ?? initial;
 
   return {
+    slot,
     form,
-    busy: task.busy,
-    problem: task.busy ? null : (task.problem ?? draftProblem ?? null),
+    progress,
 
     update(change) {
-      if (submitted) return;
+      if (submitted.current) return;
       const next = { ...initial, ...store.getState().drafts[key]?.form, ...change };
       drafts.keep(slot, JSON.stringify(next) === JSON.stringify(initial) ? null : next);
-      task.clearProblem();
+      if (progress.getState().problem) progress.setState({ problem: null });
     },
 
     finish(work, leave = navigation.goBack) {
-      if (submitted) return;
-      void task.run(async () => {
-        setSubmitted(form);
+      if (submitted.current) return;
+      void run(async () => {
+        submitted.current = form;
         try {
           await work(form);
         } catch (error) {
-          setSubmitted(null);
+          submitted.current = null;
           throw error;
         }
         if (navigation.isFocused()) leave();

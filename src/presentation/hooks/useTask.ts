@@ -1,23 +1,25 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { failureMessage } from '@/application/failure';
 
 import { useApp } from './useApp';
 
-export interface Task {
+export interface Progress {
   busy: boolean;
   problem: string | null;
-  /** Ignored while an earlier run is going, so that a double tap acts once. */
-  run(work: () => Promise<unknown>): Promise<void>;
-  clearProblem(): void;
 }
 
-/** Work that a screen waits for, whose failure it shows in place. */
-export function useTask(): Task {
+export interface Runner {
+  progress: StoreApi<Progress>;
+  /** Ignored while an earlier run is going, so that a double tap acts once. */
+  run(work: () => Promise<unknown>): Promise<void>;
+}
+
+/** Does not redraw its caller. A small part of the screen can follow `progress` in its place. */
+export function useRunner(): Runner {
   const { tell } = useApp();
-  const [busy, setBusy] = useState(false);
-  const [problem, setProblem] = useState<string | null>(null);
-  const running = useRef(false);
+  const [progress] = useState(() => createStore<Progress>(() => ({ busy: false, problem: null })));
   const onScreen = useRef(true);
 
   useEffect(() => {
@@ -27,23 +29,24 @@ export function useTask(): Task {
     };
   }, []);
 
-  const run = useCallback(
-    async (work: () => Promise<unknown>) => {
-      if (running.current) return;
-      running.current = true;
-      setBusy(true);
-      setProblem(null);
-      try {
-        await work();
-      } catch (error) {
-        (onScreen.current ? setProblem : tell)(failureMessage(error));
-      } finally {
-        running.current = false;
-        setBusy(false);
-      }
-    },
-    [tell],
-  );
+  async function run(work: () => Promise<unknown>): Promise<void> {
+    if (progress.getState().busy) return;
+    progress.setState({ busy: true, problem: null });
+    try {
+      await work();
+      progress.setState({ busy: false });
+    } catch (error) {
+      const problem = failureMessage(error);
+      progress.setState({ busy: false, problem });
+      if (!onScreen.current) tell(problem);
+    }
+  }
 
-  return { busy, problem, run, clearProblem: () => setProblem(null) };
+  return { progress, run };
+}
+
+/** Work that a screen waits for, whose failure it shows in place. */
+export function useTask(): Progress & Pick<Runner, 'run'> {
+  const { progress, run } = useRunner();
+  return { ...useStore(progress), run };
 }

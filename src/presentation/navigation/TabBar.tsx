@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
@@ -18,28 +18,48 @@ const TABS: Record<keyof TabRoutes, { label: string; icon: IconName; chosenIcon:
 
 const CENTRE = 60;
 
+type Navigation = Pick<BottomTabBarProps, 'navigation'>;
+
+const Tab = memo(function Tab(
+  props: Navigation & { name: keyof TabRoutes; chosen: boolean },
+): ReactElement {
+  const { name, chosen, navigation } = props;
+  const styles = useStyles();
+  const { label, icon, chosenIcon } = TABS[name];
+  const tone = chosen ? 'primary' : 'dim';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={chosen}
+      style={[styles.tab, chosen && styles.chosen]}
+      onPress={() => navigation.navigate(name)}
+    >
+      <Icon name={chosen ? chosenIcon : icon} tone={tone} />
+      <Text variant="tab" tone={tone}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+const Centre = memo(function Centre({ navigation }: Navigation): ReactElement {
+  return (
+    <Touchable
+      aria-label="Confession Mode"
+      style={useStyles().centre}
+      onPress={() => navigation.navigate('ConfessionMode')}
+    >
+      <Icon name="moon" tone="onPrimary" size={24} />
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-
-  function tab(name: keyof TabRoutes): ReactElement {
-    const { label, icon, chosenIcon } = TABS[name];
-    const chosen = state.routes[state.index]?.name === name;
-    const tone = chosen ? 'primary' : 'dim';
-    return (
-      <Touchable
-        role="tab"
-        aria-label={label}
-        aria-selected={chosen}
-        style={[styles.tab, chosen && styles.chosen]}
-        onPress={() => navigation.navigate(name)}
-      >
-        <Icon name={chosen ? chosenIcon : icon} tone={tone} />
-        <Text variant="tab" tone={tone}>
-          {label}
-        </Text>
-      </Touchable>
-    );
-  }
+  const tab = (name: keyof TabRoutes): ReactElement => (
+    <Tab name={name} chosen={state.routes[state.index]?.name === name} navigation={navigation} />
+  );
 
   return (
     <View style={[styles.dock, { bottom: Math.max(insets.bottom, space.m) }]}>
@@ -50,13 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         {tab('List')}
         {tab('Penance')}
       </View>
-      <Touchable
-        aria-label="Confession Mode"
-        style={styles.centre}
-        onPress={() => navigation.navigate('ConfessionMode')}
-      >
-        <Icon name="moon" tone="onPrimary" size={24} />
-      </Touchable>
+      <Centre navigation={navigation} />
     </View>
   );
 }

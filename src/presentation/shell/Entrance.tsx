@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { SheetHost } from '../components/sheet/SheetHost';
 import { useAppState } from '../hooks/useApp';
@@ -18,7 +18,7 @@ function createPlaceKeeper(): PlaceKeeper {
 }
 
 /** Decides what may be drawn at all. Behind the lock screen nothing is mounted. */
-export function Entrance(): ReactElement | null {
+export const Entrance = memo(function Entrance(): ReactElement | null {
   const status = useAppState((state) => state.status);
   const locked = useAppState((state) => state.locked);
   const welcomed = useAppState((state) => state.settings.onboardingDone);
@@ -33,4 +33,4 @@ export function Entrance(): ReactElement | null {
       <Navigator place={place} />
     </SheetHost>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { selectSinceLast } from '@/application/selectors';
@@ -22,7 +22,7 @@ import { ModeControls } from './ModeControls';
 
 const HEADPHONES = 'An item that you reveal is read aloud. You may want to use headphones.';
 
-function Opening(): ReactElement {
+const Opening = memo(function Opening(): ReactElement {
   const since = useAppState((state) => sinceLastSentence(selectSinceLast(state)));
   const readsAloud = useScreenReader();
   return (
@@ -36,7 +36,7 @@ function Opening(): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 function NoItems(): ReactElement {
   return <Text tone="dim">Your list is empty. Speak in your own words; the priest will help.</Text>;

@@ -15,12 +15,21 @@ import { useGate } from '../../hooks/useGate';
 import type { TabRoutes } from '../../navigation/routes';
 import { SinceLastHero } from './SinceLastHero';
 
+function ListLink({ onPress }: { onPress(): void }): ReactElement {
+  const items = useAppState((state) => state.active.length);
+  const detail = items === 0 ? 'No items' : counted(items, 'item');
+  return <LinkCard icon="list-outline" title="My List" detail={detail} onPress={onPress} />;
+}
+
+function PenanceLink({ onPress }: { onPress(): void }): ReactElement {
+  const detail = useAppState((state) => (state.penances.some(isOpen) ? 'Open' : 'None'));
+  return <LinkCard icon="leaf-outline" title="Penance" detail={detail} onPress={onPress} />;
+}
+
 export function HomeScreen(): ReactElement {
   const { navigate } = useNavigation();
   const gate = useGate();
   const today = useAppState(selectToday);
-  const items = useAppState((state) => state.active.length);
-  const penanceOpen = useAppState((state) => state.penances.some(isOpen));
   const toTab = (screen: keyof TabRoutes) => () => navigate('Tabs', { screen });
 
   return (
@@ -45,24 +54,14 @@ export function HomeScreen(): ReactElement {
         detail="A gentle examination of conscience"
         onPress={toTab('Prepare')}
       />
-      <LinkCard
-        icon="list-outline"
-        title="My List"
-        detail={items === 0 ? 'No items' : counted(items, 'item')}
-        onPress={toTab('List')}
-      />
+      <ListLink onPress={toTab('List')} />
       <LinkCard
         icon="moon-outline"
         title="Confession Mode"
         detail="Dark and quiet, for when you are there"
         onPress={() => navigate('ConfessionMode')}
       />
-      <LinkCard
-        icon="leaf-outline"
-        title="Penance"
-        detail={penanceOpen ? 'Open' : 'None'}
-        onPress={toTab('Penance')}
-      />
+      <PenanceLink onPress={toTab('Penance')} />
       <LinkCard
         icon="book-outline"
         title="Journal"

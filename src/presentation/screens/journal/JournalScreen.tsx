@@ -19,7 +19,7 @@ const EMPTY = {
   text: 'A place for what you want to keep. Entries stay until you delete them.',
 } as const;
 
-function Header(): ReactElement {
+const Header = memo(function Header(): ReactElement {
   const { navigate } = useNavigation();
   const empty = useAppState((state) => state.journal?.rows.length === 0);
   return (
@@ -31,7 +31,7 @@ function Header(): ReactElement {
       empty={empty && EMPTY}
     />
   );
-}
+});
 
 const EntryRow = memo(function EntryRow({ id, createdAt }: EntryStub): ReactElement {
   const { navigate } = useNavigation();

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectRetention, selectToday } from '@/application/selectors';
@@ -37,7 +37,7 @@ function KeptRow({ item, name }: { item: KeptItem; name: string }): ReactElement
   );
 }
 
-export function KeptItems(): ReactElement | null {
+export const KeptItems = memo(function KeptItems(): ReactElement | null {
   const kept = useAppState((state) => state.kept);
   const [shown, setShown] = useState(AT_A_TIME);
   if (kept.length === 0) return null;
@@ -52,6 +52,6 @@ export function KeptItems(): ReactElement | null {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ group: { marginTop: space.l } });

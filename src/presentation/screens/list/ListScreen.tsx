@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { selectRetention } from '@/application/selectors';
@@ -61,7 +61,7 @@ const EMPTY = {
   text: 'Write what you want to remember. It stays hidden until you tap it.',
 } as const;
 
-function Header(): ReactElement {
+const Header = memo(function Header(): ReactElement {
   const { navigate } = useNavigation();
   const empty = useAppState((state) => state.active.length === 0);
   return (
@@ -83,7 +83,7 @@ function Header(): ReactElement {
       )}
     </CollectionHeader>
   );
-}
+});
 
 export function ListScreen(): ReactElement {
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { selectToday } from '@/application/selectors';
@@ -20,7 +20,7 @@ const EMPTY = {
   text: 'When you are given one, you can keep it here until it is done.',
 } as const;
 
-function Header(): ReactElement {
+const Header = memo(function Header(): ReactElement {
   const { navigate } = useNavigation();
   const empty = useAppState((state) => state.penances.length === 0);
   const today = useAppState(selectToday);
@@ -40,9 +40,9 @@ function Header(): ReactElement {
       empty={empty && EMPTY}
     />
   );
-}
+});
 
-function Footer(): ReactElement {
+const Footer = memo(function Footer(): ReactElement {
   const { navigate } = useNavigation();
   return (
     <Button
@@ -52,7 +52,7 @@ function Footer(): ReactElement {
       onPress={() => navigate('Help', { topic: 'penance' })}
     />
   );
-}
+});
 
 function renderItem({ item }: ListRenderItemInfo<Penance>): ReactElement {
   return (

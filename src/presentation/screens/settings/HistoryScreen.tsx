@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { selectHistoryOn } from '@/application/selectors';
@@ -18,7 +18,7 @@ import { dayInFull } from '../../format';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { space } from '../../theme/scales';
 
-function Header(): ReactElement {
+const Header = memo(function Header(): ReactElement {
   const { history, attempt } = useApp();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -59,7 +59,7 @@ function Header(): ReactElement {
       )}
     </>
   );
-}
+});
 
 function DateRow({ day }: { day: Day }): ReactElement {
   const { history, attempt } = useApp();
