@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 
 import { chromiumOptions } from './lib/chromium.mjs';
+import { detours } from './lib/detours.mjs';
 import { serve } from './lib/serve.mjs';
 import { tour } from './lib/tour.mjs';
 
@@ -13,18 +14,22 @@ const server = await serve('dist/web');
 const browser = await chromium.launch(chromiumOptions());
 
 for (const colorScheme of /** @type {const} */ (['light', 'dark'])) {
-  const page = await browser.newPage({
-    colorScheme,
-    viewport: { width: 390, height: 844 },
-    permissions: ['notifications'],
-    reducedMotion: 'reduce',
-  });
-  await page.clock.install();
-  await tour(page, server.url, async (name) => {
-    // Past any toast.
-    await page.clock.runFor(5000);
-    await page.screenshot({ path: `dist/screenshots/${colorScheme}/${name}.png` });
-  });
+  for (const route of [tour, detours]) {
+    const context = await browser.newContext({
+      colorScheme,
+      viewport: { width: 390, height: 844 },
+      permissions: ['notifications'],
+      reducedMotion: 'reduce',
+    });
+    const page = await context.newPage();
+    await page.clock.install();
+    await route(page, server.url, async (name) => {
+      // Past any toast.
+      await page.clock.runFor(5000);
+      await page.screenshot({ path: `dist/screenshots/${colorScheme}/${name}.png` });
+    });
+    await context.close();
+  }
 }
 
 const images = STRIP.map((name) => readFileSync(`dist/screenshots/${name}.png`, 'base64'));

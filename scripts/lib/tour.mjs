@@ -8,7 +8,18 @@ export const SAMPLE_WORDS = {
 };
 
 /**
- * Goes through every screen and sheet on a fresh install, by labelled controls alone: it never
+ * Gives a function that waits for a sign, or for the heading of that name, and then looks.
+ * @param {import('@playwright/test').Page} page
+ * @param {(name: string) => Promise<unknown>} look
+ * @returns {(name: string, sign: import('@playwright/test').Locator | string) => Promise<void>}
+ */
+export const stopsAt = (page, look) => async (name, sign) => {
+  await (typeof sign === 'string' ? personAt(page).heading(sign) : sign).waitFor();
+  await look(name);
+};
+
+/**
+ * Goes through every everyday screen on a fresh install, by labelled controls alone: it never
  * swipes, drags or holds. The page must be allowed to show notifications.
  * @param {import('@playwright/test').Page} page
  * @param {string} url
@@ -17,11 +28,7 @@ export const SAMPLE_WORDS = {
  */
 export async function tour(page, url, look, words = SAMPLE_WORDS) {
   const { tap, field, text, heading, dialog, control, addItem } = personAt(page);
-  /** @type {(name: string, sign: import('@playwright/test').Locator | string) => Promise<void>} */
-  const stop = async (name, sign) => {
-    await (typeof sign === 'string' ? heading(sign) : sign).waitFor();
-    await look(name);
-  };
+  const stop = stopsAt(page, look);
 
   await page.goto(url);
   await stop('welcome', 'Welcome');

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { detours, PROVOKED_ERROR } from '../../scripts/lib/detours.mjs';
 import { SAMPLE_WORDS, tour } from '../../scripts/lib/tour.mjs';
 import { expect, test } from './fixtures.mjs';
 
@@ -47,58 +48,70 @@ function layoutFaults() {
   return faults;
 }
 
-async function faultsOnTour(page, url, find, words) {
-  const faults = [];
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await tour(
+const LONG_ITEM = `${'W'.repeat(60)} ${'many more words '.repeat(28)}`.slice(0, 499) + '.';
+
+const ROUTES = {
+  'everyday screens': (page, url, look) =>
+    tour(page, url, look, { ...SAMPLE_WORDS, items: [LONG_ITEM, 'b', 'c'] }),
+  'rarer screens': detours,
+};
+
+for (const [screens, route] of Object.entries(ROUTES)) {
+  async function faultsOnRoute({ page, url, activity }, find) {
+    const faults = [];
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await route(page, url, async (name) =>
+      faults.push(...(await find()).map((fault) => `${name}: ${fault}`)),
+    );
+    if (route === detours) {
+      activity.errors = activity.errors.filter((error) => !error.includes(PROVOKED_ERROR));
+    }
+    return faults;
+  }
+
+  for (const colorScheme of ['light', 'dark']) {
+    test(`axe finds nothing on the ${screens}, ${colorScheme}`, async ({ page, url, activity }) => {
+      await page.emulateMedia({ colorScheme });
+      const faults = await faultsOnRoute({ page, url, activity }, async () => {
+        await page.locator('#toasts').waitFor({ state: 'hidden' });
+        const { violations, passes } = await new AxeBuilder({ page }).analyze();
+        // axe passes over the contrast of any text that has something drawn above it.
+        const measured = [...passes, ...violations].some(({ id }) => id === 'color-contrast');
+        if (!measured) return ['contrast was not measured'];
+        return violations.map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`);
+      });
+      expect(faults).toEqual([]);
+    });
+  }
+
+  test(`every target on the ${screens} is 44 points, and can be reached`, async ({
     page,
     url,
-    async (name) => faults.push(...(await find()).map((fault) => `${name}: ${fault}`)),
-    words,
-  );
-  return faults;
-}
+    activity,
+  }) => {
+    const find = () => page.evaluate(layoutFaults);
+    expect(await faultsOnRoute({ page, url, activity }, find)).toEqual([]);
+  });
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing on any screen, ${colorScheme}`, async ({ page, url }) => {
-    await page.emulateMedia({ colorScheme });
-    const faults = await faultsOnTour(page, url, async () => {
-      await page.locator('#toasts').waitFor({ state: 'hidden' });
-      const { violations, passes } = await new AxeBuilder({ page }).analyze();
-      // axe passes over the contrast of any text that has something drawn above it.
-      const measured = [...passes, ...violations].some(({ id }) => id === 'color-contrast');
-      if (!measured) return ['contrast was not measured'];
-      return violations.map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`);
-    });
-    expect(faults).toEqual([]);
+  test(`at 320 points wide with text at 200%, the ${screens} are whole and in reach`, async ({
+    page,
+    url,
+    activity,
+  }, info) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    const session = await page.context().newCDPSession(page);
+    await session.send('Page.enable');
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    let stops = 0;
+    const find = async () => {
+      await expect(page.locator('html')).toHaveCSS('font-size', '32px');
+      await page.screenshot({ path: info.outputPath(`${String(++stops).padStart(2, '0')}.png`) });
+      return page.evaluate(layoutFaults);
+    };
+    expect(await faultsOnRoute({ page, url, activity }, find)).toEqual([]);
+    await expect(page.getByText(/^(Add to my list|Continue)$/)).toHaveCSS('font-size', '34px');
   });
 }
-
-test('every target is at least 44 points, and can be reached', async ({ page, url }) => {
-  expect(await faultsOnTour(page, url, () => page.evaluate(layoutFaults))).toEqual([]);
-});
-
-test('at 320 points wide with text at 200%, nothing is clipped or out of reach', async ({
-  page,
-  url,
-}, info) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  const session = await page.context().newCDPSession(page);
-  await session.send('Page.enable');
-  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-  const items = [
-    `${'W'.repeat(60)} ${'many more words '.repeat(28)}`.slice(0, 499) + '.',
-    'b',
-    'c',
-  ];
-  let stops = 0;
-  const find = async () => {
-    await page.screenshot({ path: info.outputPath(`${String(++stops).padStart(2, '0')}.png`) });
-    return page.evaluate(layoutFaults);
-  };
-  expect(await faultsOnTour(page, url, find, { ...SAMPLE_WORDS, items })).toEqual([]);
-  await expect(page.getByText('Add to my list')).toHaveCSS('font-size', '34px');
-});
 
 test('a keyboard alone gets out of Confession Mode, and a sheet takes the focus', async ({
   page,

@@ -1,4 +1,5 @@
-import { browserDatabase, filledDatabase } from '../../bench/data.mjs';
+import { filledDatabase } from '../../bench/data.mjs';
+import { browserDatabase } from '../../scripts/lib/database.mjs';
 import { personAt } from '../../scripts/lib/person.mjs';
 import { expect, test } from './fixtures.mjs';
 

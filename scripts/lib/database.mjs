@@ -1,0 +1,52 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import sqlite from 'node-sqlite3-wasm';
+
+/**
+ * @param {Buffer} bytes A database file.
+ * @param {(database: import('node-sqlite3-wasm').Database) => void} change
+ * @returns {Buffer}
+ */
+export function changedDatabase(bytes, change) {
+  const folder = mkdtempSync(path.join(tmpdir(), 'quiet-prep-'));
+  const file = path.join(folder, 'changed.db');
+  writeFileSync(file, bytes);
+  const database = new sqlite.Database(file);
+  change(database);
+  database.close();
+  const changed = readFileSync(file);
+  rmSync(folder, { recursive: true });
+  return changed;
+}
+
+/**
+ * Reads the app's database from the browser's storage, after replacing it if bytes are given.
+ * @param {{ context: import('@playwright/test').BrowserContext, url: string }} site No tab of it may have the app open.
+ * @param {Buffer} [bytes]
+ */
+export async function browserDatabase({ context, url }, bytes) {
+  const page = await context.newPage();
+  await page.goto(`${url}metadata.json`);
+  await page.waitForTimeout(500);
+  const stored = await page.evaluate(async (replacement) => {
+    // expo-sqlite keeps a pool of files, each opening with a header that names what it holds.
+    const HEADER = 4096;
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const entry of pool.values()) {
+      const handle = /** @type {FileSystemFileHandle} */ (entry);
+      const file = await handle.getFile();
+      if (!(await file.slice(0, HEADER).text()).includes('.db\0')) continue;
+      if (!replacement) return new Uint8Array(await file.slice(HEADER).arrayBuffer()).toBase64();
+      const header = await file.slice(0, HEADER).arrayBuffer();
+      const writer = await handle.createWritable();
+      await writer.write(new Blob([header, Uint8Array.fromBase64(replacement)]));
+      await writer.close();
+      return '';
+    }
+    throw new Error('The browser holds no database');
+  }, bytes?.toString('base64'));
+  await page.close();
+  return Buffer.from(stored, 'base64');
+}

@@ -1,0 +1,82 @@
+import { browserDatabase, changedDatabase } from './database.mjs';
+import { personAt } from './person.mjs';
+import { stopsAt } from './tour.mjs';
+
+/** What one stop makes React log, by giving a screen a date that cannot be shown. */
+export const PROVOKED_ERROR = 'Invalid time value';
+
+/**
+ * Goes through the screens and sheets that the tour does not reach, on a fresh install.
+ * @param {import('@playwright/test').Page} page
+ * @param {string} url
+ * @param {(name: string) => Promise<unknown>} look Called at each stop.
+ */
+export async function detours(page, url, look) {
+  const { begin, buyUnlock, tap, field, text, heading, dialog, control, addItem } = personAt(page);
+  const stop = stopsAt(page, look);
+  const context = page.context();
+
+  /** @param {string} sql */
+  async function reopenAfter(sql) {
+    await page.goto('about:blank');
+    const before = await browserDatabase({ context, url });
+    await browserDatabase(
+      { context, url },
+      changedDatabase(before, (database) => database.exec(sql)),
+    );
+    await page.goto(url);
+  }
+
+  /** @type {(name: string, opener: string) => Promise<void>} */
+  async function sheet(name, opener) {
+    await tap(opener);
+    await stop(name, dialog);
+    await tap('Cancel');
+  }
+
+  await begin(url);
+  await buyUnlock();
+  await tap('Settings', 'Date-only history', 'Back', 'My List');
+  await addItem('One item');
+  await tap('Home', 'I went to confession', 'Glory Be', 'Remind me', 'Keep for 7 days');
+  await tap('Cancel', 'Keep as a draft', 'Penance');
+  await stop('draft-waiting', control('Open the draft'));
+  await tap('Open the draft', 'Save');
+  await sheet('delete-sheet', 'Delete penance');
+  await tap('Home', 'Settings');
+  await sheet('kept-date-sheet', 'Clear the kept date');
+  await sheet('retention-sheet', 'Delete after confession');
+  await sheet('history-off-sheet', 'Date-only history');
+  await tap('History');
+  await sheet('clear-dates-sheet', 'Clear all');
+
+  await reopenAfter('UPDATE penances SET reminderAt = 0');
+  await tap('Penance');
+  await sheet('remind-again-sheet', 'Remind me again');
+  await context.clearPermissions();
+  await reopenAfter('UPDATE penances SET reminderAt = unixepoch() * 1000 + 3600000');
+  await tap('Penance');
+  await stop('notifications-off', text('Notifications are off'));
+
+  await page.goto('about:blank');
+  const other = await context.newPage();
+  await other.goto(url);
+  await personAt(other).heading('Peace be with you').waitFor();
+  await page.goto(url);
+  await stop('open-elsewhere', 'The app is open elsewhere');
+  await other.close();
+
+  await reopenAfter('UPDATE settings SET appLock = 1');
+  await stop('locked', text(/no longer has a passcode/));
+
+  await reopenAfter(`UPDATE settings SET appLock = 0; UPDATE penances SET assignedOn = 'never'`);
+  await stop('screen-failed', 'Something went wrong');
+
+  await reopenAfter('PRAGMA user_version = 99');
+  await stop('needs-update', 'This app needs an update');
+  await tap('Erase and start again');
+  await stop('erase-and-start-again', 'Delete everything');
+  await field('Type DELETE to confirm').fill('DELETE');
+  await tap('Delete everything');
+  await heading('Welcome').waitFor();
+}
