@@ -59,6 +59,7 @@ export async function detours(page, url, look) {
   await stop('notifications-off', text('Notifications are off'));
 
   await page.goto('about:blank');
+  await browserDatabase({ context, url });
   const other = await context.newPage();
   await other.goto(url);
   await personAt(other).heading('Peace be with you').waitFor();

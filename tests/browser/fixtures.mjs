@@ -59,3 +59,22 @@ export const watchNotifications = (page) =>
       }
     };
   });
+
+/** Every byte that the origin has stored in files, and the names of any other storage. */
+export const stored = (page) =>
+  page.evaluate(async () => {
+    async function textOf(handle) {
+      if (handle.kind === 'file') return (await handle.getFile()).text();
+      return (await Promise.all((await Array.fromAsync(handle.values())).map(textOf))).join();
+    }
+    return {
+      files: await textOf(await navigator.storage.getDirectory()),
+      others: [
+        ...Object.keys(localStorage),
+        ...Object.keys(sessionStorage),
+        ...(await indexedDB.databases()),
+        ...(await caches.keys()),
+        ...(await window.cookieStore.getAll()),
+      ],
+    };
+  });

@@ -1,7 +1,7 @@
 import { filledDatabase } from '../../bench/data.mjs';
 import { browserDatabase } from '../../scripts/lib/database.mjs';
 import { personAt } from '../../scripts/lib/person.mjs';
-import { expect, test } from './fixtures.mjs';
+import { expect, stored, test } from './fixtures.mjs';
 
 const ITEMS = ['Alpha', 'Beta 🙏\nsecond line', 'Gamma'];
 
@@ -18,6 +18,15 @@ async function expectOrder(page, items) {
     await personAt(page).tap(`Item ${index + 1}`);
     await expect(page.getByRole('button', { expanded: true })).toHaveText(item);
   }
+}
+
+/** The rollback journal goes at the commit. */
+async function draftIsStored(page, words) {
+  await expect(async () => {
+    const { files } = await stored(page);
+    expect(files).toContain(words);
+    expect(files).not.toContain('.db-journal');
+  }).toPass({ timeout: 15_000 });
 }
 
 async function drag(page, handle, x, y, pause = 0) {
@@ -38,7 +47,11 @@ test('from first launch, through confession, to an empty list', async ({ page, p
   await expectOrder(page, ITEMS);
 
   await drag(page, page.getByTestId('drag-handle').first(), 0, 150, 600);
-  await page.waitForTimeout(1000);
+  // The revealed item was third. Only once the drop has landed is a hidden one third.
+  await person.control('Item 3').waitFor();
+  // A read waits its turn behind the move, so when this shows, the move is stored.
+  await person.tap('Item 1');
+  await expect(page.getByRole('button', { expanded: true })).toHaveText(ITEMS[1]);
   await person.tap('Confession Mode', 'Act of Contrition');
   await expect(person.text(/heartily sorry/)).toBeVisible();
   await person.tap('Back');
@@ -101,7 +114,7 @@ test('a half-entered penance, and the place in a prayer, outlast a reload', asyn
 }) => {
   await person.begin(url);
   await person.tap('I went to confession', 'Hail Mary', 'Hail Mary', 'Hail Mary');
-  await page.waitForTimeout(1000);
+  await draftIsStored(page, '"hailMary":3');
   await page.reload();
   await person.tap('Penance', 'Open the draft', 'Save', 'Pray now');
   await person.text(/^Hail Mary, full of grace/).click();

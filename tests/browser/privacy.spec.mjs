@@ -1,26 +1,7 @@
 import { tour } from '../../scripts/lib/tour.mjs';
-import { awayAndBack, expect, test, watchNotifications } from './fixtures.mjs';
+import { awayAndBack, expect, stored, test, watchNotifications } from './fixtures.mjs';
 
 const MARKER = 'MARKER7f3a';
-
-/** Every byte that the origin has stored in files, and the names of any other storage. */
-const stored = (page) =>
-  page.evaluate(async () => {
-    async function textOf(handle) {
-      if (handle.kind === 'file') return (await handle.getFile()).text();
-      return (await Promise.all((await Array.fromAsync(handle.values())).map(textOf))).join();
-    }
-    return {
-      files: await textOf(await navigator.storage.getDirectory()),
-      others: [
-        ...Object.keys(localStorage),
-        ...Object.keys(sessionStorage),
-        ...(await indexedDB.databases()),
-        ...(await caches.keys()),
-        ...(await window.cookieStore.getAll()),
-      ],
-    };
-  });
 
 test('on every screen, typed words reach no log, toast, address, title or history', async ({
   page,
