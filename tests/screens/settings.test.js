@@ -74,6 +74,14 @@ describe('the manual estimate', () => {
     await tap('Clear the kept date', 'Clear', 'Back');
     expect(visibleText()).toContain('Not set');
   });
+
+  test('with dates in history, clearing the kept date says that those still count', async () => {
+    await launchUnlocked(withDates('2027-01-01'));
+    await tap('Settings', 'Clear the kept date');
+    expect(visibleText()).toContain('the app will count from those');
+    await tap('Clear', 'Back');
+    expect(visibleText()).toContain('Days since last confession\n5 days');
+  });
 });
 
 describe('retention', () => {

@@ -33,7 +33,7 @@ const Header = memo(function Header(): ReactElement {
       notice={
         <DraftNotice
           kind="confession"
-          text="After Confession was not saved."
+          text="You have unsaved notes from After Confession."
           onOpen={() => navigate('AfterConfession', { openedOn: today })}
         />
       }

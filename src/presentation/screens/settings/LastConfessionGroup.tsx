@@ -24,7 +24,9 @@ export function LastConfessionGroup(): ReactElement {
   const what = keptDate ? 'the kept date' : 'the estimate';
 
   async function clear(): Promise<void> {
-    const message = 'The app will no longer count from it.';
+    const message = fromHistory
+      ? 'Your history keeps its own dates, and the app will count from those.'
+      : 'The app will no longer count from it.';
     if (await confirm({ title: `Clear ${what}?`, message, action: 'Clear' })) {
       await attempt(settings.forgetLastConfession());
     }
