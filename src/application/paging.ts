@@ -5,6 +5,11 @@ export interface Page<T> {
   hasMore: boolean;
 }
 
+export interface Pager {
+  load(): Promise<void>;
+  loadMore(): Promise<void>;
+}
+
 type Source<T> = (limit: number, offset: number) => Promise<T[]>;
 
 async function extended<T>(rows: T[], source: Source<T>, count: number): Promise<Page<T>> {

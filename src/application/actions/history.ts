@@ -4,7 +4,7 @@ import { dayOf, type Day, type Instant } from '@/domain/day';
 import { requireAccess } from '@/domain/entitlement';
 
 import type { Context, Transaction } from '../context';
-import { reread, withNextPage, type Page } from '../paging';
+import { reread, withNextPage, type Page, type Pager } from '../paging';
 import type { HistoryTable } from '../ports/storage';
 import type { State } from '../state';
 
@@ -22,9 +22,7 @@ export async function refreshHistory({ tables, state, set }: Transaction): Promi
   set(await summarised(tables.history, page, state().now));
 }
 
-export interface HistoryActions {
-  load(): Promise<void>;
-  loadMore(): Promise<void>;
+export interface HistoryActions extends Pager {
   remove(day: Day): Promise<void>;
   clear(): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { requireAccess } from '@/domain/entitlement';
 import { acceptEntry, type EntryForm, type EntryStub } from '@/domain/journal';
 
 import type { Context, Transaction } from '../context';
-import { reread, withNextPage } from '../paging';
+import { reread, withNextPage, type Pager } from '../paging';
 import type { JournalTable } from '../ports/storage';
 
 function changeRows({ state, set }: Transaction, change: (rows: EntryStub[]) => EntryStub[]): void {
@@ -11,9 +11,7 @@ function changeRows({ state, set }: Transaction, change: (rows: EntryStub[]) => 
   if (journal) set({ journal: { ...journal, rows: change(journal.rows) } });
 }
 
-export interface JournalActions {
-  load(): Promise<void>;
-  loadMore(): Promise<void>;
+export interface JournalActions extends Pager {
   read(id: string): Promise<EntryForm | null>;
   save(slot: DraftSlot<'entry'>, form: EntryForm): Promise<void>;
   remove(id: string): Promise<void>;

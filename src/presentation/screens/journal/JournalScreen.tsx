@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 
 import { dayOf } from '@/domain/day';
@@ -7,9 +7,8 @@ import type { EntryStub } from '@/domain/journal';
 
 import { IconButton } from '../../components/Button';
 import { CollectionHeader } from '../../components/CollectionHeader';
-import { Frame } from '../../components/Frame';
-import { RowList } from '../../components/RowList';
 import { MaskedRow } from '../../components/MaskedRow';
+import { PagedScreen } from '../../components/PagedScreen';
 import { dayInFull } from '../../format';
 import { useApp, useAppState } from '../../hooks/useApp';
 
@@ -54,18 +53,7 @@ const renderItem = ({ item }: ListRenderItemInfo<EntryStub>): ReactElement => (
 );
 
 export function JournalScreen(): ReactElement {
-  const { journal, attempt } = useApp();
+  const { journal } = useApp();
   const page = useAppState((state) => state.journal);
-  useEffect(() => void attempt(journal.load()), [journal, attempt]);
-
-  return (
-    <Frame back>
-      <RowList
-        data={page?.rows}
-        renderItem={renderItem}
-        ListHeaderComponent={Header}
-        onEndReached={() => page?.hasMore && attempt(journal.loadMore())}
-      />
-    </Frame>
-  );
+  return <PagedScreen pager={journal} page={page} header={Header} renderItem={renderItem} />;
 }

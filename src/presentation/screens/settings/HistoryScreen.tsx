@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { selectHistoryOn } from '@/application/selectors';
@@ -8,10 +8,9 @@ import { numeral } from '@/domain/wording';
 
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Frame } from '../../components/Frame';
 import { Group } from '../../components/Group';
-import { RowList } from '../../components/RowList';
 import { Title } from '../../components/Page';
+import { PagedScreen } from '../../components/PagedScreen';
 import { Row } from '../../components/Row';
 import { useConfirm, useConfirmDelete } from '../../components/sheet/useAsk';
 import { dayInFull } from '../../format';
@@ -83,20 +82,9 @@ function DateRow({ day }: { day: Day }): ReactElement {
 const renderItem = ({ item }: ListRenderItemInfo<Day>): ReactElement => <DateRow day={item} />;
 
 export function HistoryScreen(): ReactElement {
-  const { history, attempt } = useApp();
+  const { history } = useApp();
   const page = useAppState((state) => state.history);
-  useEffect(() => void attempt(history.load()), [history, attempt]);
-
-  return (
-    <Frame back>
-      <RowList
-        data={page?.rows}
-        renderItem={renderItem}
-        ListHeaderComponent={Header}
-        onEndReached={() => page?.hasMore && attempt(history.loadMore())}
-      />
-    </Frame>
-  );
+  return <PagedScreen pager={history} page={page} header={Header} renderItem={renderItem} />;
 }
 
 const styles = StyleSheet.create({
