@@ -16,8 +16,13 @@ export interface ReminderPlan {
   mayStay: string[];
 }
 
-function dailyOccurrences(penance: Penance, reminder: Reminder, today: Day): PlannedReminder[] {
-  return Array.from({ length: DAILY_REACH_DAYS + 2 }, (_, offset) => shiftDay(today, offset))
+function comingDays(now: Instant): Day[] {
+  const today = dayOf(now);
+  return Array.from({ length: DAILY_REACH_DAYS + 2 }, (_, offset) => shiftDay(today, offset));
+}
+
+function dailyOccurrences(penance: Penance, reminder: Reminder, days: Day[]): PlannedReminder[] {
+  return days
     .filter((day) => day >= reminder.day && day !== penance.lastMarkedOn)
     .map((day) => ({ id: `${reminder.notificationId}.${day}`, at: instantOf(day, reminder.time) }));
 }
@@ -26,10 +31,11 @@ function dailyOccurrences(penance: Penance, reminder: Reminder, today: Day): Pla
 export function planReminders(penances: Penance[], now: Instant): ReminderPlan {
   const single: PlannedReminder[] = [];
   const daily: PlannedReminder[] = [];
+  const days = penances.some(isDaily) ? comingDays(now) : [];
   for (const penance of penances.filter(isOpen)) {
     const { reminder } = penance;
     if (!reminder) continue;
-    if (isDaily(penance)) daily.push(...dailyOccurrences(penance, reminder, dayOf(now)));
+    if (isDaily(penance)) daily.push(...dailyOccurrences(penance, reminder, days));
     else single.push({ id: reminder.notificationId, at: reminder.at });
   }
   const soonest = daily.filter(({ at }) => isWithinDailyReach(at, now)).sort((a, b) => a.at - b.at);

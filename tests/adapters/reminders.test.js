@@ -129,6 +129,16 @@ describe.each(Object.keys(VERSIONS))('the Reminders contract: %s', (name) => {
 describe('the phone version', () => {
   const reminders = createDeviceReminders();
 
+  test('reminders set together share one permission check, and a later one checks again', async () => {
+    notifications.permission = 'granted';
+    const ids = ['a', 'b', 'c'];
+    const schedule = (id) => reminders.schedule(Date.now() + HOUR, id);
+    expect(await Promise.all(ids.map(schedule))).toEqual(ids);
+    expect(notifications.permissionChecks).toBe(1);
+    notifications.permission = 'denied';
+    expect(await schedule('d')).toBeNull();
+  });
+
   if (Platform.OS === 'android') {
     test('a blocked channel, or notifications switched off, counts as denied', async () => {
       expect(await reminders.requestPermission()).toBe('granted');

@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 import { REMINDER_BODY, type Permission, type Reminders } from '@/application/ports/reminders';
 
+import { askedOnce } from './askedOnce';
 import { requireAhead } from './requireAhead';
 
 const CHANNEL_ID = 'reminders';
@@ -29,6 +30,7 @@ async function permission(): Promise<Permission> {
 }
 
 export function createDeviceReminders(): Reminders {
+  const permissionToSchedule = askedOnce(permission);
   return {
     caveat: null,
     permission,
@@ -44,7 +46,7 @@ export function createDeviceReminders(): Reminders {
     },
 
     async schedule(at, id) {
-      if ((await permission()) !== 'granted') return null;
+      if ((await permissionToSchedule()) !== 'granted') return null;
       requireAhead(at);
       return Notifications.scheduleNotificationAsync({
         identifier: id,

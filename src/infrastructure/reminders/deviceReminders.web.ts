@@ -6,6 +6,7 @@ import {
 } from '@/application/ports/reminders';
 import { MINUTE, type Instant } from '@/domain/day';
 
+import { askedOnce } from './askedOnce';
 import { requireAhead } from './requireAhead';
 
 async function permission(): Promise<Permission> {
@@ -15,6 +16,7 @@ async function permission(): Promise<Permission> {
 }
 
 export function createDeviceReminders(): Reminders {
+  const permissionToSchedule = askedOnce(permission);
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
   const shown = new Map<string, Notification>();
   let listener: ReminderListener | null = null;
@@ -51,7 +53,7 @@ export function createDeviceReminders(): Reminders {
     },
 
     async schedule(at, id) {
-      if ((await permission()) !== 'granted') return null;
+      if ((await permissionToSchedule()) !== 'granted') return null;
       requireAhead(at);
       clearTimeout(timers.get(id));
       wait(at, id);

@@ -37,6 +37,7 @@ export function resetNotifications() {
   Object.assign(notifications, {
     /** unasked, granted, denied, provisional (iOS) or switchedOff (Android). */
     permission: 'unasked',
+    permissionChecks: 0,
     /** What the person says to the dialog. It may be a promise. */
     answer: 'granted',
     requests: [],
@@ -54,6 +55,7 @@ export function resetNotifications() {
 
 export async function getPermissionsAsync() {
   const { permission } = notifications;
+  notifications.permissionChecks++;
   const refusal = android || permission === 'denied' ? 'denied' : 'undetermined';
   return {
     status: permission === 'granted' ? 'granted' : refusal,
