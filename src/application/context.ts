@@ -24,19 +24,19 @@ export interface Transaction {
 
 /** What every action works with. */
 export interface Context extends Ports {
-  store: StoreApi<State>;
+  memory: StoreApi<State>;
   transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
-  tell(text: string): void;
+  showNotice(text: string): void;
   /** For work that no form is waiting on: a failure reaches the person as a notice. */
   attempt(work: Promise<unknown>): Promise<void>;
 }
 
-export function createContext(ports: Ports, store: StoreApi<State>): Context {
+export function createContext(ports: Ports, memory: StoreApi<State>): Context {
   function transact(work: (transaction: Transaction) => Promise<void>): Promise<void> {
     const changes: Partial<State> = {};
     const erasedDrafts: string[] = [];
     let now: Instant;
-    const state = (): State => ({ ...store.getState(), ...changes, now });
+    const state = (): State => ({ ...memory.getState(), ...changes, now });
     const set = (change: Partial<State>): void => void Object.assign(changes, change);
 
     return ports.storage.write(
@@ -66,20 +66,20 @@ export function createContext(ports: Ports, store: StoreApi<State>): Context {
           drafts: without(drafts, erasedDrafts),
           draftProblems: without(draftProblems, erasedDrafts),
         });
-        store.setState(changes);
+        memory.setState(changes);
       },
     );
   }
 
-  const tell = (text: string): void => store.setState({ notice: { text } });
+  const showNotice = (text: string): void => memory.setState({ notice: { text } });
 
   async function attempt(work: Promise<unknown>): Promise<void> {
     try {
       await work;
     } catch (error) {
-      tell(failureMessage(error));
+      showNotice(failureMessage(error));
     }
   }
 
-  return { ...ports, store, transact, tell, attempt };
+  return { ...ports, memory, transact, showNotice, attempt };
 }

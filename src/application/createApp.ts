@@ -19,7 +19,7 @@ import { initialState } from './state';
 /** All that the screens can reach. */
 export interface Application extends Pick<
   Context,
-  'store' | 'device' | 'clock' | 'tell' | 'attempt'
+  'memory' | 'device' | 'clock' | 'showNotice' | 'attempt'
 > {
   confession: ConfessionActions;
   drafts: DraftActions;
@@ -37,8 +37,8 @@ export interface Application extends Pick<
 
 export function createApp(ports: Ports): Application {
   const { device, clock } = ports;
-  const store = createStore(() => initialState(clock.now(), device.phase()));
-  const context = createContext(ports, store);
+  const memory = createStore(() => initialState(clock.now(), device.phase()));
+  const context = createContext(ports, memory);
   const drafts = draftActions(context);
   const lock = lockActions(context);
   const purchase = purchaseActions(context);
@@ -47,10 +47,10 @@ export function createApp(ports: Ports): Application {
   const penance = penanceActions(context, reminders);
 
   return {
-    store,
+    memory,
     device,
     clock,
-    tell: context.tell,
+    showNotice: context.showNotice,
     attempt: context.attempt,
     drafts,
     lock,

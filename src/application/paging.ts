@@ -12,16 +12,16 @@ export interface Pager {
 
 type Source<T> = (limit: number, offset: number) => Promise<T[]>;
 
-async function extended<T>(rows: T[], source: Source<T>, count: number): Promise<Page<T>> {
+async function withMoreRows<T>(rows: T[], source: Source<T>, count: number): Promise<Page<T>> {
   const found = await source(count + 1, rows.length);
   return { rows: [...rows, ...found.slice(0, count)], hasMore: found.length > count };
 }
 
 export function withNextPage<T>(page: Page<T> | null, source: Source<T>): Promise<Page<T>> {
-  return extended(page?.rows ?? [], source, PAGE_SIZE);
+  return withMoreRows(page?.rows ?? [], source, PAGE_SIZE);
 }
 
 /** Reads again as many rows as were loaded, so that a change does not move the list. */
 export function reread<T>(page: Page<T> | null, source: Source<T>): Promise<Page<T>> {
-  return extended([], source, Math.max(PAGE_SIZE, page?.rows.length ?? 0));
+  return withMoreRows([], source, Math.max(PAGE_SIZE, page?.rows.length ?? 0));
 }

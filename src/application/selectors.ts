@@ -7,13 +7,13 @@ import type { State } from './state';
 
 export const selectToday = (state: State): Day => dayOf(state.now);
 
-export const selectUnlocked = (state: State): boolean => allows(state.entitlement);
+export const selectPurchased = (state: State): boolean => allows(state.entitlement);
 
 export const selectRetention = (state: State): Retention =>
   retentionInForce(state.settings.retention, state.entitlement);
 
 export const selectHistoryOn = (state: State): boolean =>
-  state.settings.historyEnabled && selectUnlocked(state);
+  state.settings.historyEnabled && selectPurchased(state);
 
 /** The date that history contributes to the time since the last confession. */
 export const selectHistoryDate = (state: State): Day | null =>

@@ -10,7 +10,7 @@ import {
 import { Refusal } from './refusal';
 import { acceptReminderTime, requireWithinDailyReach, type Moment } from './reminderTime';
 import { acceptText, cleanText, type TextRule } from './text';
-import { counted } from './wording';
+import { countWithNoun } from './wording';
 
 export const PENANCE_TEXT: TextRule = { subject: 'The penance', max: 300, required: false };
 export const DAILY_RANGE = { min: 2, max: 40 };
@@ -94,7 +94,7 @@ export function edited(penance: Penance, form: PenanceForm, at: Circumstances): 
   }
   if (isDaily(form) && days <= penance.marks) {
     throw new Refusal(
-      `You have already marked ${counted(penance.marks, 'day')}. Choose more days than that.`,
+      `You have already marked ${countWithNoun(penance.marks, 'day')}. Choose more days than that.`,
     );
   }
   const samePrayers = PRAYER_CHOICES.every((choice) => prayers[choice] === penance.prayers[choice]);

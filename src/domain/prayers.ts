@@ -1,4 +1,4 @@
-import { counted } from './wording';
+import { countWithNoun } from './wording';
 
 export type Prayer = 'ourFather' | 'hailMary' | 'gloryBe';
 
@@ -34,8 +34,8 @@ export function prayersInWords(counts: PrayerCounts): string {
   return PRAYER_CHOICES.filter((choice) => counts[choice] > 0)
     .map((choice) =>
       choice === 'decade'
-        ? `${counted(counts.decade, 'decade')} of the Rosary`
-        : counted(counts[choice], PRAYER_NAMES[choice]),
+        ? `${countWithNoun(counts.decade, 'decade')} of the Rosary`
+        : countWithNoun(counts[choice], PRAYER_NAMES[choice]),
     )
     .join(', ');
 }

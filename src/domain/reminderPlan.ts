@@ -5,13 +5,13 @@ import { DAILY_REACH_DAYS, isWithinDailyReach, momentAt, type Moment } from './r
 /** iOS keeps 64 pending requests and drops the rest. */
 const MAX_PENDING = 60;
 
-export interface PlannedReminder {
+export interface Occurrence {
   id: string;
   at: Instant;
 }
 
 export interface ReminderPlan {
-  pending: PlannedReminder[];
+  pending: Occurrence[];
   /** Reminders whose time has come and that still apply, so they may stay in the tray. */
   mayStay: string[];
 }
@@ -21,7 +21,7 @@ function comingDays(now: Instant): Day[] {
   return Array.from({ length: DAILY_REACH_DAYS + 2 }, (_, offset) => shiftDay(today, offset));
 }
 
-function dailyOccurrences(penance: Penance, reminder: Reminder, days: Day[]): PlannedReminder[] {
+function dailyOccurrences(penance: Penance, reminder: Reminder, days: Day[]): Occurrence[] {
   return days
     .filter((day) => day >= reminder.day && day !== penance.lastMarkedOn)
     .map((day) => ({ id: `${reminder.notificationId}.${day}`, at: instantOf(day, reminder.time) }));
@@ -29,8 +29,8 @@ function dailyOccurrences(penance: Penance, reminder: Reminder, days: Day[]): Pl
 
 /** Says which reminders should exist now, in the phone's present time zone. */
 export function planReminders(penances: Penance[], now: Instant): ReminderPlan {
-  const single: PlannedReminder[] = [];
-  const daily: PlannedReminder[] = [];
+  const single: Occurrence[] = [];
+  const daily: Occurrence[] = [];
   const days = penances.some(isDaily) ? comingDays(now) : [];
   for (const penance of penances.filter(isOpen)) {
     const { reminder } = penance;

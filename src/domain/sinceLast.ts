@@ -1,7 +1,7 @@
 import { daysBetween, laterDay, type Day } from './day';
 import { estimatedDay } from './estimate';
 import type { Settings } from './settings';
-import { counted } from './wording';
+import { countWithNoun } from './wording';
 
 export interface SinceLast {
   days: number;
@@ -23,10 +23,11 @@ export function sinceLast(
 const DAYS_A_YEAR = 365.25;
 
 export function roughly(days: number): string {
-  if (days < 14) return `About ${counted(days, 'day')}`;
-  if (days < 12 * 7) return `About ${counted(Math.round(days / 7), 'week')}`;
-  if (days < 2 * 365) return `About ${counted(Math.round((days * 12) / DAYS_A_YEAR), 'month')}`;
-  return `About ${counted(Math.round(days / DAYS_A_YEAR), 'year')}`;
+  if (days < 14) return `About ${countWithNoun(days, 'day')}`;
+  if (days < 12 * 7) return `About ${countWithNoun(Math.round(days / 7), 'week')}`;
+  if (days < 2 * 365)
+    return `About ${countWithNoun(Math.round((days * 12) / DAYS_A_YEAR), 'month')}`;
+  return `About ${countWithNoun(Math.round(days / DAYS_A_YEAR), 'year')}`;
 }
 
 export function sinceLastSentence(since: SinceLast | null): string {

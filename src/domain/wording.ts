@@ -3,6 +3,6 @@ export function numeral(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-export function counted(count: number, one: string, many: string = `${one}s`): string {
+export function countWithNoun(count: number, one: string, many: string = `${one}s`): string {
   return `${numeral(count)} ${count === 1 ? one : many}`;
 }

@@ -148,7 +148,7 @@ test('9. Data in all entities: Delete everything empties them, leaves no reminde
     await app.confess('2027-01-02');
     await threeItems(app);
     await app.addEntry('A title', 'A body');
-    app.drafts.keep({ kind: 'entry' }, { title: '', body: 'Unsaved' });
+    app.drafts.write({ kind: 'entry' }, { title: '', body: 'Unsaved' });
     for (const minutes of [10, 600]) {
       const newTime = momentAt(Date.now() + minutes * MINUTE);
       await app.addPenance({ text: 'A penance', remind: true, newTime });

@@ -233,7 +233,9 @@ describe('the editor', () => {
   });
 
   test('one draft’s failure is not shown on another, nor cleared by it', async () => {
-    await launchWith((app) => app.drafts.keep({ kind: 'estimate' }, { value: '2', unit: 'years' }));
+    await launchWith((app) =>
+      app.drafts.write({ kind: 'estimate' }, { value: '2', unit: 'years' }),
+    );
     await tap('Add to my list');
     disk.setFull(true);
     await write('Not to be lost');
@@ -269,7 +271,7 @@ describe('the editor', () => {
   });
 
   test('from a prompt it opens empty, links the prompt, and returns to the same place', async () => {
-    await launchWith((app) => app.drafts.keep({ kind: 'item' }, { text: 'Old', promptId: null }));
+    await launchWith((app) => app.drafts.write({ kind: 'item' }, { text: 'Old', promptId: null }));
     await tap('My List', 'Prepare', 'Family', 'Have I neglected someone who depends on me?');
     await tap('Add to my list');
     expect(valueOf('In your own words')).toBe('');

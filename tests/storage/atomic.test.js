@@ -24,7 +24,7 @@ async function fill(app) {
   await app.addPenance({ text: 'Second penance' });
   for (const words of ['a', 'b', 'c']) await app.addItem(words);
   await app.addEntry('Title', 'Body');
-  app.drafts.keep({ kind: 'confession' }, { ...confessionForm('2027-01-07'), text: 'Draft' });
+  app.drafts.write({ kind: 'confession' }, { ...confessionForm('2027-01-07'), text: 'Draft' });
 }
 
 const OPERATIONS = {

@@ -17,8 +17,8 @@ const WRITE = {
   item: (app) => app.addItem(WORDS),
   penance: (app) => app.addPenance({ text: WORDS }),
   entry: (app) => app.addEntry(MARKER, WORDS.repeat(20)),
-  draft: (app) => app.drafts.keep({ kind: 'penance' }, form({ text: WORDS })),
-  'unsaved edit': (app) => app.drafts.keep(itemSlot(app), { text: WORDS, promptId: null }),
+  draft: (app) => app.drafts.write({ kind: 'penance' }, form({ text: WORDS })),
+  'unsaved edit': (app) => app.drafts.write(itemSlot(app), { text: WORDS, promptId: null }),
 };
 
 function weekAway() {
@@ -50,7 +50,7 @@ test.each([
   ],
   ['entry', 'a delete', (app) => app.journal.remove(entryId())],
   ['draft', 'discarding', (app) => app.drafts.discard({ kind: 'penance' })],
-  ['draft', 'typing over it', (app) => app.drafts.keep({ kind: 'penance' }, form({ text: 'x' }))],
+  ['draft', 'typing over it', (app) => app.drafts.write({ kind: 'penance' }, form({ text: 'x' }))],
   ['unsaved edit', 'deleting its item', (app) => app.list.remove(itemId(app))],
   ['unsaved edit', 'After Confession', afterConfession('delete')],
   ...Object.keys(WRITE).map((what) => [
@@ -82,7 +82,7 @@ test('no words are ever on a b-tree page, which SQLite may copy and not wipe', a
     await app.addItem(words);
     await app.addEntry(MARKER, words.repeat(1 + (length % 9)));
     if (length < 140) await app.addPenance({ text: words });
-    app.drafts.keep({ kind: 'item', promptId: `p${length}` }, { text: words, promptId: null });
+    app.drafts.write({ kind: 'item', promptId: `p${length}` }, { text: words, promptId: null });
   }
   await idle();
 

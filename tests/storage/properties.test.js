@@ -29,7 +29,7 @@ test('any text within the limits comes back unchanged, but for trimming and NULs
       await first.addItem(written[0]);
       await first.addPenance({ text: written[1] });
       await first.addEntry(written[2], written[3]);
-      first.drafts.keep({ kind: 'item' }, { text: written[0], promptId: null });
+      first.drafts.write({ kind: 'item' }, { text: written[0], promptId: null });
       await idle();
       await first.kill();
 

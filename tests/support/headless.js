@@ -17,14 +17,14 @@ export async function startHeadless(ports = {}) {
   await idle();
   return {
     ...app,
-    state: app.store.getState,
+    state: app.memory.getState,
     addItem: (text) => app.list.save({ kind: 'item' }, { text, promptId: null }),
     addPenance: (change) => app.penance.save({ kind: 'penance' }, form(change)),
     confess: (day, cleanup = 'delete', penance = form()) =>
       app.confession.record({ ...penance, day, cleanup }),
     addEntry: (title, body) => app.journal.save({ kind: 'entry' }, { title, body }),
     unlock: () =>
-      app.purchase.keepReceipt({
+      app.purchase.saveReceipt({
         productId: 'lifetime_unlock',
         purchaseToken: 'token-1',
         acknowledged: true,

@@ -24,7 +24,7 @@ export interface ConfessionActions {
 }
 
 export function confessionActions(
-  { store, device }: Context,
+  { memory, device }: Context,
   penances: PenanceActions,
   drafts: DraftActions,
 ): ConfessionActions {
@@ -53,10 +53,10 @@ export function confessionActions(
       }),
 
     redateDraft(day) {
-      const form = store.getState().drafts[draftKey(SLOT)]?.form as ConfessionForm | undefined;
-      if (form) drafts.keep(SLOT, { ...form, day });
+      const form = memory.getState().drafts[draftKey(SLOT)]?.form as ConfessionForm | undefined;
+      if (form) drafts.write(SLOT, { ...form, day });
     },
 
-    setModeOpen: (inConfession) => store.setState({ inConfession }),
+    setModeOpen: (inConfession) => memory.setState({ inConfession }),
   };
 }

@@ -6,15 +6,15 @@ import { without } from '../without';
 
 export interface DraftActions {
   /** Holds the form in memory at once, and writes it behind the typing. Null drops the draft. */
-  keep<K extends DraftKind>(slot: DraftSlot<K>, form: Forms[K] | null): void;
+  write<K extends DraftKind>(slot: DraftSlot<K>, form: Forms[K] | null): void;
   discard(slot: DraftSlot): Promise<void>;
   /** Writes again each draft whose last write failed. */
   retry(): void;
 }
 
-export function draftActions({ store, storage, transact }: Context): DraftActions {
+export function draftActions({ memory, storage, transact }: Context): DraftActions {
   const waiting = new Set<string>();
-  const problems = (): Record<string, string> => store.getState().draftProblems;
+  const problems = (): Record<string, string> => memory.getState().draftProblems;
 
   /** Writes whatever the draft holds when its turn comes, so fast typing shares one write. */
   function persist(key: string): void {
@@ -24,22 +24,22 @@ export function draftActions({ store, storage, transact }: Context): DraftAction
       .write(
         ({ drafts }) => {
           waiting.delete(key);
-          const draft = store.getState().drafts[key];
+          const draft = memory.getState().drafts[key];
           return draft ? drafts.save(draft) : drafts.remove(key);
         },
-        () => store.setState({ draftProblems: without(problems(), [key]) }),
+        () => memory.setState({ draftProblems: without(problems(), [key]) }),
       )
       .catch((error: unknown) => {
         waiting.delete(key);
-        store.setState({ draftProblems: { ...problems(), [key]: failureMessage(error) } });
+        memory.setState({ draftProblems: { ...problems(), [key]: failureMessage(error) } });
       });
   }
 
   return {
-    keep(slot, form) {
+    write(slot, form) {
       const key = draftKey(slot);
-      const { drafts } = store.getState();
-      store.setState({
+      const { drafts } = memory.getState();
+      memory.setState({
         drafts: form ? { ...drafts, [key]: { slot, form } } : without(drafts, [key]),
       });
       persist(key);

@@ -27,12 +27,12 @@ export interface HistoryActions extends Pager {
   clear(): Promise<void>;
 }
 
-export function historyActions({ store, storage, transact, clock }: Context): HistoryActions {
+export function historyActions({ memory, storage, transact, clock }: Context): HistoryActions {
   const load = (read: typeof reread): Promise<void> =>
     storage.read(async ({ history }) => {
-      requireAccess(store.getState().entitlement);
-      const page = await read(store.getState().history, history.newest);
-      store.setState(await summarised(history, page, clock.now()));
+      requireAccess(memory.getState().entitlement);
+      const page = await read(memory.getState().history, history.newest);
+      memory.setState(await summarised(history, page, clock.now()));
     });
 
   /** The kept date is forgotten with the history date that it matches. */

@@ -17,16 +17,16 @@ export interface JournalActions extends Pager {
   remove(id: string): Promise<void>;
 }
 
-export function journalActions({ store, storage, transact, device }: Context): JournalActions {
+export function journalActions({ memory, storage, transact, device }: Context): JournalActions {
   const reading = <T>(work: (journal: JournalTable) => Promise<T>): Promise<T> =>
     storage.read(({ journal }) => {
-      requireAccess(store.getState().entitlement);
+      requireAccess(memory.getState().entitlement);
       return work(journal);
     });
 
   const load = (read: typeof reread): Promise<void> =>
     reading(async ({ newest }) => {
-      store.setState({ journal: await read(store.getState().journal, newest) });
+      memory.setState({ journal: await read(memory.getState().journal, newest) });
     });
 
   const changing = (work: (transaction: Transaction) => Promise<void>): Promise<void> =>

@@ -55,24 +55,24 @@ export function lifecycleActions(
   context: Context,
   { drafts, lock, purchase, reminders, reveal }: Collaborators,
 ): LifecycleActions {
-  const { store, storage, device, clock, attempt } = context;
+  const { memory, storage, device, clock, attempt } = context;
   let wasAway = false;
   let nextTick: ReturnType<typeof setTimeout>;
 
   function tick(): void {
     clearTimeout(nextTick);
     const now = clock.now();
-    store.setState({ now });
+    memory.setState({ now });
     nextTick = setTimeout(tick, MINUTE - (now % MINUTE));
   }
 
   /** Only in front: before that, Android may have no window to protect. */
   async function shield(): Promise<void> {
-    if (store.getState().phase === 'active') await attempt(device.shieldScreen());
+    if (memory.getState().phase === 'active') await attempt(device.shieldScreen());
   }
 
   function catchUp(): void {
-    void attempt(lock.offerUnlock());
+    void attempt(lock.promptOnce());
     void attempt(lock.checkDevice());
     void attempt(purchase.resume());
     void reminders.sync();
@@ -82,23 +82,23 @@ export function lifecycleActions(
     const shielded = shield();
     try {
       await storage.open();
-      store.setState({ ...(await storage.read(readStored)), now: clock.now() });
+      memory.setState({ ...(await storage.read(readStored)), now: clock.now() });
     } catch (error) {
-      return store.setState({ status: error instanceof StorageFailure ? error.fault : 'unknown' });
+      return memory.setState({ status: error instanceof StorageFailure ? error.fault : 'unknown' });
     }
     await Promise.all([shielded, attempt(sweep(context))]);
-    store.setState({ status: 'ready' });
+    memory.setState({ status: 'ready' });
     catchUp();
   }
 
   function onPhase(phase: Phase): void {
     if (phase !== 'active') reveal.mask();
     // One update, so that the cover never lifts a frame before the lock screen is up.
-    store.setState({ phase, locked: lock.lockedAfter(phase) });
+    memory.setState({ phase, locked: lock.lockedAfter(phase) });
     void shield();
     drafts.retry();
     wasAway ||= phase === 'background';
-    if (phase !== 'active' || store.getState().status !== 'ready') return;
+    if (phase !== 'active' || memory.getState().status !== 'ready') return;
     tick();
     if (wasAway) void attempt(sweep(context));
     wasAway = false;
@@ -113,10 +113,10 @@ export function lifecycleActions(
       tick();
       const stops = [
         device.onPhase(onPhase),
-        context.billing.listen(purchase.keepReceipt),
+        context.billing.listen(purchase.saveReceipt),
         context.reminders.listen({
-          onTap: () => store.setState({ reminderTapped: !store.getState().inConfession }),
-          wantsSilence: () => store.getState().inConfession,
+          onTap: () => memory.setState({ reminderTapped: !memory.getState().inConfession }),
+          wantsSilence: () => memory.getState().inConfession,
         }),
       ];
       return () => {

@@ -9,44 +9,44 @@ export interface LockActions {
   /** Notes a change of phase, and says whether the app is locked after it. */
   lockedAfter(phase: Phase): boolean;
   checkDevice(): Promise<void>;
-  /** Shows the system's prompt. Resolves to whether it succeeded, which alone unlocks the app. */
-  unlock(): Promise<boolean>;
-  /** Like `unlock`, but once each time the app locks, and only while it is in front. */
-  offerUnlock(): Promise<void>;
+  /** Shows the system's prompt. Resolves to whether it succeeded, which alone opens the app. */
+  authenticate(): Promise<boolean>;
+  /** Like `authenticate`, but once each time the app locks, and only while it is in front. */
+  promptOnce(): Promise<void>;
   setEnabled(enabled: boolean): Promise<void>;
 }
 
-export function lockActions({ store, lock, clock, transact }: Context): LockActions {
+export function lockActions({ memory, lock, clock, transact }: Context): LockActions {
   let leftAt: Instant | null = null;
   let prompting = false;
   let offered = false;
 
   async function checkDevice(): Promise<void> {
-    store.setState({ deviceHasLock: await lock.isSet() });
+    memory.setState({ deviceHasLock: await lock.isSet() });
   }
 
-  async function unlock(): Promise<boolean> {
+  async function authenticate(): Promise<boolean> {
     if (prompting) return false;
     prompting = true;
     try {
       await checkDevice();
-      if (!store.getState().deviceHasLock || !(await lock.authenticate())) return false;
+      if (!memory.getState().deviceHasLock || !(await lock.authenticate())) return false;
     } finally {
       prompting = false;
     }
     // Android's passcode prompt is a trip to the background, whose time must not count.
-    leftAt = store.getState().phase === 'background' ? clock.now() : null;
+    leftAt = memory.getState().phase === 'background' ? clock.now() : null;
     offered = false;
-    store.setState({ locked: false });
+    memory.setState({ locked: false });
     return true;
   }
 
   return {
     checkDevice,
-    unlock,
+    authenticate,
 
     lockedAfter(phase) {
-      const { locked, settings } = store.getState();
+      const { locked, settings } = memory.getState();
       if (phase === 'background') leftAt ??= clock.now();
       if (phase === 'background' || leftAt === null) return locked;
       const ended = graceHasEnded(leftAt, clock.now());
@@ -55,15 +55,15 @@ export function lockActions({ store, lock, clock, transact }: Context): LockActi
       return locked || (ended && settings.appLock);
     },
 
-    async offerUnlock() {
-      const { locked, phase } = store.getState();
+    async promptOnce() {
+      const { locked, phase } = memory.getState();
       if (!locked || offered || phase !== 'active') return;
       offered = true;
-      await unlock();
+      await authenticate();
     },
 
     async setEnabled(appLock) {
-      if (!(await unlock())) {
+      if (!(await authenticate())) {
         throw new Refusal('The phone did not confirm that it is you, so the lock is unchanged.');
       }
       await transact(({ saveSettings }) => saveSettings({ appLock }));

@@ -53,14 +53,14 @@ export interface PenanceActions {
 }
 
 export function penanceActions(context: Context, reminders: ReminderActions): PenanceActions {
-  const { store, transact, device, tell } = context;
+  const { memory, transact, device, showNotice } = context;
 
   async function change(
     work: (transaction: Transaction) => Promise<void>,
     ifUnsynced: string,
   ): Promise<void> {
     await transact(work);
-    void reminders.sync().then((matched) => matched || tell(ifUnsynced));
+    void reminders.sync().then((matched) => matched || showNotice(ifUnsynced));
   }
 
   const changeOne = (
@@ -75,10 +75,10 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
   const saving: PenanceActions['saving'] = async (form, work) => {
     const setsTime = form.remind && form.newTime !== null;
     if (setsTime) {
-      requireAccess(store.getState().entitlement);
+      requireAccess(memory.getState().entitlement);
       await context.attempt(reminders.refreshPermission());
     }
-    const mayNotify = store.getState().permission === 'granted';
+    const mayNotify = memory.getState().permission === 'granted';
     await change(
       (transaction) =>
         work(transaction, (target) => {
@@ -94,7 +94,7 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
         ? 'The penance is saved, but its reminder could not be set.'
         : 'Saved, but reminders could not be updated.',
     );
-    if (setsTime && !mayNotify) tell('Notifications are off. Saved without a new reminder.');
+    if (setsTime && !mayNotify) showNotice('Notifications are off. Saved without a new reminder.');
   };
 
   return {

@@ -17,18 +17,18 @@ export interface PurchaseActions {
   product(): Promise<Product>;
   buy(): Promise<void>;
   restore(): Promise<void>;
-  keepReceipt(receipt: Receipt): Promise<void>;
+  saveReceipt(receipt: Receipt): Promise<void>;
   /** Asks the store about a purchase that is unfinished, and otherwise leaves it alone. */
   resume(): Promise<void>;
 }
 
-export function purchaseActions({ store, billing, transact, clock }: Context): PurchaseActions {
+export function purchaseActions({ memory, billing, transact, clock }: Context): PurchaseActions {
   /** The store's own sheet takes the app out of `active`, so time spent there is not counted. */
   function fromStore<T>(call: Promise<T>): Promise<T> {
     return new Promise((resolve, reject) => {
       let waited = 0;
       const timer = setInterval(() => {
-        if (store.getState().phase === 'active' && ++waited >= PATIENCE_SECONDS) fail();
+        if (memory.getState().phase === 'active' && ++waited >= PATIENCE_SECONDS) fail();
       }, 1000);
       function fail(error?: unknown): void {
         clearInterval(timer);
@@ -50,7 +50,7 @@ export function purchaseActions({ store, billing, transact, clock }: Context): P
 
     async buy() {
       await fromStore(billing.getProduct());
-      const earlier = store.getState().entitlement.unfinishedSince;
+      const earlier = memory.getState().entitlement.unfinishedSince;
       await setUnfinishedSince(clock.now());
       const outcome = await fromStore(billing.buy());
       if (outcome === 'purchased') return;
@@ -69,7 +69,7 @@ export function purchaseActions({ store, billing, transact, clock }: Context): P
       }
     },
 
-    keepReceipt: ({ productId, purchaseToken, acknowledged }) =>
+    saveReceipt: ({ productId, purchaseToken, acknowledged }) =>
       transact(({ tables, state, set }) => {
         const { now } = state();
         const unfinishedSince = acknowledged ? null : now;
@@ -79,7 +79,7 @@ export function purchaseActions({ store, billing, transact, clock }: Context): P
       }),
 
     async resume() {
-      const since = store.getState().entitlement.unfinishedSince;
+      const since = memory.getState().entitlement.unfinishedSince;
       if (since === null) return;
       // Nobody asked for this check, and being offline is no error: it runs again next time.
       const outcome = await billing.resume().catch(() => null);

@@ -2,7 +2,7 @@ import { planReminders } from '@/domain/reminderPlan';
 
 import type { Context } from '../context';
 import { createQueue } from '../queue';
-import { selectUnlocked } from '../selectors';
+import { selectPurchased } from '../selectors';
 
 export interface ReminderActions {
   caveat: string | null;
@@ -15,18 +15,18 @@ export interface ReminderActions {
   clearTap(): void;
 }
 
-export function reminderActions({ store, reminders, clock }: Context): ReminderActions {
+export function reminderActions({ memory, reminders, clock }: Context): ReminderActions {
   const inTurn = createQueue();
 
   async function refreshPermission(): Promise<void> {
-    store.setState({ permission: await reminders.permission() });
+    memory.setState({ permission: await reminders.permission() });
   }
 
   async function matchPlan(): Promise<boolean> {
     await refreshPermission();
     const existing = await reminders.list();
-    const state = store.getState();
-    const plan = planReminders(selectUnlocked(state) ? state.penances : [], clock.now());
+    const state = memory.getState();
+    const plan = planReminders(selectPurchased(state) ? state.penances : [], clock.now());
     const wanted = state.permission === 'granted' ? plan.pending : [];
     const stale = [
       ...existing.pending.filter((id) => !wanted.some((reminder) => reminder.id === id)),
@@ -48,14 +48,14 @@ export function reminderActions({ store, reminders, clock }: Context): ReminderA
     sync: () =>
       inTurn(async () => {
         const matched = await matchPlan().catch(() => false);
-        store.setState({ schedulingFailed: !matched });
+        memory.setState({ schedulingFailed: !matched });
         return matched;
       }),
 
     async requestPermission() {
-      store.setState({ permission: await reminders.requestPermission() });
+      memory.setState({ permission: await reminders.requestPermission() });
     },
 
-    clearTap: () => store.setState({ reminderTapped: false }),
+    clearTap: () => memory.setState({ reminderTapped: false }),
   };
 }

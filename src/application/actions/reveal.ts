@@ -23,17 +23,17 @@ interface Reading {
   text: Promise<string | undefined>;
 }
 
-export function revealActions({ store, storage, device }: Context): RevealActions {
+export function revealActions({ memory, storage, device }: Context): RevealActions {
   let latest: Reading | null = null;
 
   function mask(): void {
     latest = null;
-    if (store.getState().revealed) store.setState({ revealed: null });
+    if (memory.getState().revealed) memory.setState({ revealed: null });
   }
 
   async function wordsOf({ kind, id }: MaskedRecord, tables: Tables): Promise<string | undefined> {
     if (kind === 'item') return (await tables.items.find(id))?.text;
-    requireAccess(store.getState().entitlement);
+    requireAccess(memory.getState().entitlement);
     const entry = await tables.journal.find(id);
     return entry ? entryPreview(entry) : undefined;
   }
@@ -43,7 +43,7 @@ export function revealActions({ store, storage, device }: Context): RevealAction
     return latest;
   }
 
-  const isRevealed = ({ key }: MaskedRecord): boolean => store.getState().revealed?.key === key;
+  const isRevealed = ({ key }: MaskedRecord): boolean => memory.getState().revealed?.key === key;
 
   return {
     mask,
@@ -60,7 +60,7 @@ export function revealActions({ store, storage, device }: Context): RevealAction
         const text = await reading.text;
         // The person may have left, or touched another row, while the database was busy.
         if (latest !== reading || text === undefined) return;
-        store.setState({ revealed: { key: record.key, text } });
+        memory.setState({ revealed: { key: record.key, text } });
         device.lightHaptic();
       } finally {
         if (latest === reading) latest = null;

@@ -20,7 +20,7 @@ export interface SettingsActions {
 }
 
 export function settingsActions(
-  { transact, tell }: Context,
+  { transact, showNotice }: Context,
   reminders: ReminderActions,
 ): SettingsActions {
   return {
@@ -58,7 +58,7 @@ export function settingsActions(
         set(EMPTY);
         await saveSettings({ onboardingDone: true });
       });
-      tell(
+      showNotice(
         (await reminders.sync())
           ? 'Everything has been deleted.'
           : 'Deleted, but a reminder could not be cancelled. The app will try again.',

@@ -20,8 +20,8 @@ export function eraseExpiredItems(transaction: Transaction): Promise<void> {
 }
 
 /** Erases confessed items that are past their keeping time, and every done penance. */
-export async function sweep({ store, transact }: Context): Promise<void> {
-  const state = store.getState();
+export async function sweep({ memory, transact }: Context): Promise<void> {
+  const state = memory.getState();
   if (expiredItemIds(state).length + donePenanceIds(state).length === 0) return;
   await transact(async (transaction) => {
     await eraseExpiredItems(transaction);

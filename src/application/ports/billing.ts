@@ -21,10 +21,10 @@ export interface Billing {
   /** Shown on Unlock when this is not a real store. */
   caveat: string | null;
   /**
-   * Every completed purchase goes to `keep`, however late, before it is acknowledged and again
+   * Every completed purchase goes to `saveReceipt`, however late, before it is acknowledged and again
    * after. Listening does not contact the store. Returns the way to stop.
    */
-  listen(keep: (receipt: Receipt) => Promise<void>): () => void;
+  listen(saveReceipt: (receipt: Receipt) => Promise<void>): () => void;
   getProduct(): Promise<Product>;
   buy(): Promise<BuyOutcome>;
   restore(): Promise<RestoreOutcome | 'cancelled'>;

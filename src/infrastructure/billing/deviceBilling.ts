@@ -48,18 +48,18 @@ async function acknowledge(purchase: Purchase): Promise<boolean> {
 
 /** The App Store and Google Play, through expo-iap. */
 export function createDeviceBilling(): Billing {
-  let keep: ((receipt: Receipt) => Promise<void>) | null = null;
+  let saveReceipt: ((receipt: Receipt) => Promise<void>) | null = null;
   let subscriptions: { remove(): void }[] = [];
   let buyer: ((outcome: Promise<BuyOutcome>) => void) | null = null;
 
   async function deliver(purchase: Purchase): Promise<BuyOutcome> {
     if (purchase.purchaseState === 'pending') return 'pending';
-    if (purchase.purchaseState !== 'purchased' || !keep) return 'failed';
+    if (purchase.purchaseState !== 'purchased' || !saveReceipt) return 'failed';
     const receipt = { productId: PRODUCT_ID, purchaseToken: purchase.purchaseToken ?? purchase.id };
-    await keep({ ...receipt, acknowledged: false });
+    await saveReceipt({ ...receipt, acknowledged: false });
     // Left unacknowledged, the purchase stays unfinished and `resume` tries it again.
     if (await acknowledge(purchase).catch(() => false)) {
-      await keep({ ...receipt, acknowledged: true });
+      await saveReceipt({ ...receipt, acknowledged: true });
     }
     return 'purchased';
   }
@@ -115,9 +115,9 @@ export function createDeviceBilling(): Billing {
     resume,
 
     listen(next) {
-      keep = next;
+      saveReceipt = next;
       return () => {
-        keep = null;
+        saveReceipt = null;
         subscriptions.splice(0).forEach((subscription) => subscription.remove());
       };
     },

@@ -32,15 +32,15 @@ interface LinkCardProps {
   icon: IconName;
   title: string;
   detail: string;
-  locked?: boolean;
+  paywalled?: boolean;
   onPress(): void;
 }
 
-export function LinkCard({ icon, title, detail, locked, onPress }: LinkCardProps): ReactElement {
+export function LinkCard({ icon, title, detail, paywalled, onPress }: LinkCardProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={`${title}, ${detail}${locked ? ', locked' : ''}`}
+      aria-label={`${title}, ${detail}${paywalled ? ', locked' : ''}`}
       style={[styles.surface, layout.row, styles.link]}
       onPress={onPress}
     >
@@ -53,7 +53,7 @@ export function LinkCard({ icon, title, detail, locked, onPress }: LinkCardProps
           {detail}
         </Text>
       </View>
-      <Icon name={locked ? 'lock-closed' : 'chevron-forward'} tone="dim" size={18} />
+      <Icon name={paywalled ? 'lock-closed' : 'chevron-forward'} tone="dim" size={18} />
     </Touchable>
   );
 }

@@ -11,7 +11,7 @@ const NOT_STORED = 'This draft could not be stored yet, so it would be lost if t
 
 /** Asks before an editor with unsaved changes is left, by any way out. */
 export function LeaveGuard({ slot, progress }: EditorStatus): null {
-  const { drafts, store, attempt } = useApp();
+  const { drafts, memory, attempt } = useApp();
   const navigation = useNavigation();
   const ask = useAsk();
   const key = draftKey(slot);
@@ -22,7 +22,7 @@ export function LeaveGuard({ slot, progress }: EditorStatus): null {
     const leave = (): void => navigation.dispatch(data.action);
     ask({
       title: 'Leave without saving?',
-      message: store.getState().draftProblems[key] && NOT_STORED,
+      message: memory.getState().draftProblems[key] && NOT_STORED,
       options: [
         { label: 'Keep as a draft', onChosen: leave },
         {

@@ -12,7 +12,7 @@ interface Props extends TouchableProps {
   label: string;
   detail?: string;
   tone?: Tone;
-  locked?: boolean;
+  paywalled?: boolean;
   leading?: ReactNode;
   /** A chevron, unless given. */
   trailing?: ReactNode;
@@ -20,7 +20,7 @@ interface Props extends TouchableProps {
 
 /** A row of a Group. Without `onPress` it only informs. */
 export function Row(props: Props): ReactElement {
-  const { label, detail, tone, locked, leading, trailing, ...touchable } = props;
+  const { label, detail, tone, paywalled, leading, trailing, ...touchable } = props;
   const content = (
     <>
       {leading}
@@ -32,18 +32,18 @@ export function Row(props: Props): ReactElement {
           </Text>
         )}
       </View>
-      {locked ? <Icon name="lock-closed" tone="dim" size={18} /> : trailing}
+      {paywalled ? <Icon name="lock-closed" tone="dim" size={18} /> : trailing}
     </>
   );
   if (!touchable.onPress) return <View style={[layout.row, styles.row]}>{content}</View>;
   return (
     <Touchable
-      aria-label={[label, detail, locked && 'locked'].filter(Boolean).join(', ')}
+      aria-label={[label, detail, paywalled && 'locked'].filter(Boolean).join(', ')}
       style={[layout.row, styles.row]}
       {...touchable}
     >
       {content}
-      {trailing === undefined && !locked && <Icon name="chevron-forward" tone="dim" size={18} />}
+      {trailing === undefined && !paywalled && <Icon name="chevron-forward" tone="dim" size={18} />}
     </Touchable>
   );
 }

@@ -13,5 +13,5 @@ export function useApp(): Application {
 }
 
 export function useAppState<T>(selector: (state: State) => T): T {
-  return useStore(useApp().store, selector);
+  return useStore(useApp().memory, selector);
 }

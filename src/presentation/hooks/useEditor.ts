@@ -23,7 +23,7 @@ export function useEditor<K extends DraftKind>(
   slot: DraftSlot<K>,
   initial: Forms[K],
 ): Editor<Forms[K]> {
-  const { drafts, store } = useApp();
+  const { drafts, memory } = useApp();
   const navigation = useNavigation();
   const { progress, run } = useRunner();
   const key = draftKey(slot);
@@ -39,8 +39,8 @@ export function useEditor<K extends DraftKind>(
 
     update(change) {
       if (submitted.current) return;
-      const next = { ...initial, ...store.getState().drafts[key]?.form, ...change };
-      drafts.keep(slot, JSON.stringify(next) === JSON.stringify(initial) ? null : next);
+      const next = { ...initial, ...memory.getState().drafts[key]?.form, ...change };
+      drafts.write(slot, JSON.stringify(next) === JSON.stringify(initial) ? null : next);
       if (progress.getState().problem) progress.setState({ problem: null });
     },
 

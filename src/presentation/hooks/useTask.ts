@@ -18,7 +18,7 @@ export interface Runner {
 
 /** Does not redraw its caller. A small part of the screen can follow `progress` in its place. */
 export function useRunner(): Runner {
-  const { tell } = useApp();
+  const { showNotice } = useApp();
   const [progress] = useState(() => createStore<Progress>(() => ({ busy: false, problem: null })));
   const onScreen = useRef(true);
 
@@ -38,7 +38,7 @@ export function useRunner(): Runner {
     } catch (error) {
       const problem = failureMessage(error);
       progress.setState({ busy: false, problem });
-      if (!onScreen.current) tell(problem);
+      if (!onScreen.current) showNotice(problem);
     }
   }
 

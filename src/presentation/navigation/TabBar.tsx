@@ -9,12 +9,13 @@ import { corner, size, space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
 import type { TabRoutes } from './routes';
 
-const TABS: Record<keyof TabRoutes, { label: string; icon: IconName; chosenIcon: IconName }> = {
-  Home: { label: 'Home', icon: 'home-outline', chosenIcon: 'home' },
-  Prepare: { label: 'Prepare', icon: 'compass-outline', chosenIcon: 'compass' },
-  List: { label: 'My List', icon: 'list-outline', chosenIcon: 'list' },
-  Penance: { label: 'Penance', icon: 'leaf-outline', chosenIcon: 'leaf' },
-};
+const TAB_FACES: Record<keyof TabRoutes, { label: string; icon: IconName; chosenIcon: IconName }> =
+  {
+    Home: { label: 'Home', icon: 'home-outline', chosenIcon: 'home' },
+    Prepare: { label: 'Prepare', icon: 'compass-outline', chosenIcon: 'compass' },
+    List: { label: 'My List', icon: 'list-outline', chosenIcon: 'list' },
+    Penance: { label: 'Penance', icon: 'leaf-outline', chosenIcon: 'leaf' },
+  };
 
 const CENTRE = 60;
 
@@ -25,7 +26,7 @@ const Tab = memo(function Tab(
 ): ReactElement {
   const { name, chosen, navigation } = props;
   const styles = useStyles();
-  const { label, icon, chosenIcon } = TABS[name];
+  const { label, icon, chosenIcon } = TAB_FACES[name];
   const tone = chosen ? 'primary' : 'dim';
   return (
     <Touchable

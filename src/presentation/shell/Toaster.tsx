@@ -12,7 +12,7 @@ const readingTime = (text: string): number => 1500 + 60 * text.length;
 
 /** Shows and announces the application's notice: at the top, clear of the keyboard and the thumb. */
 export function Toaster(): ReactElement {
-  const { store } = useApp();
+  const { memory } = useApp();
   const notice = useAppState((state) => (state.locked ? null : state.notice));
 
   useEffect(() => {
@@ -29,12 +29,12 @@ export function Toaster(): ReactElement {
       textStyle: typeStyles.detail,
       containerStyle: styles.toast,
     });
-    const timer = setTimeout(() => store.setState({ notice: null }), readingTime(notice.text));
+    const timer = setTimeout(() => memory.setState({ notice: null }), readingTime(notice.text));
     return () => {
       clearTimeout(timer);
       Toast.hide(toast);
     };
-  }, [notice, store]);
+  }, [notice, memory]);
 
   return (
     <View id="toasts" style={[styles.layer, !notice && styles.unused]}>

@@ -47,7 +47,7 @@ export const DARK: Theme = {
     page: palette.midnight,
     card: palette.nave,
     tint: palette.violetShade,
-    line: palette.slate,
+    line: palette.pew,
     outline: palette.heather,
     text: palette.candle,
     dim: palette.ash,

@@ -16,7 +16,7 @@ import { themedStyles } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { layout } from '../layout';
 import { Text } from '../Text';
-import { focusHeading } from './focus';
+import { moveFocusTo } from './focus';
 import type { Question } from './useAsk';
 
 function useRise(): Animated.Value {
@@ -64,7 +64,7 @@ export function Sheet({
       >
         <View style={styles.handle} />
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <Text ref={focusHeading} variant="heading" level={1} centred>
+          <Text ref={moveFocusTo} variant="heading" level={1} centred>
             {title}
           </Text>
           {message && (

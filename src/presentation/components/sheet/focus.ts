@@ -1,6 +1,6 @@
 import { AccessibilityInfo, type Text } from 'react-native';
 
-export function focusHeading(heading: Text | null): void {
+export function moveFocusTo(heading: Text | null): void {
   if (heading) AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
 }
 

@@ -1,4 +1,4 @@
-export function focusHeading(heading: HTMLElement | null): void {
+export function moveFocusTo(heading: HTMLElement | null): void {
   if (!heading) return;
   heading.tabIndex = -1;
   heading.style.outline = 'none';

@@ -6,7 +6,7 @@ import { confessionForm } from '@/domain/confession';
 import { isDay } from '@/domain/day';
 import { writtenBy } from '@/domain/list';
 import { isLeftBlank } from '@/domain/penanceForm';
-import { counted } from '@/domain/wording';
+import { countWithNoun } from '@/domain/wording';
 
 import { FormPage } from '../../components/FormPage';
 import { Caption } from '../../components/Group';
@@ -40,7 +40,7 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
       editor={editor}
       onSave={save}
       consequence={
-        covered > 0 && <Footnote>{`Saving ${verb} ${counted(covered, 'item')}.`}</Footnote>
+        covered > 0 && <Footnote>{`Saving ${verb} ${countWithNoun(covered, 'item')}.`}</Footnote>
       }
     >
       <Caption>Date of your confession</Caption>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { selectRetention } from '@/application/selectors';
 import type { Cleanup } from '@/domain/confession';
 import { RETENTIONS, retentionWhenKeeping } from '@/domain/retention';
-import { counted } from '@/domain/wording';
+import { countWithNoun } from '@/domain/wording';
 
 import { Group } from '../../components/Group';
 import { Footnote } from '../../components/Notice';
@@ -22,11 +22,13 @@ export function CleanupChoice({ cleanup, covered, later, onChange }: Props): Rea
   const inForce = useAppState(selectRetention);
   const keeping = retentionWhenKeeping(inForce);
   const note =
-    later > 0 ? `${counted(later, 'item')} written after that day will stay on your list.` : null;
+    later > 0
+      ? `${countWithNoun(later, 'item')} written after that day will stay on your list.`
+      : null;
 
   if (covered === 0) return note ? <Footnote>{note}</Footnote> : null;
   return (
-    <Group radio caption={`Your list (${counted(covered, 'item')})`} note={note}>
+    <Group radio caption={`Your list (${countWithNoun(covered, 'item')})`} note={note}>
       <ChoiceRow
         label="Delete list now"
         chosen={cleanup === 'delete'}

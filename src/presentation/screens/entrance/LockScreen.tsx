@@ -17,7 +17,7 @@ export function LockScreen(): ReactElement {
       footer={
         <>
           <Problem text={task.problem} />
-          <Button label="Open" onPress={() => task.run(lock.unlock)} />
+          <Button label="Open" onPress={() => task.run(lock.authenticate)} />
         </>
       }
     >

@@ -16,7 +16,7 @@ function SectionRow({ section }: { section: Section }): ReactElement {
     <Row
       label={section.title}
       detail={section.summary}
-      locked={gate.locked}
+      paywalled={gate.paywalled}
       onPress={gate.guard(() => navigate('Section', { id: section.id }))}
     />
   );
@@ -26,14 +26,14 @@ const NOT_THE_WHOLE =
   'The two free sections are not a whole examination. Any sound examination of conscience can cover the rest, and your list takes anything you write.';
 
 export function PrepareScreen(): ReactElement {
-  const { locked } = useGate();
+  const { paywalled } = useGate();
   return (
     <Page
       overTabs
       title="Examination"
       intro="Ask God for light, then read slowly. Not every question will apply to you."
     >
-      <Group note={locked ? NOT_THE_WHOLE : null}>
+      <Group note={paywalled ? NOT_THE_WHOLE : null}>
         {SECTIONS.map((section) => (
           <SectionRow key={section.id} section={section} />
         ))}

@@ -17,8 +17,8 @@ import { AnxiousLink } from './AnxiousLink';
 
 export function SectionScreen({ route, navigation }: ScreenProps<'Section'>): ReactElement {
   const section = SECTIONS.find(({ id }) => id === route.params.id);
-  const { locked } = useGate(section);
-  const prompts = section && !locked ? section.prompts : [];
+  const { paywalled } = useGate(section);
+  const prompts = section && !paywalled ? section.prompts : [];
 
   return (
     <Page back title={section?.title ?? 'Examination'} intro="Tap a question to reflect on it.">

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { selectToday } from '@/application/selectors';
 import { instantOf } from '@/domain/day';
 import { isOpen } from '@/domain/penance';
-import { counted } from '@/domain/wording';
+import { countWithNoun } from '@/domain/wording';
 
 import { Button, IconButton } from '../../components/Button';
 import { LinkCard } from '../../components/Card';
@@ -17,7 +17,7 @@ import { SinceLastHero } from './SinceLastHero';
 
 function ListLink({ onPress }: { onPress(): void }): ReactElement {
   const items = useAppState((state) => state.active.length);
-  const detail = items === 0 ? 'No items' : counted(items, 'item');
+  const detail = items === 0 ? 'No items' : countWithNoun(items, 'item');
   return <LinkCard icon="list-outline" title="My List" detail={detail} onPress={onPress} />;
 }
 
@@ -66,7 +66,7 @@ export function HomeScreen(): ReactElement {
         icon="book-outline"
         title="Journal"
         detail="Your private pages"
-        locked={gate.locked}
+        paywalled={gate.paywalled}
         onPress={gate.guard(() => navigate('Journal'))}
       />
     </Page>

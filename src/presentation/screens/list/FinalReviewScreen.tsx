@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { counted, numeral } from '@/domain/wording';
+import { countWithNoun, numeral } from '@/domain/wording';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -67,11 +67,11 @@ export function FinalReviewScreen({ route, navigation }: ScreenProps<'FinalRevie
   return (
     <Page back title="Final Review" intro={place} footer={stepBack}>
       <Card>
-        <Text variant="heading">{`${counted(items.length - going, 'item')} kept`}</Text>
+        <Text variant="heading">{`${countWithNoun(items.length - going, 'item')} kept`}</Text>
         <Text tone="dim">
           {going === 0
             ? 'Nothing will be removed.'
-            : `${counted(going, 'item')} will be deleted for good when you continue.`}
+            : `${countWithNoun(going, 'item')} will be deleted for good when you continue.`}
         </Text>
       </Card>
       <Problem text={task.problem} />

@@ -12,12 +12,12 @@ import type { ScreenProps } from '../../navigation/routes';
 
 function ItemEditor(props: { slot: DraftSlot<'item'>; initial: ItemForm }): ReactElement {
   const { slot, initial } = props;
-  const { list, tell } = useApp();
+  const { list, showNotice } = useApp();
   const editor = useEditor(slot, initial);
 
   async function save(form: ItemForm): Promise<void> {
     await list.save(slot, form);
-    if (!slot.recordId) tell('Added to your list');
+    if (!slot.recordId) showNotice('Added to your list');
   }
 
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { selectRetention } from '@/application/selectors';
 import { RETENTIONS } from '@/domain/retention';
-import { counted } from '@/domain/wording';
+import { countWithNoun } from '@/domain/wording';
 
 import { Button } from '../../components/Button';
 import { CollectionHeader } from '../../components/CollectionHeader';
@@ -17,14 +17,14 @@ import { ActiveItems } from './ActiveItems';
 import { KeptItems } from './KeptItems';
 
 function WholeListActions(): ReactElement {
-  const { list, store, attempt } = useApp();
+  const { list, memory, attempt } = useApp();
   const { navigate } = useNavigation();
   const confirm = useConfirm();
   const gate = useGate();
 
   async function markAll(): Promise<void> {
-    const state = store.getState();
-    const items = counted(state.active.length, 'item');
+    const state = memory.getState();
+    const items = countWithNoun(state.active.length, 'item');
     const { days } = RETENTIONS[selectRetention(state)];
     const period = days === Infinity ? 'until you delete them' : `for ${days} days, then deleted`;
     const confirmed = await confirm({
@@ -44,8 +44,8 @@ function WholeListActions(): ReactElement {
     <View style={layout.wrap}>
       <Button
         label="Final Review"
-        aria-label={gate.locked ? 'Final Review, locked' : 'Final Review'}
-        icon={gate.locked ? 'lock-closed' : undefined}
+        aria-label={gate.paywalled ? 'Final Review, locked' : 'Final Review'}
+        icon={gate.paywalled ? 'lock-closed' : undefined}
         kind="tinted"
         style={layout.grow}
         onPress={gate.guard(() => navigate('FinalReview', { step: 0, removed: [] }))}

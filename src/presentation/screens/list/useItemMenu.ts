@@ -10,7 +10,7 @@ interface ItemMenu {
 
 /** `index` is the item's place among the active ones. A kept item has none, and cannot move. */
 export function useItemMenu(id: string, name: string, index?: number): ItemMenu {
-  const { list, store, attempt, tell } = useApp();
+  const { list, memory, attempt, showNotice } = useApp();
   const { navigate } = useNavigation();
   const ask = useAsk();
   const confirm = useConfirmDelete();
@@ -20,8 +20,8 @@ export function useItemMenu(id: string, name: string, index?: number): ItemMenu 
   }
 
   function move(label: string, by: number): Option[] {
-    if (index === undefined || !store.getState().active[index + by]) return [];
-    const done = (): void => tell(`Moved to place ${index + by + 1}`);
+    if (index === undefined || !memory.getState().active[index + by]) return [];
+    const done = (): void => showNotice(`Moved to place ${index + by + 1}`);
     return [{ label, onChosen: () => attempt(list.move(id, index + by).then(done)) }];
   }
 

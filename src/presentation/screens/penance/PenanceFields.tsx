@@ -19,14 +19,14 @@ interface Props {
   editor: Editor<PenanceForm>;
   caption: string;
   stored?: Penance;
-  /** Shows a free user the locked reminder. Nothing is for sale on After Confession. */
+  /** Shows a free user the padlocked reminder. Nothing is for sale on After Confession. */
   offersUnlock?: boolean;
 }
 
 /** The one penance editor, shared by After Confession, adding and editing. */
 export function PenanceFields({ editor, caption, stored, offersUnlock }: Props): ReactElement {
   const { form, update } = editor;
-  const { locked } = useGate();
+  const { paywalled } = useGate();
   const daily = isDaily(form);
   const dailyDays = stored && isDaily(stored) ? stored.days : USUAL_DAYS;
 
@@ -56,7 +56,7 @@ export function PenanceFields({ editor, caption, stored, offersUnlock }: Props):
           onPress={() => update({ days: daily ? 1 : dailyDays })}
         />
         {daily && <DaysField days={form.days} onChange={(days) => update({ days })} />}
-        {(offersUnlock || !locked || form.remind) && (
+        {(offersUnlock || !paywalled || form.remind) && (
           <ReminderFields editor={editor} stored={stored} />
         )}
       </Group>

@@ -19,12 +19,12 @@ interface Props {
 
 /** "One fewer" appears at the far left, away from the plus that a thumb is tapping. */
 export function PrayerCounter({ choice, count, onChange }: Props): ReactElement {
-  const { tell } = useApp();
+  const { showNotice } = useApp();
   const name = PRAYER_NAMES[choice];
 
   function change(next: number): void {
     if (next > MAX_PRAYER_COUNT) {
-      return tell(`The count stops at ${MAX_PRAYER_COUNT}. For more, use your own words.`);
+      return showNotice(`The count stops at ${MAX_PRAYER_COUNT}. For more, use your own words.`);
     }
     onChange(next);
     AccessibilityInfo.announceForAccessibility(`${name}, ${next}`);

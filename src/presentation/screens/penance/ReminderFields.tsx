@@ -90,7 +90,7 @@ export function ReminderFields({ editor, stored }: Props): ReactElement {
       <SwitchRow
         label="Remind me"
         on={on}
-        locked={gate.locked && !on}
+        paywalled={gate.paywalled && !on}
         onPress={on ? toggle : gate.guard(toggle)}
       />
       {on && (

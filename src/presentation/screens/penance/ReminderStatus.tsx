@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { selectToday, selectUnlocked } from '@/application/selectors';
+import { selectToday, selectPurchased } from '@/application/selectors';
 import { isDaily, type Penance } from '@/domain/penance';
 import { reminderMoment } from '@/domain/reminderPlan';
 import { reminderPresets } from '@/domain/reminderTime';
@@ -40,7 +40,7 @@ export function ReminderStatus({ penance }: { penance: Penance }): ReactElement 
   const { clock } = useApp();
   const now = useAppState((state) => state.now);
   const today = useAppState(selectToday);
-  const unlocked = useAppState(selectUnlocked);
+  const unlocked = useAppState(selectPurchased);
   const permitted = useAppState((state) => state.permission === 'granted');
   const failed = useAppState((state) => state.schedulingFailed);
   const moment = reminderMoment(penance, now);

@@ -39,10 +39,14 @@ export function HistoryGroup(): ReactElement {
       <SwitchRow
         label="Date-only history"
         on={on}
-        locked={gate.locked}
+        paywalled={gate.paywalled}
         onPress={gate.guard(toggle)}
       />
-      <Row label="History" locked={gate.locked} onPress={gate.guard(() => navigate('History'))} />
+      <Row
+        label="History"
+        paywalled={gate.paywalled}
+        onPress={gate.guard(() => navigate('History'))}
+      />
     </Group>
   );
 }

@@ -10,20 +10,20 @@ import { useGate } from '../../hooks/useGate';
 import { useTask } from '../../hooks/useTask';
 
 export function PurchaseGroup(): ReactElement {
-  const { purchase, tell } = useApp();
+  const { purchase, showNotice } = useApp();
   const { navigate } = useNavigation();
-  const { locked } = useGate();
+  const { paywalled } = useGate();
   const task = useTask();
 
   async function restore(): Promise<void> {
     await purchase.restore();
-    tell('Your purchase is restored.');
+    showNotice('Your purchase is restored.');
   }
 
   return (
     <>
       <Group caption="Purchase">
-        {locked ? (
+        {paywalled ? (
           <Row label="Lifetime unlock" onPress={() => navigate('Unlock')} />
         ) : (
           <Row label="Lifetime unlock" detail="Active" />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { selectRetention } from '@/application/selectors';
 import { expiredItems, RETENTIONS, type Retention } from '@/domain/retention';
-import { counted } from '@/domain/wording';
+import { countWithNoun } from '@/domain/wording';
 
 import { Group } from '../../components/Group';
 import { ChoiceRow } from '../../components/Row';
@@ -11,19 +11,19 @@ import { useApp, useAppState } from '../../hooks/useApp';
 import { useGate } from '../../hooks/useGate';
 
 function RetentionRow({ retention }: { retention: Retention }): ReactElement {
-  const { settings, store, clock, attempt } = useApp();
+  const { settings, memory, clock, attempt } = useApp();
   const confirm = useConfirm();
   const gate = useGate(RETENTIONS[retention]);
   const chosen = useAppState(selectRetention) === retention;
 
   async function choose(): Promise<void> {
-    const going = expiredItems(store.getState().kept, retention, clock.now()).length;
+    const going = expiredItems(memory.getState().kept, retention, clock.now()).length;
     const confirmed =
       going === 0 ||
       (await confirm({
         title: 'Keep items for less time?',
-        message: `${counted(going, 'confessed item')} will be deleted now.`,
-        action: `Delete ${counted(going, 'item')}`,
+        message: `${countWithNoun(going, 'confessed item')} will be deleted now.`,
+        action: `Delete ${countWithNoun(going, 'item')}`,
       }));
     if (confirmed) await attempt(settings.setRetention(retention));
   }
@@ -32,7 +32,7 @@ function RetentionRow({ retention }: { retention: Retention }): ReactElement {
     <ChoiceRow
       label={RETENTIONS[retention].label}
       chosen={chosen}
-      locked={gate.locked}
+      paywalled={gate.paywalled}
       onPress={gate.guard(choose)}
     />
   );

@@ -24,8 +24,8 @@ const BENEFITS: [icon: IconName, label: string, detail: string][] = [
 ];
 
 export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElement {
-  const { purchase, tell } = useApp();
-  const { locked } = useGate();
+  const { purchase, showNotice } = useApp();
+  const { paywalled } = useGate();
   const [price, setPrice] = useState<string | null>(null);
   const [priceProblem, setPriceProblem] = useState<string | null>(null);
   const [asked, setAsked] = useState<'buy' | 'restore' | null>(null);
@@ -40,10 +40,10 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
 
   // Follows the entitlement and not the button, since a purchase can complete at any time.
   useEffect(() => {
-    if (locked) return;
-    tell('Unlocked. Thank you.');
+    if (paywalled) return;
+    showNotice('Unlocked. Thank you.');
     navigation.goBack();
-  }, [locked, navigation, tell]);
+  }, [paywalled, navigation, showNotice]);
 
   const action = (name: 'buy' | 'restore'): Omit<ComponentProps<typeof Button>, 'label'> => ({
     waiting: task.busy && asked === name,
