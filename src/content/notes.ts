@@ -13,6 +13,11 @@ export const DISCLAIMER: Note = {
   body: 'This app does not replace the sacrament, a priest, absolution, spiritual direction, therapy, medical care or emergency help. If you are distressed, please speak to a priest, a spiritual director or a health professional.',
 };
 
+export const LOCK: Note = {
+  title: 'If others use this phone',
+  body: 'You can turn on an app lock in Settings. It asks for a face, fingerprint or passcode that unlocks this phone.',
+};
+
 export const FORGOTTEN_PENANCE: Note = {
   title: 'If you forgot your penance',
   body: 'A forgotten penance does not undo your absolution. Do it when you remember, or ask a priest.',
@@ -48,7 +53,15 @@ export const ABOUT: Note[] = [
     body: 'The unlock is bought from the app store, which keeps its own record of the purchase. The app sends it nothing that you have written.',
   },
   {
+    title: 'The prayers',
+    body: 'All are in the public domain, with their punctuation lightly changed. The Our Father, Hail Mary, Glory Be and Act of Contrition follow the Baltimore Catechism (1891), with “Holy Spirit” for “Holy Ghost”. The Hail Holy Queen, the Memorare and the Prayer to Saint Michael follow F. X. Lasance’s Prayer-Book for Religious (1904).',
+  },
+  {
+    title: 'The psalms',
+    body: 'They are from the Douay-Rheims Bible in Bishop Challoner’s revision, without their headings. It numbers them 22 and 50, where most Bibles today have 23 and 51, so both numbers are shown.',
+  },
+  {
     title: 'Credits',
-    body: 'The prayers follow the Baltimore Catechism (1891), which is in the public domain, with “Holy Spirit” for “Holy Ghost”. The typeface is Nunito (SIL Open Font License), and the icons are Ionicons (MIT License).',
+    body: 'The typeface is Nunito (SIL Open Font License), and the icons are Ionicons (MIT License).',
   },
 ];
