@@ -20,7 +20,7 @@ export const LOCK: Note = {
 
 export const FORGOTTEN_PENANCE: Note = {
   title: 'If you forgot your penance',
-  body: 'A forgotten penance does not undo your absolution. Do it when you remember, or ask a priest.',
+  body: 'A forgotten penance does not undo your absolution. Do it when you remember. If you no longer know what it was, ask a priest in confession, and he can give you another.',
 };
 
 export const HELP: Note[] = [
@@ -32,7 +32,15 @@ export const HELP: Note[] = [
     title: 'If you forgot a sin',
     body: 'A sin that you honestly forgot is forgiven with the rest. If it was a serious one, just mention it next time.',
   },
+  {
+    title: 'If you are unsure, or it comes back to mind',
+    body: 'You need not confess a doubt, such as whether something was a sin or whether you chose it. A sin already confessed and absolved is forgiven, and need not be confessed again.',
+  },
   FORGOTTEN_PENANCE,
+  {
+    title: 'If someone has harmed you',
+    body: 'Being harmed is not a sin, and what was done to you is not yours to confess. A doctor, an abuse helpline or the police can help, whenever you are ready.',
+  },
   {
     title: 'Your confessor comes first',
     body: 'What he has told you comes before anything in this app. If examining your conscience feeds your worry, you can stop, and tell him so.',

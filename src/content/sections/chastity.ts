@@ -6,12 +6,12 @@ export const CHASTITY: SectionText = {
   summary: 'Faithfulness and the dignity of the body',
   prompts: {
     faithfulness: [
-      'Have I been unfaithful to my own vows, or disregarded someone else’s?',
-      'A promise of love can be wounded in secret as well as openly. A few plain words are all that the priest needs.',
+      'Have I been unfaithful to marriage vows or a promise of celibacy, my own or someone else’s?',
+      'This means an affair, in person or online, when either of you was married or had promised God to stay single. Tell the priest which it was and roughly how often, without names.',
     ],
     intimacy: [
       'Have I chosen sexual intimacy outside marriage?',
-      'This asks only about what you freely chose. You need give no names and no details.',
+      'This asks only about what you freely chose. Say what kind of act it was, roughly how often, and whether either of you was married, but give no names and no description.',
     ],
     media: [
       'Have I sought out or shared pornography?',
@@ -34,8 +34,8 @@ export const CHASTITY: SectionText = {
       'Love wants the other person’s good. Consider whether your words and attention were honest and respectful.',
     ],
     openness: [
-      'Have I knowingly acted against the Church’s teaching on openness to new life?',
-      'Infertility is no fault, and neither is treating an illness or spacing births by natural means. If you are unsure how this applies to you, ask the priest.',
+      'Have I chosen contraception or sterilisation in order to prevent a pregnancy?',
+      'The Church teaches that married love should stay open to a child, and a priest will talk this over gently. Infertility is no fault, and neither is treating an illness or spacing births by natural means for a good reason.',
     ],
   },
 };

@@ -10,12 +10,12 @@ export const CHURCH: SectionText = {
       'These days differ from place to place. Honestly not knowing, or being unable to go, is not a choice.',
     ],
     confession: [
-      'Have I put off confessing a serious sin for more than a year?',
-      'However long it has been, you are welcome. You only need to say roughly how long.',
+      'Have I put off confessing a serious sin for more than a year, or deliberately left a penance undone?',
+      'However long it has been, you are welcome. A penance that you forgot, could not do or still mean to do is not one that you refused.',
     ],
     withheld: [
       'Have I deliberately held back a serious sin in confession?',
-      'Forgetting is not holding back, and neither is being unsure. If you knowingly left something out, simply tell the priest so.',
+      'Forgetting is not holding back, and neither is being unsure. If you knowingly left one out, tell the priest so, and he will help you make that confession again.',
     ],
     easter: [
       'Have I chosen to let the Easter season pass without receiving Communion?',
@@ -34,8 +34,8 @@ export const CHURCH: SectionText = {
       'No amount is fixed, and nobody is asked for what they do not have. Time and service are help too.',
     ],
     marriage: [
-      'Have I knowingly set aside the Church’s laws on marriage, or urged someone else to?',
-      'These situations are personal and seldom simple. You do not have to work it out before you speak to a priest.',
+      'Have I knowingly married outside the Church’s laws, or urged someone else to?',
+      'A Catholic is to marry before a priest or deacon and two witnesses, unless the bishop allows otherwise, and is not free to marry again while an earlier marriage stands. Being divorced does not by itself keep you from the sacraments, and a priest can help you find a way forward.',
     ],
   },
 };

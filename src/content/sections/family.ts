@@ -11,7 +11,7 @@ export const FAMILY: SectionText = {
     ],
     words: [
       'Have I used harsh or belittling words with those closest to me?',
-      'We are often least careful where we feel most at home. If one moment comes to mind, that is enough to name.',
+      'We are often least careful where we feel most at home. You need not recall every moment: say what kind of words they were, and roughly how often.',
     ],
     care: [
       'Have I neglected someone who depends on me?',

@@ -22,8 +22,8 @@ export const GOD: SectionText = {
       'The wish to know or steer the future is very human. God asks to be trusted with it.',
     ],
     mercy: [
-      'Have I refused God’s mercy, or counted on it as a reason to do wrong?',
-      'Low spirits and depression are not a refusal. His mercy is larger than anything you could bring to it.',
+      'Have I deliberately given up on God’s mercy, or counted on it as a reason to do wrong?',
+      'Fearing that you have refused his mercy is not refusing it, and neither are low spirits or depression. It is larger than anything you could bring to it.',
     ],
     name: [
       'Have I used God’s name with contempt, or treated holy things with scorn?',

@@ -6,8 +6,8 @@ export const LIFE: SectionText = {
   summary: 'My neighbour’s life, and my own',
   prompts: {
     harm: [
-      'Have I chosen to hurt someone, by word or by force?',
-      'Anger can rise without being asked, so look at what you did with it. Defending yourself or another person is a different matter.',
+      'Have I chosen to hurt someone, by word or by force, or cursed them?',
+      'To curse someone is to wish them harm and mean it, which a flash of anger is not. Defending yourself or another person is a different matter.',
     ],
     contempt: [
       'Have I mocked, excluded or mistreated someone for who they are?',
@@ -18,8 +18,8 @@ export const LIFE: SectionText = {
       'Miscarriage is not this, nor is declining burdensome treatment, and fear or pressure can lessen a person’s freedom. Nothing here is beyond God’s mercy, and a priest can help you find healing.',
     ],
     safety: [
-      'Have I knowingly put others at risk?',
-      'Reckless driving is one example. An accident that you could not foresee is not a choice.',
+      'Have I recklessly put others in serious danger?',
+      'Driving drunk or far too fast is one example. The small risks of ordinary life are not this, nor is an accident that you could not foresee.',
     ],
     substances: [
       'Have I chosen to misuse alcohol or drugs?',
@@ -34,8 +34,8 @@ export const LIFE: SectionText = {
       'You are not asked to help everyone. Think of a person who was in front of you, and of what was within your means.',
     ],
     influence: [
-      'Have I led or pressed someone else to do wrong?',
-      'We shape one another more than we notice. Keep to what you intended or could plainly see.',
+      'Have I led someone else to do wrong, or sought out an occasion of sin myself?',
+      'An occasion of sin is a person, place or thing that you know easily leads you into it. Keep to what you intended or could plainly see, and leave aside what ordinary life puts in your way.',
     ],
   },
 };

@@ -22,8 +22,8 @@ export const WORK: SectionText = {
       'Being unable to pay is a hardship and not a fault. This is about what you could have done.',
     ],
     power: [
-      'Have I used my position to take advantage of someone?',
-      'Most of us have some power over somebody, if only as a customer. It is given for their good too.',
+      'Have I used my position to take advantage of someone, or defied a just law or lawful authority?',
+      'Authority is given for the good of others, and we owe it our part in what is just. Fair criticism is no fault, and neither is refusing an order to do wrong.',
     ],
     spending: [
       'Have I wasted or gambled money that was needed for something else?',
