@@ -17,11 +17,13 @@ module.exports = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '1',
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: 1,
     allowBackup: false,
     permissions: Object.keys(permissions.used),
     blockedPermissions: permissions.blocked,

@@ -3,10 +3,47 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+import config from '../../app.config';
 import permissions from '../../native/permissions.json';
 
 const ROOT = path.resolve(__dirname, '../..');
 let copy;
+
+// Maven libraries are not installed here. Each row holds what one asks for and the app does not need.
+const FROM_MAVEN = [
+  [
+    'expo-notifications',
+    'me.leolin:ShortcutBadger:1.1.22',
+    [
+      'com.sec.android.provider.badge.permission.READ',
+      'com.sec.android.provider.badge.permission.WRITE',
+      'com.htc.launcher.permission.READ_SETTINGS',
+      'com.htc.launcher.permission.UPDATE_SHORTCUT',
+      'com.sonyericsson.home.permission.BROADCAST_BADGE',
+      'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+      'com.anddoes.launcher.permission.UPDATE_COUNT',
+      'com.majeur.launcher.permission.UPDATE_BADGE',
+      'com.huawei.android.launcher.permission.CHANGE_BADGE',
+      'com.huawei.android.launcher.permission.READ_SETTINGS',
+      'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+      'android.permission.READ_APP_BADGE',
+      'com.oppo.launcher.permission.READ_SETTINGS',
+      'com.oppo.launcher.permission.WRITE_SETTINGS',
+      'me.everything.badger.permission.BADGE_COUNT_READ',
+      'me.everything.badger.permission.BADGE_COUNT_WRITE',
+    ],
+  ],
+  [
+    'expo-notifications',
+    'com.google.firebase:firebase-messaging:25.0.1',
+    ['android.permission.WAKE_LOCK', 'com.google.android.c2dm.permission.RECEIVE'],
+  ],
+  [
+    'expo-application',
+    'com.android.installreferrer:installreferrer:2.2',
+    ['com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE'],
+  ],
+];
 
 const read = (file) => fs.readFileSync(path.join(copy, file), 'utf8');
 const node = (...words) =>
@@ -33,6 +70,11 @@ afterAll(() => fs.rmSync(copy, { recursive: true }));
 
 describe('Android', () => {
   const manifest = () => read('android/app/src/main/AndroidManifest.xml');
+  const declared = (removed) =>
+    permissionTags(manifest())
+      .filter(([tag]) => tag.includes('tools:node="remove"') === removed)
+      .map(([, name]) => name)
+      .sort();
 
   test('nothing goes to a cloud backup or a device transfer', () => {
     expect(manifest()).toContain('android:allowBackup="false"');
@@ -54,13 +96,8 @@ describe('Android', () => {
   });
 
   test('the manifest asks for the listed permissions and removes the blocked ones', () => {
-    const named = (removed) =>
-      permissionTags(manifest())
-        .filter(([tag]) => tag.includes('tools:node="remove"') === removed)
-        .map(([, name]) => name)
-        .sort();
-    expect(named(false)).toEqual(Object.keys(permissions.used).sort());
-    expect(named(true)).toEqual([...permissions.blocked].sort());
+    expect(declared(false)).toEqual(Object.keys(permissions.used).sort());
+    expect(declared(true)).toEqual([...permissions.blocked].sort());
   });
 
   test('no library brings a permission that is neither listed nor blocked', () => {
@@ -81,6 +118,24 @@ describe('Android', () => {
     expect(brought.filter((name) => !known.includes(name))).toEqual([]);
   });
 
+  test.each(FROM_MAVEN)(
+    '%s still uses %s, whose permissions are removed',
+    (name, library, asked) => {
+      expect(read(`node_modules/${name}/android/build.gradle`)).toContain(library);
+      expect(declared(true)).toEqual(expect.arrayContaining(asked));
+    },
+  );
+
+  test("the network's state stays readable, as Play Billing's transport code needs", () => {
+    expect(declared(false)).toContain('android.permission.ACCESS_NETWORK_STATE');
+  });
+
+  test('the version code comes from the config, and a release is signed with the debug key', () => {
+    const gradle = read('android/app/build.gradle');
+    expect(gradle).toContain(`versionCode ${config.android.versionCode}\n`);
+    expect(gradle).toMatch(/release \{[^}]*signingConfig = signingConfigs\.debug/);
+  });
+
   test('over-the-air updates are off', () => {
     expect(manifest()).toContain('expo.modules.updates.ENABLED" android:value="false"');
   });
@@ -91,6 +146,12 @@ describe('iOS', () => {
     expect(read('ios/QuietPrep/QuietPrep.entitlements')).not.toContain('<key>');
     expect(read('ios/QuietPrep/Info.plist')).not.toContain('UIBackgroundModes');
     expect(read('ios/QuietPrep/Supporting/Expo.plist')).toMatch(/EXUpdatesEnabled<\/key>\s*<false/);
+  });
+
+  test('the build number comes from the config', () => {
+    expect(read('ios/QuietPrep/Info.plist')).toMatch(
+      new RegExp(`CFBundleVersion</key>\\s*<string>${config.ios.buildNumber}<`),
+    );
   });
 
   test('Face ID is all that it asks to use, and its name gives nothing away', () => {
