@@ -19,6 +19,7 @@ import { AboutScreen } from '../screens/settings/AboutScreen';
 import { DeleteEverythingScreen } from '../screens/settings/DeleteEverythingScreen';
 import { EstimateScreen } from '../screens/settings/EstimateScreen';
 import { HistoryScreen } from '../screens/settings/HistoryScreen';
+import { PrivacyPolicyScreen } from '../screens/settings/PrivacyPolicyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { UnlockScreen } from '../screens/settings/UnlockScreen';
 import { DARK } from '../theme/colours';
@@ -75,6 +76,7 @@ export const Screens = memo(function Screens(): ReactElement {
       <Stack.Screen name="History" getComponent={() => HistoryScreen} />
       <Stack.Screen name="Unlock" getComponent={() => UnlockScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen name="PrivacyPolicy" getComponent={() => PrivacyPolicyScreen} />
       <Stack.Screen name="DeleteEverything" getComponent={() => DeleteEverythingScreen} />
     </Stack.Navigator>
   );

@@ -32,6 +32,7 @@ export type Routes = {
   History: undefined;
   Unlock: undefined;
   About: undefined;
+  PrivacyPolicy: undefined;
   DeleteEverything: undefined;
 };
 
