@@ -1,11 +1,20 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import {
+  Animated,
+  Easing,
+  I18nManager,
+  Platform,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { corner, size, space } from '../theme/scales';
+import { useReduceMotion } from '../hooks/useAccessibilitySetting';
+import { corner, MOTION_MS, size, space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
 import type { TabRoutes } from './routes';
 
@@ -18,6 +27,14 @@ const TAB_FACES: Record<keyof TabRoutes, { label: string; icon: IconName; chosen
   };
 
 const CENTRE = 60;
+const GAP = CENTRE + space.xs;
+const EDGE = 1;
+const WIDEST = 430;
+
+// iOS has no trait for a tab or a list of tabs. It knows them as buttons within a tab bar.
+const IOS = Platform.OS === 'ios';
+const TAB_ROLE = IOS ? 'button' : 'tab';
+const BAR_ROLE: ViewProps = IOS ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 type Navigation = Pick<BottomTabBarProps, 'navigation'>;
 
@@ -30,10 +47,10 @@ const Tab = memo(function Tab(
   const tone = chosen ? 'primary' : 'dim';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={chosen}
-      style={[styles.tab, chosen && styles.chosen]}
+      style={styles.tab}
       onPress={() => navigation.navigate(name)}
     >
       <Icon name={chosen ? chosenIcon : icon} tone={tone} />
@@ -56,15 +73,47 @@ const Centre = memo(function Centre({ navigation }: Navigation): ReactElement {
   );
 });
 
+/** Slides behind the chosen tab. React Native's own Animated keeps Reanimated off the way to Home. */
+function Pill({ index, width }: { index: number; width: number }): ReactElement {
+  const styles = useStyles();
+  const still = useReduceMotion();
+  const distance = index * width + (index < 2 ? 0 : GAP);
+  const toValue = I18nManager.isRTL ? -distance : distance;
+  const [translateX] = useState(() => new Animated.Value(toValue));
+
+  useEffect(() => {
+    const slide = Animated.timing(translateX, {
+      toValue,
+      duration: still ? 0 : MOTION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+      // Lists draw no further rows while an interaction runs.
+      isInteraction: false,
+    });
+    slide.start();
+    return () => slide.stop();
+  }, [translateX, toValue, still]);
+
+  return (
+    <Animated.View
+      testID="tab-pill"
+      style={[styles.pill, { width, transform: [{ translateX }] }]}
+    />
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const width = Math.min(useWindowDimensions().width - 2 * space.m, WIDEST);
+  const tabWidth = (width - 2 * (EDGE + space.xs) - GAP) / state.routes.length;
   const tab = (name: keyof TabRoutes): ReactElement => (
     <Tab name={name} chosen={state.routes[state.index]?.name === name} navigation={navigation} />
   );
 
   return (
     <View style={[styles.dock, { bottom: Math.max(insets.bottom, space.m) }]}>
-      <View role="tablist" style={styles.capsule}>
+      <View {...BAR_ROLE} style={[styles.capsule, { width }]}>
+        <Pill index={state.index} width={tabWidth} />
         {tab('Home')}
         {tab('Prepare')}
         <View style={styles.gap} />
@@ -86,20 +135,25 @@ const useStyles = themedStyles((colours) => ({
     pointerEvents: 'box-none',
   },
   capsule: {
-    width: '100%',
-    maxWidth: 430,
     height: size.tabBar,
     flexDirection: 'row',
     padding: space.xs,
-    borderWidth: 1,
+    borderWidth: EDGE,
     borderColor: colours.line,
     borderRadius: corner.full,
     backgroundColor: colours.card,
     boxShadow: colours.shadow,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: corner.full },
-  chosen: { backgroundColor: colours.tint },
-  gap: { width: CENTRE + space.xs },
+  pill: {
+    position: 'absolute',
+    top: space.xs,
+    bottom: space.xs,
+    start: space.xs,
+    borderRadius: corner.full,
+    backgroundColor: colours.tint,
+  },
+  gap: { width: GAP },
   centre: {
     position: 'absolute',
     top: 0,
