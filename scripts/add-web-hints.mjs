@@ -1,4 +1,4 @@
-// Gives a browser what a phone has by being installed: all of the code, and compiled.
+// Gives a browser what a phone has by being installed: its fonts, and all of the code, compiled.
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -8,6 +8,16 @@ const folder = process.argv[2];
 
 /** @type {(file: string, change: (text: string) => string) => void} */
 const rewrite = (file, change) => writeFileSync(file, change(readFileSync(file, 'utf8')));
+
+for (const file of filesIn(path.join(folder, 'fonts'))) {
+  const { name, ext } = path.parse(file);
+  if (ext !== '.ttf') continue;
+  const link = `<link rel="preload" as="font" href="/fonts/${name}.ttf" crossorigin>`;
+  const face = `<style>@font-face{font-family:${name};src:url(/fonts/${name}.ttf)}</style>`;
+  rewrite(path.join(folder, 'index.html'), (html) =>
+    html.replace('</head>', `${link}${face}</head>`),
+  );
+}
 
 for (const file of filesIn(path.join(folder, '_expo'))) {
   const name = path.basename(file);

@@ -7,8 +7,6 @@ import { resetStore } from './standIns/store';
 import { resetSystem } from './standIns/system';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('react-native-safe-area-context', () => ({
   __esModule: true,
   ...require('react-native-safe-area-context/jest/mock').default,

@@ -1,12 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../theme/useTheme';
 import type { Tone } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
-
-export const ICON_FONT = Ionicons.font;
+/** Any of Ionicons. Write a name whole: the build ships only those that it finds quoted in `src`. */
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
@@ -16,5 +16,12 @@ interface Props {
 
 /** Always decoration: whatever holds it carries the name. */
 export function Icon({ name, tone = 'primary', size = 22 }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={useTheme().colours[tone]} />;
+  const color = useTheme().colours[tone];
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color }]}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: 'Ionicons', userSelect: 'none' } });

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { InteractionManager, Platform, useColorScheme, View } from 'react-native';
@@ -6,11 +5,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import type { Application } from '@/application/createApp';
 
-import { ICON_FONT } from '../components/Icon';
 import { layout } from '../components/layout';
 import { AppContext, useApp, useAppState } from '../hooks/useApp';
 import { DARK, LIGHT } from '../theme/colours';
-import { FONTS } from '../theme/typography';
 import { ThemeContext } from '../theme/useTheme';
 import { Cover } from './Cover';
 import { Entrance } from './Entrance';
@@ -24,10 +21,7 @@ function ThemedShell(): ReactElement {
   const { device } = useApp();
   const theme = useColorScheme() === 'dark' ? DARK : LIGHT;
   const outerTheme = useAppState((state) => state.inConfession) ? DARK : theme;
-  const [fontsLoaded, fontError] = useFonts({ ...FONTS, ...ICON_FONT });
-  const opened = useAppState((state) => state.status !== 'opening');
-  // If a font fails, the system's own is better than no app.
-  const ready = opened && (fontsLoaded || fontError !== null);
+  const ready = useAppState((state) => state.status !== 'opening');
 
   useEffect(() => device.setBackdrop(outerTheme.colours.page), [device, outerTheme]);
   useEffect(() => {

@@ -1,12 +1,8 @@
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
-export const FONTS = { Nunito_600SemiBold, Nunito_700Bold, Nunito_800ExtraBold };
-
 interface Face {
-  family: keyof typeof FONTS;
+  /** One of the fonts that scripts/fonts.mjs builds into the app. */
+  family: 'Nunito-SemiBold' | 'Nunito-Bold' | 'Nunito-ExtraBold';
   size: number;
   line: number;
   /** How far the system's text size may enlarge it. Unset means without limit. */
@@ -14,15 +10,15 @@ interface Face {
 }
 
 const FACES = {
-  figure: { family: 'Nunito_800ExtraBold', size: 44, line: 52, maxScale: 1.3 },
-  title: { family: 'Nunito_800ExtraBold', size: 28, line: 34, maxScale: 1.5 },
-  heading: { family: 'Nunito_700Bold', size: 22, line: 28, maxScale: 1.75 },
-  large: { family: 'Nunito_600SemiBold', size: 22, line: 32 },
-  label: { family: 'Nunito_700Bold', size: 17, line: 22 },
-  body: { family: 'Nunito_600SemiBold', size: 17, line: 24 },
-  detail: { family: 'Nunito_600SemiBold', size: 15, line: 21 },
-  note: { family: 'Nunito_600SemiBold', size: 13, line: 18 },
-  tab: { family: 'Nunito_700Bold', size: 11, line: 14, maxScale: 1.15 },
+  figure: { family: 'Nunito-ExtraBold', size: 44, line: 52, maxScale: 1.3 },
+  title: { family: 'Nunito-ExtraBold', size: 28, line: 34, maxScale: 1.5 },
+  heading: { family: 'Nunito-Bold', size: 22, line: 28, maxScale: 1.75 },
+  large: { family: 'Nunito-SemiBold', size: 22, line: 32 },
+  label: { family: 'Nunito-Bold', size: 17, line: 22 },
+  body: { family: 'Nunito-SemiBold', size: 17, line: 24 },
+  detail: { family: 'Nunito-SemiBold', size: 15, line: 21 },
+  note: { family: 'Nunito-SemiBold', size: 13, line: 18 },
+  tab: { family: 'Nunito-Bold', size: 11, line: 14, maxScale: 1.15 },
 } satisfies Record<string, Face>;
 
 export type Variant = keyof typeof FACES;
