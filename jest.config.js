@@ -24,7 +24,7 @@ const project = (displayName, platform, folders) => ({
     ...Object.fromEntries(
       Object.entries(STAND_INS).map(([name, file]) => [
         `^${name}$`,
-        `<rootDir>/tests/support/standIns/${file}.js`,
+        `<rootDir>/tests/support/standIns/${file}`,
       ]),
     ),
   },

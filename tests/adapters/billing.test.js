@@ -61,7 +61,7 @@ describe.each(Object.keys(VERSIONS))('the Billing contract: %s', (name) => {
 describe('the store version', () => {
   use(createDeviceBilling);
 
-  test('an empty product list is a failure', async () => {
+  test('an unlisted product is a failure, also where Play answers with an empty price', async () => {
     store.listsProduct = false;
     await expect(billing.buy()).rejects.toThrow('does not list');
   });

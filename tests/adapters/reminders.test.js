@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import { HOUR } from '@/domain/day';
 import { createDeviceReminders } from '@/infrastructure/reminders/deviceReminders';
 import { createDeviceReminders as createBrowserReminders } from '@/infrastructure/reminders/deviceReminders.web';
-import { createMemoryReminders } from '@/infrastructure/reminders/memoryReminders';
 
+import { createMemoryReminders } from '../support/memoryReminders';
 import { AndroidImportance, notifications } from '../support/standIns/notifications';
 
 // Each gives its version, and the means to play the person and the system.
@@ -68,8 +68,9 @@ describe.each(Object.keys(VERSIONS))('the Reminders contract: %s', (name) => {
     reminders = version.reminders;
   });
 
-  test('permission is undecided until it is asked for', async () => {
-    expect(await reminders.permission()).toBe('undecided');
+  test('permission is not granted until it is asked for', async () => {
+    const cannotTell = name === 'phone' && Platform.OS === 'android';
+    expect(await reminders.permission()).toBe(cannotTell ? 'denied' : 'undecided');
     expect(await reminders.schedule(Date.now() + HOUR, 'a')).toBeNull();
     expect(await reminders.requestPermission()).toBe('granted');
   });

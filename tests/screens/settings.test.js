@@ -5,6 +5,7 @@ import { DAY, shiftDay } from '@/domain/day';
 
 import { dump } from '../support/headless';
 import {
+  ANDROID,
   awayFor,
   control,
   controls,
@@ -199,7 +200,9 @@ describe('the journal', () => {
 test('the reminder permission is shown as it stands', async () => {
   await launchWith();
   await tap('Settings');
-  expect(visibleText()).toContain('You are asked when you turn on a reminder');
+  expect(visibleText()).toContain(
+    ANDROID ? 'Notifications are off' : 'You are asked when you turn on a reminder',
+  );
   notifications.permission = 'denied';
   await awayFor(1000);
   expect(control('Reminder permission, Notifications are off')).toBeEnabled();

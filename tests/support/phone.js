@@ -1,11 +1,11 @@
 // What a person does with the whole app, by the names that they see or hear.
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { startApp } from '@/App';
 
 import { seed } from './headless';
+import { pickers } from './standIns/picker';
 import { disk } from './standIns/sqlite';
 import { setAppState } from './standIns/system';
 
@@ -92,10 +92,17 @@ export const write = (words) => type('In your own words', words);
 
 export const valueOf = (label) => control(label).props.value;
 
+/** Gives the picker's props, having opened its dialog on Android. */
+export async function openPicker(label) {
+  if (!ANDROID) return control(label).props;
+  await tap(label);
+  return [...pickers.dialogs.values()].at(-1);
+}
+
+/** Chooses the day, or the time, out of `local`. */
 export async function pick(label, local) {
-  if (ANDROID) await tap(label);
-  const picker = ANDROID ? DateTimePickerAndroid.open.mock.lastCall[0] : control(label).props;
-  await happen(() => picker.onValueChange({}, new Date(local)));
+  const picker = await openPicker(label);
+  await happen(() => pickers.choose(picker, local));
 }
 
 export const holdDone = () => happen(() => fireEvent(control('Done'), 'longPress'));

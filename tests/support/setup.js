@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { resetAuthentication } from './standIns/authentication';
 import { resetNotifications } from './standIns/notifications';
+import { resetPickers } from './standIns/picker';
 import { disk } from './standIns/sqlite';
 import { resetStore } from './standIns/store';
 import { resetSystem } from './standIns/system';
@@ -15,6 +16,7 @@ jest.mock('react-native-safe-area-context', () => ({
 jest.mock('expo-haptics', () => require('./standIns/system').haptics);
 jest.mock('expo-keep-awake', () => require('./standIns/system').keepAwake);
 jest.mock('expo-localization', () => require('./standIns/system').localization);
+jest.mock('expo-navigation-bar', () => require('./standIns/system').navigationBar);
 jest.mock('expo-screen-capture', () => require('./standIns/system').screenCapture);
 
 // Every test starts on a new phone in New York, at noon on Wednesday, 6 January 2027.
@@ -25,6 +27,7 @@ beforeEach(() => {
   resetSystem();
   resetNotifications();
   resetStore();
+  resetPickers();
   resetAuthentication();
   disk.format();
 });

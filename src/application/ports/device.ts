@@ -1,5 +1,6 @@
 import type { Instant } from '@/domain/day';
 
+/** `inactive` is on screen but not in use: under a system dialog, or in the app switcher. */
 export type Phase = 'active' | 'inactive' | 'background';
 
 export interface Clock {

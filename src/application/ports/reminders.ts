@@ -3,7 +3,7 @@ import type { Instant } from '@/domain/day';
 /** The only words that ever reach a lock screen. */
 export const REMINDER_BODY = 'A gentle reminder from the app';
 
-/** `undecided` is not granted, but the system would still show its question. */
+/** `undecided` is known never to have been asked. Android cannot tell, and says `denied`. */
 export type Permission = 'granted' | 'denied' | 'undecided';
 
 export interface ReminderListener {
@@ -16,6 +16,7 @@ export interface Reminders {
   /** A limit of this version that people should know when they set a reminder. */
   caveat: string | null;
   permission(): Promise<Permission>;
+  /** Shows the system's question if it still may, which on Android can be while `denied`. */
   requestPermission(): Promise<Permission>;
   /** Null where the system has no settings page that an app can open. */
   openSettings: (() => Promise<void>) | null;

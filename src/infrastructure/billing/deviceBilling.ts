@@ -32,6 +32,11 @@ function isAcknowledged(purchase: Purchase): boolean {
   return 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true;
 }
 
+/** A dismissed App Store sign-in loses its code on the way here, and says "Request Canceled". */
+function wasCancelled(error: unknown): boolean {
+  return Platform.OS === 'ios' && /cancel/i.test(String(error));
+}
+
 async function ownedPurchases(): Promise<Purchase[]> {
   return (await getAvailablePurchases()).filter(isOurs);
 }
@@ -98,7 +103,8 @@ export function createDeviceBilling(): Billing {
   async function getProduct(): Promise<Product> {
     await connect();
     const [product] = (await fetchProducts({ skus: [PRODUCT_ID], type: 'in-app' })) ?? [];
-    if (!product) throw new Error('The store does not list the product');
+    // Play answers for a product that it does not list with a placeholder that has no price.
+    if (!product?.displayPrice) throw new Error('The store does not list the product');
     return { productId: product.id, price: product.displayPrice };
   }
 
@@ -139,7 +145,7 @@ export function createDeviceBilling(): Billing {
       try {
         await restorePurchases();
       } catch (error) {
-        if ((error as { code?: unknown }).code === ErrorCode.UserCancelled) return 'cancelled';
+        if (wasCancelled(error)) return 'cancelled';
         throw error;
       }
       return resume();

@@ -19,14 +19,20 @@ async function channelIsBlocked(): Promise<boolean> {
   return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
-async function permission(): Promise<Permission> {
+async function standing(): Promise<'granted' | 'denied' | 'mayAsk'> {
   if (await channelIsBlocked()) return 'denied';
   const { status, granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
   const provisional = ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
   if (status === 'granted' || provisional) return 'granted';
-  // Android 13 says "denied" before anyone has been asked, and can leave `granted` true while the
-  // app's notifications are switched off.
-  return canAskAgain && !granted ? 'undecided' : 'denied';
+  // Android can leave `granted` true while the app's notifications are switched off.
+  return canAskAgain && !granted ? 'mayAsk' : 'denied';
+}
+
+async function permission(): Promise<Permission> {
+  const found = await standing();
+  if (found !== 'mayAsk') return found;
+  // Android 13 answers alike before it has asked and after one refusal. They are off either way.
+  return Platform.OS === 'android' ? 'denied' : 'undecided';
 }
 
 export function createDeviceReminders(): Reminders {
@@ -37,7 +43,7 @@ export function createDeviceReminders(): Reminders {
     openSettings: () => Linking.openSettings(),
 
     async requestPermission() {
-      if ((await permission()) === 'undecided') {
+      if ((await standing()) === 'mayAsk') {
         await Notifications.requestPermissionsAsync({
           ios: { allowAlert: true, allowSound: true, allowBadge: false },
         });

@@ -5,8 +5,7 @@ import {
   type Reminders,
 } from '@/application/ports/reminders';
 import type { Instant } from '@/domain/day';
-
-import { requireAhead } from './requireAhead';
+import { requireAhead } from '@/infrastructure/reminders/requireAhead';
 
 /** The version for tests: a list in memory, and a permission that they set. */
 export interface MemoryReminders extends Reminders {
