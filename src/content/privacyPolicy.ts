@@ -15,7 +15,7 @@ export const PRIVACY_POLICY: { title: string; intro: string; notes: Note[] } = {
     },
     {
       title: 'How long it is kept',
-      body: 'Confessed items are erased after the time that you choose in Settings, and a penance soon after it is done. If the app is closed by then, this happens when you next open it. The rest stays until you delete it.',
+      body: 'Confessed items are erased after the time that you choose in Settings, and a penance soon after it is done. The erasing happens the next time that you open the app. The rest stays until you delete it.',
     },
     {
       title: 'Erasing it',
