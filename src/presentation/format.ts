@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { daysBetween, instantOf, type Day, type Instant } from '@/domain/day';
+import { daysBetween, instantOf, type ClockTime, type Day } from '@/domain/day';
 
 export function dayInFull(day: Day): string {
   return format(instantOf(day), 'MMMM d, yyyy');
@@ -13,6 +13,8 @@ export function onDay(day: Day, today: Day): string {
   return NEARBY[daysBetween(today, day)] ?? `on ${dayInFull(day)}`;
 }
 
-export function clockReading(at: Instant, uses24Hours: boolean): string {
-  return format(at, uses24Hours ? 'HH:mm' : 'h:mm a');
+export function clockReading(time: ClockTime, uses24Hours: boolean): string {
+  if (uses24Hours) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }

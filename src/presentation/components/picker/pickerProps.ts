@@ -1,4 +1,4 @@
-import { clockTimeOf, dayOf, type Day } from '@/domain/day';
+import type { Day } from '@/domain/day';
 
 export interface PickerProps {
   label: string;
@@ -8,8 +8,4 @@ export interface PickerProps {
   onChange(value: string): void;
   earliest?: Day;
   latest?: Day;
-}
-
-export function pickedValue(mode: PickerProps['mode'], picked: Date): string {
-  return mode === 'date' ? dayOf(picked) : clockTimeOf(picked);
 }

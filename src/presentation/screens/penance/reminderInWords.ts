@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/day';
+import { clockTimeOf, type Day } from '@/domain/day';
 import type { Moment } from '@/domain/reminderTime';
 
 import { clockReading, onDay } from '../../format';
@@ -10,7 +10,7 @@ export function reminderInWords(
   today: Day,
   uses24Hours: boolean,
 ): string {
-  const time = `around ${clockReading(at, uses24Hours)}`;
+  const time = `around ${clockReading(clockTimeOf(at), uses24Hours)}`;
   return daily
     ? `Reminder each day ${time}, next one ${onDay(day, today)}`
     : `Reminder ${onDay(day, today)} ${time}`;
