@@ -6,6 +6,7 @@ import {
   awayFor,
   becomes,
   control,
+  controls,
   happen,
   kill,
   launch,
@@ -58,6 +59,45 @@ test.each([
   await buyWhileStoreIs(mood);
   expect(visibleText()).toContain(message);
   expect(isUnlocked()).toBe(false);
+});
+
+test.each([
+  ['"Try again"', () => tap('Try again')],
+  ['a return to the app', () => awayFor(5000)],
+])('opened offline there is no Buy, and %s brings the price', async (_, retry) => {
+  await launchWith();
+  store.mood = 'throw';
+  await tap('Journal');
+  await retry();
+  expect(visibleText()).toContain(UNAVAILABLE);
+  expect(controls('Buy')).toEqual([]);
+  store.mood = 'succeed';
+  await retry();
+  expect(visibleText()).toContain('$4.99, once');
+  expect(visibleText()).not.toContain(UNAVAILABLE);
+  await tap('Buy');
+  expect(isUnlocked()).toBe(true);
+});
+
+test('a product that the store does not list is not offered', async () => {
+  store.listsProduct = false;
+  await launchWith();
+  await tap('Journal');
+  expect(visibleText()).toContain(UNAVAILABLE);
+  expect(controls('Buy')).toEqual([]);
+});
+
+test('a slow price is waited for without Buy, and one that never comes is given up', async () => {
+  await launchWith();
+  store.mood = 'hang';
+  await tap('Journal');
+  expect(control('Getting the price')).toBeBusy();
+  expect(controls('Buy')).toEqual([]);
+  await settle(15_000);
+  await tap('Try again');
+  await settle(10_000);
+  await happen(store.answerLate);
+  expect(visibleText()).toContain('$4.99, once');
 });
 
 test('a silent store shows a spinner for 15 seconds, not counting time in its own sheet', async () => {

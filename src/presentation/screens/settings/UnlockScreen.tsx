@@ -1,7 +1,5 @@
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 
-import { failureMessage } from '@/application/failure';
-
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { Icon, type IconName } from '../../components/Icon';
@@ -13,6 +11,7 @@ import { useApp } from '../../hooks/useApp';
 import { useGate } from '../../hooks/useGate';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/routes';
+import { usePrice } from './usePrice';
 
 const BENEFITS: [icon: IconName, label: string, detail: string][] = [
   ['compass-outline', 'The complete examination', 'All eight sections'],
@@ -26,17 +25,9 @@ const BENEFITS: [icon: IconName, label: string, detail: string][] = [
 export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElement {
   const { purchase, showNotice } = useApp();
   const { paywalled } = useGate();
-  const [price, setPrice] = useState<string | null>(null);
-  const [priceProblem, setPriceProblem] = useState<string | null>(null);
+  const { price, problem: priceProblem, askAgain } = usePrice();
   const [asked, setAsked] = useState<'buy' | 'restore' | null>(null);
   const task = useTask();
-
-  useEffect(() => {
-    purchase.product().then(
-      (product) => setPrice(product.price),
-      (error: unknown) => setPriceProblem(failureMessage(error)),
-    );
-  }, [purchase]);
 
   // Follows the entitlement and not the button, since a purchase can complete at any time.
   useEffect(() => {
@@ -56,9 +47,21 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
 
   const footer = (
     <>
-      <Problem text={asked ? task.problem : priceProblem} />
+      <Problem text={(asked && task.problem) ?? priceProblem} />
       {price && <Text variant="label" centred>{`${price}, once`}</Text>}
-      <Button label="Buy" {...action('buy')} />
+      {price ? (
+        <Button label="Buy" {...action('buy')} />
+      ) : (
+        <Button
+          label={priceProblem ? 'Try again' : 'Getting the price'}
+          waiting={!priceProblem}
+          disabled={task.busy}
+          onPress={() => {
+            setAsked(null);
+            askAgain();
+          }}
+        />
+      )}
       <Button label="Restore" kind="text" {...action('restore')} />
     </>
   );
