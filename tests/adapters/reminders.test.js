@@ -140,6 +140,19 @@ describe('the phone version', () => {
     expect(await schedule('d')).toBeNull();
   });
 
+  test('a late alarm stays listed, and an attempt to set it again does not drop it', async () => {
+    Object.assign(notifications, { permission: 'granted', lateBy: HOUR });
+    const due = Date.now() + HOUR;
+    await reminders.schedule(due, 'a');
+    jest.setSystemTime(due + HOUR / 2);
+    await notifications.deliverDue();
+    await expect(reminders.schedule(due, 'a')).rejects.toThrow('has passed');
+    expect(await reminders.list()).toEqual({ pending: ['a'], delivered: [] });
+    jest.setSystemTime(due + HOUR);
+    await notifications.deliverDue();
+    expect(await reminders.list()).toEqual({ pending: [], delivered: ['a'] });
+  });
+
   if (Platform.OS === 'android') {
     test('a blocked channel, or notifications switched off, counts as denied', async () => {
       expect(await reminders.requestPermission()).toBe('granted');

@@ -5,6 +5,7 @@ import { REMINDER_BODY, type Permission, type Reminders } from '@/application/po
 
 import { askedOnce } from './askedOnce';
 import { requireAhead } from './requireAhead';
+import { withDeadline } from './withDeadline';
 
 const CHANNEL_ID = 'reminders';
 
@@ -29,7 +30,7 @@ async function standing(): Promise<'granted' | 'denied' | 'mayAsk'> {
 }
 
 async function permission(): Promise<Permission> {
-  const found = await standing();
+  const found = await withDeadline(standing());
   if (found !== 'mayAsk') return found;
   // Android 13 answers alike before it has asked and after one refusal. They are off either way.
   return Platform.OS === 'android' ? 'denied' : 'undecided';
@@ -43,7 +44,7 @@ export function createDeviceReminders(): Reminders {
     openSettings: () => Linking.openSettings(),
 
     async requestPermission() {
-      if ((await standing()) === 'mayAsk') {
+      if ((await withDeadline(standing())) === 'mayAsk') {
         await Notifications.requestPermissionsAsync({
           ios: { allowAlert: true, allowSound: true, allowBadge: false },
         });
@@ -54,25 +55,27 @@ export function createDeviceReminders(): Reminders {
     async schedule(at, id) {
       if ((await permissionToSchedule()) !== 'granted') return null;
       requireAhead(at);
-      return Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { body: REMINDER_BODY, sound: true },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: at,
-          channelId: CHANNEL_ID,
-        },
-      });
+      return withDeadline(
+        Notifications.scheduleNotificationAsync({
+          identifier: id,
+          content: { body: REMINDER_BODY, sound: true },
+          trigger: {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: at,
+            channelId: CHANNEL_ID,
+          },
+        }),
+      );
     },
 
     async cancel(id) {
-      await Notifications.cancelScheduledNotificationAsync(id);
-      await Notifications.dismissNotificationAsync(id);
+      await withDeadline(Notifications.cancelScheduledNotificationAsync(id));
+      await withDeadline(Notifications.dismissNotificationAsync(id));
     },
 
     async list() {
-      const pending = await Notifications.getAllScheduledNotificationsAsync();
-      const delivered = await Notifications.getPresentedNotificationsAsync();
+      const pending = await withDeadline(Notifications.getAllScheduledNotificationsAsync());
+      const delivered = await withDeadline(Notifications.getPresentedNotificationsAsync());
       return {
         pending: pending.map(({ identifier }) => identifier),
         delivered: delivered.map(({ request }) => request.identifier),
