@@ -12,6 +12,7 @@ import { purchaseActions, type PurchaseActions } from './actions/purchase';
 import { reminderActions, type ReminderActions } from './actions/reminders';
 import { revealActions, type RevealActions } from './actions/reveal';
 import { settingsActions, type SettingsActions } from './actions/settings';
+import { timeZoneActions, type TimeZoneActions } from './actions/timeZone';
 import { createContext, type Context } from './context';
 import type { Ports } from './ports';
 import { initialState } from './state';
@@ -33,6 +34,7 @@ export interface Application extends Pick<
   reminders: ReminderActions;
   reveal: RevealActions;
   settings: SettingsActions;
+  timeZone: TimeZoneActions;
 }
 
 export function createApp(ports: Ports): Application {
@@ -40,6 +42,7 @@ export function createApp(ports: Ports): Application {
   const memory = createStore(() => initialState(clock.now(), device.phase()));
   const context = createContext(ports, memory);
   const drafts = draftActions(context);
+  const timeZone = timeZoneActions(context, drafts);
   const lock = lockActions(context);
   const purchase = purchaseActions(context);
   const reminders = reminderActions(context);
@@ -53,6 +56,7 @@ export function createApp(ports: Ports): Application {
     showNotice: context.showNotice,
     attempt: context.attempt,
     drafts,
+    timeZone,
     lock,
     purchase,
     reminders,
@@ -61,7 +65,7 @@ export function createApp(ports: Ports): Application {
     confession: confessionActions(context, penance, drafts),
     history: historyActions(context),
     journal: journalActions(context),
-    lifecycle: lifecycleActions(context, { drafts, lock, purchase, reminders, reveal }),
+    lifecycle: lifecycleActions(context, { drafts, lock, purchase, reminders, reveal, timeZone }),
     list: listActions(context),
     settings: settingsActions(context, reminders),
   };

@@ -40,6 +40,8 @@ export interface State extends PersonalState {
   permission: Permission;
   schedulingFailed: boolean;
   reminderTapped: boolean;
+  /** Why the app has not yet reloaded into a new time zone. */
+  reloadProblem: string | null;
   /** A short message for a toast. Never holds anyone's words. */
   notice: { text: string } | null;
 }
@@ -70,6 +72,7 @@ export function initialState(now: Instant, phase: Phase): State {
     permission: 'granted',
     schedulingFailed: false,
     reminderTapped: false,
+    reloadProblem: null,
     notice: null,
   };
 }

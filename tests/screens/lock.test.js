@@ -1,4 +1,4 @@
-import { MINUTE } from '@/domain/day';
+import { HOUR, MINUTE } from '@/domain/day';
 
 import { dump, seed } from '../support/headless';
 import {
@@ -10,6 +10,7 @@ import {
   launchUnlocked,
   launchWith,
   pressBack,
+  settle,
   skip,
   tap,
   title,
@@ -20,6 +21,7 @@ import {
 } from '../support/phone';
 import { authentication, SecurityLevel } from '../support/standIns/authentication';
 import { notifications } from '../support/standIns/notifications';
+import { store } from '../support/standIns/store';
 
 const LOCKED = 'The app is locked';
 
@@ -34,6 +36,14 @@ async function launchRefused() {
   await seed(withLock);
   authentication.answer = 'cancel';
   await launch();
+}
+
+/** The phone stays awake, so its monotonic clock runs. */
+async function awakeAndAway(ms, clockChange) {
+  await becomes('background');
+  await settle(ms);
+  skip(clockChange);
+  await becomes('active');
 }
 
 test('a cold start prompts once, and failure keeps the lock screen up', async () => {
@@ -73,6 +83,9 @@ test.each([
   ['just under two minutes away', () => awayFor(2 * MINUTE - 1), false],
   ['two minutes away', () => awayFor(2 * MINUTE), true],
   ['a clock set backwards', () => awayFor(-1000), true],
+  ['an hour away, and the clock set back 59 minutes', () => awakeAndAway(HOUR, -59 * MINUTE), true],
+  ['a minute away, and the clock set back 30 seconds', () => awakeAndAway(MINUTE, -30_000), true],
+  ['a minute away, and the clock corrected by a second', () => awakeAndAway(MINUTE, -1000), false],
   [
     'ten minutes inactive but not away',
     async () => {
@@ -97,6 +110,65 @@ test('a slow prompt neither locks again nor asks twice', async () => {
   expect(authentication.prompts).toBe(1);
 });
 
+test('a prompt that fails by itself leaves no message for later, and Open names the failure', async () => {
+  await seed(withLock);
+  authentication.answer = 'reject';
+  await launch();
+  await tap('Open');
+  expect(visibleText()).toContain('The phone could not ask who you are');
+  authentication.answer = 'lockout';
+  await tap('Open');
+  expect(visibleText()).toContain(LOCKED);
+  authentication.answer = 'pass';
+  await tap('Open');
+  await settle(10);
+  expect(visibleText()).not.toMatch(/could not ask|did not work/);
+});
+
+test('a prompt that never comes is given up, and Open works again', async () => {
+  await launchRefused();
+  authentication.answer = 'hang';
+  await tap('Open');
+  await settle(15_000);
+  expect(visibleText()).toContain('The phone could not ask who you are');
+  authentication.answer = 'pass';
+  await tap('Open');
+  expect(title()).toBe('Peace be with you');
+});
+
+test.each([
+  [10_000, false],
+  [15_000, true],
+])(
+  'a yes that comes after %i ms with no prompt showing leaves it locked: %s',
+  async (ms, locked) => {
+    await seed(withLock);
+    authentication.answer = 'hang';
+    await launch();
+    await settle(ms);
+    await happen(authentication.answerLate);
+    expect(visibleText().includes(LOCKED)).toBe(locked);
+  },
+);
+
+test('no toast shows over the lock screen, whether it came before the lock or after', async () => {
+  await launchWith(withLock);
+  store.complete();
+  await tap('Settings', 'Restore purchase');
+  await settle(10);
+  expect(visibleText()).toContain('Your purchase is restored.');
+  store.mood = 'hang';
+  await tap('Restore purchase');
+  authentication.answer = 'cancel';
+  await awayFor(3 * MINUTE);
+  await settle(10);
+  expect(wholeTree()).not.toContain('restored');
+  await happen(store.answerLate);
+  await settle(10);
+  expect(visibleText()).toContain(LOCKED);
+  expect(wholeTree()).not.toContain('restored');
+});
+
 test('with fingerprints removed the passcode opens it; with no passcode it says to set one', async () => {
   await launchRefused();
   Object.assign(authentication, { answer: 'pass', level: SecurityLevel.NONE });
@@ -111,6 +183,7 @@ test('a passcode-only phone can turn it on, and turning it off needs the passcod
   authentication.level = SecurityLevel.SECRET;
   await launchWith();
   await tap('Settings', 'App lock');
+  expect(visibleText()).toContain('any face or finger enrolled on the phone');
   expect(control('App lock')).toBeChecked();
   authentication.answer = 'cancel';
   await tap('App lock');

@@ -12,6 +12,7 @@ import type { PurchaseActions } from './purchase';
 import type { ReminderActions } from './reminders';
 import type { RevealActions } from './reveal';
 import { sweep } from './sweep';
+import type { TimeZoneActions } from './timeZone';
 
 async function readStored(tables: Tables): Promise<Partial<State>> {
   const [settings, entitlement, active, kept, penances, drafts, [latest]] = await Promise.all([
@@ -41,6 +42,7 @@ interface Collaborators {
   purchase: PurchaseActions;
   reminders: ReminderActions;
   reveal: RevealActions;
+  timeZone: TimeZoneActions;
 }
 
 export interface LifecycleActions {
@@ -53,7 +55,7 @@ export interface LifecycleActions {
 
 export function lifecycleActions(
   context: Context,
-  { drafts, lock, purchase, reminders, reveal }: Collaborators,
+  { drafts, lock, purchase, reminders, reveal, timeZone }: Collaborators,
 ): LifecycleActions {
   const { memory, storage, device, clock, attempt } = context;
   let wasAway = false;
@@ -63,6 +65,8 @@ export function lifecycleActions(
     clearTimeout(nextTick);
     const now = clock.now();
     memory.setState({ now });
+    // A zone can change with the app in front, but nobody is put out of Confession Mode for it.
+    if (!memory.getState().inConfession) timeZone.follow();
     nextTick = setTimeout(tick, MINUTE - (now % MINUTE));
   }
 
@@ -97,6 +101,7 @@ export function lifecycleActions(
     memory.setState({ phase, locked: lock.lockedAfter(phase) });
     void shield();
     drafts.retry();
+    timeZone.follow();
     wasAway ||= phase === 'background';
     if (phase !== 'active' || memory.getState().status !== 'ready') return;
     tick();
@@ -105,17 +110,24 @@ export function lifecycleActions(
     catchUp();
   }
 
+  function onReminderTap(): void {
+    // First, or a screen would use up the tap and then go with the reload.
+    timeZone.follow();
+    memory.setState({ reminderTapped: !memory.getState().inConfession });
+  }
+
   return {
     open,
 
     start() {
       void open();
       tick();
+      void timeZone.hasCarriedTap().then((tapped) => tapped && onReminderTap());
       const stops = [
         device.onPhase(onPhase),
         context.billing.listen(purchase.saveReceipt),
         context.reminders.listen({
-          onTap: () => memory.setState({ reminderTapped: !memory.getState().inConfession }),
+          onTap: onReminderTap,
           wantsSilence: () => memory.getState().inConfession,
         }),
       ];

@@ -1,8 +1,8 @@
-import type { Instant } from '@/domain/day';
-import { graceHasEnded } from '@/domain/lock';
+import { graceHasEnded, type ClockPair } from '@/domain/lock';
 import { Refusal } from '@/domain/refusal';
 
 import type { Context } from '../context';
+import { withPatience } from '../patience';
 import type { Phase } from '../ports/device';
 
 export interface LockActions {
@@ -16,8 +16,9 @@ export interface LockActions {
   setEnabled(enabled: boolean): Promise<void>;
 }
 
-export function lockActions({ memory, lock, clock, transact }: Context): LockActions {
-  let leftAt: Instant | null = null;
+export function lockActions({ memory, lock, clock, device, transact }: Context): LockActions {
+  const readClocks = (): ClockPair => ({ wall: clock.now(), monotonic: device.monotonicNow() });
+  let leftAt: ClockPair | null = null;
   let prompting = false;
   let offered = false;
 
@@ -25,17 +26,23 @@ export function lockActions({ memory, lock, clock, transact }: Context): LockAct
     memory.setState({ deviceHasLock: await lock.isSet() });
   }
 
+  async function confirmOwner(): Promise<boolean> {
+    await checkDevice();
+    return memory.getState().deviceHasLock && lock.authenticate();
+  }
+
   async function authenticate(): Promise<boolean> {
     if (prompting) return false;
     prompting = true;
     try {
-      await checkDevice();
-      if (!memory.getState().deviceHasLock || !(await lock.authenticate())) return false;
+      if (!(await withPatience(memory, confirmOwner()))) return false;
+    } catch {
+      throw new Refusal('The phone could not ask who you are. Please try again.');
     } finally {
       prompting = false;
     }
     // Android's passcode prompt is a trip to the background, whose time must not count.
-    leftAt = memory.getState().phase === 'background' ? clock.now() : null;
+    leftAt = memory.getState().phase === 'background' ? readClocks() : null;
     offered = false;
     memory.setState({ locked: false });
     return true;
@@ -47,9 +54,9 @@ export function lockActions({ memory, lock, clock, transact }: Context): LockAct
 
     lockedAfter(phase) {
       const { locked, settings } = memory.getState();
-      if (phase === 'background') leftAt ??= clock.now();
+      if (phase === 'background') leftAt ??= readClocks();
       if (phase === 'background' || leftAt === null) return locked;
-      const ended = graceHasEnded(leftAt, clock.now());
+      const ended = graceHasEnded(leftAt, readClocks());
       if (phase === 'active') leftAt = null;
       if (ended && !prompting) offered = false;
       return locked || (ended && settings.appLock);
@@ -59,7 +66,8 @@ export function lockActions({ memory, lock, clock, transact }: Context): LockAct
       const { locked, phase } = memory.getState();
       if (!locked || offered || phase !== 'active') return;
       offered = true;
-      await authenticate();
+      // Nobody asked for this prompt. If it fails, the lock screen's button says why.
+      await Promise.allSettled([authenticate()]);
     },
 
     async setEnabled(appLock) {

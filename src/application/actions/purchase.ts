@@ -2,12 +2,12 @@ import { DAY, type Instant } from '@/domain/day';
 import { Refusal } from '@/domain/refusal';
 
 import type { Context } from '../context';
+import { withPatience } from '../patience';
 import type { Product, Receipt } from '../ports/billing';
 import { StorageFailure } from '../ports/storage';
 
 const UNAVAILABLE = 'Store unavailable, try again later';
 const WAITING = 'The purchase is waiting for approval or payment. The app will unlock by itself.';
-const PATIENCE_SECONDS = 15;
 /** Ask to Buy is invisible until approved, so an unfinished purchase is watched for this long. */
 const WATCH_FOR = 7 * DAY;
 
@@ -23,20 +23,10 @@ export interface PurchaseActions {
 }
 
 export function purchaseActions({ memory, billing, transact, clock }: Context): PurchaseActions {
-  /** The store's own sheet takes the app out of `active`, so time spent there is not counted. */
-  function fromStore<T>(call: Promise<T>): Promise<T> {
-    return new Promise((resolve, reject) => {
-      let waited = 0;
-      const timer = setInterval(() => {
-        if (memory.getState().phase === 'active' && ++waited >= PATIENCE_SECONDS) fail();
-      }, 1000);
-      function fail(error?: unknown): void {
-        clearInterval(timer);
-        reject(error instanceof StorageFailure ? error : new Refusal(UNAVAILABLE));
-      }
-      call.then(resolve, fail).finally(() => clearInterval(timer));
+  const fromStore = <T>(call: Promise<T>): Promise<T> =>
+    withPatience(memory, call).catch((error: unknown) => {
+      throw error instanceof StorageFailure ? error : new Refusal(UNAVAILABLE);
     });
-  }
 
   const setUnfinishedSince = (unfinishedSince: Instant | null): Promise<void> =>
     transact(({ tables, state, set }) => {

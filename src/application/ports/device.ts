@@ -16,6 +16,12 @@ export interface DeviceLock {
 
 export interface Device {
   newId(): string;
+  /** Milliseconds on a clock that nobody can set. It may stand still while the phone sleeps. */
+  monotonicNow(): number;
+  /** Whether the phone has left the time zone that dates are being worked out in. */
+  zoneHasChanged(): boolean;
+  /** Starts the app again. Whatever is only in memory is lost. */
+  reload(): Promise<void>;
   phase(): Phase;
   onPhase(listener: (phase: Phase) => void): () => void;
   /** Asks the system to keep the app's content out of the app switcher. */
@@ -23,7 +29,7 @@ export interface Device {
   /** Returns the way to let the screen sleep again. */
   keepAwake(): () => void;
   lightHaptic(): void;
-  /** Colours the window behind the app's own views. */
-  setBackdrop(colour: string): void;
+  /** Colours the window behind the app's own views, and Android's navigation bar to match. */
+  setBackdrop(colour: string, scheme: 'light' | 'dark'): void;
   hideSplash(): void;
 }

@@ -1,4 +1,10 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  cancelAuthenticate,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+} from 'expo-local-authentication';
+import { Platform } from 'react-native';
 
 import type { DeviceLock } from '@/application/ports/device';
 
@@ -7,6 +13,8 @@ export const deviceLock: DeviceLock = {
   isSet: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
 
   async authenticate() {
+    // After a prompt that never answered, Android turns every other away until it is cancelled.
+    if (Platform.OS === 'android') await cancelAuthenticate();
     const result = await authenticateAsync({
       promptMessage: 'Open Quiet Prep',
       disableDeviceFallback: false,

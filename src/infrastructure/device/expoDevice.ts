@@ -1,13 +1,17 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Platform } from 'react-native';
 
 import type { Device } from '@/application/ports/device';
 
 import { createAppPhase } from './appPhase';
 import { shieldScreen } from './shieldScreen';
+import { watchZone } from './watchZone';
 
 /** For comforts that a device may lack or decline, where there is nothing to tell anyone. */
 function optionally(comfort: Promise<unknown>): void {
@@ -21,6 +25,9 @@ export function createExpoDevice(): Device {
     ...createAppPhase(),
     shieldScreen,
     newId: () => randomUUID(),
+    monotonicNow: () => performance.now(),
+    zoneHasChanged: watchZone(),
+    reload: () => reloadAppAsync('The time zone changed'),
 
     keepAwake() {
       const tag = randomUUID();
@@ -29,8 +36,13 @@ export function createExpoDevice(): Device {
       return () => optionally(held.then(() => deactivateKeepAwake(tag)));
     },
 
+    setBackdrop(colour, scheme) {
+      optionally(setBackgroundColorAsync(colour));
+      // The style is that of the buttons, and the system draws the opposite behind them.
+      if (Platform.OS === 'android') NavigationBar.setStyle(scheme === 'dark' ? 'light' : 'dark');
+    },
+
     lightHaptic: () => optionally(impactAsync(ImpactFeedbackStyle.Light)),
-    setBackdrop: (colour) => optionally(setBackgroundColorAsync(colour)),
     hideSplash: () => hide(),
   };
 }

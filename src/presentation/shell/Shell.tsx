@@ -23,7 +23,10 @@ function ThemedShell(): ReactElement {
   const outerTheme = useAppState((state) => state.inConfession) ? DARK : theme;
   const ready = useAppState((state) => state.status !== 'opening');
 
-  useEffect(() => device.setBackdrop(outerTheme.colours.page), [device, outerTheme]);
+  useEffect(
+    () => device.setBackdrop(outerTheme.colours.page, outerTheme.scheme),
+    [device, outerTheme],
+  );
   useEffect(() => {
     if (ready) device.hideSplash();
   }, [device, ready]);

@@ -16,6 +16,7 @@ const newSystem = () => ({
   haptics: [] as unknown[],
   shields: [] as string[],
   uses24Hours: false,
+  region: 'US' as string | null,
   focused: true,
   /** The colour of Android's navigation buttons. The bar behind them is the opposite. */
   navigationButtons: null as NavigationBar.NavigationBarStyle | null,
@@ -74,7 +75,25 @@ export const keepAwake: Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deact
   deactivateKeepAwake: async (tag) => void system.awake.delete(tag),
 };
 
-export const localization: Pick<typeof Localization, 'getCalendars'> = {
+export const localization: Pick<typeof Localization, 'getCalendars' | 'getLocales'> = {
+  getLocales: () => [
+    {
+      languageTag: 'en',
+      languageCode: 'en',
+      regionCode: system.region,
+      textDirection: 'ltr',
+      currencyCode: null,
+      currencySymbol: null,
+      decimalSeparator: null,
+      digitGroupingSeparator: null,
+      languageCurrencyCode: null,
+      languageCurrencySymbol: null,
+      languageRegionCode: null,
+      languageScriptCode: null,
+      measurementSystem: null,
+      temperatureUnit: null,
+    },
+  ],
   // It asks the system at each call (LocalizationModule.kt and .swift).
   getCalendars: () => [
     {

@@ -9,7 +9,7 @@ import { useApp, useAppState } from '../../hooks/useApp';
 import { useTask } from '../../hooks/useTask';
 
 const LOCK_NOTE =
-  'Locks when the app starts, and after 2 minutes away. Anyone who knows this phone’s passcode can open it.';
+  'Locks when the app starts, and after 2 minutes away. Anyone who knows this phone’s passcode can open it, and so can any face or finger enrolled on the phone.';
 const NO_LOCK_NOTE =
   'The lock needs a phone with a passcode, face or fingerprint set up. A browser cannot use it.';
 

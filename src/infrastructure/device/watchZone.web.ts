@@ -1,0 +1,4 @@
+/** A browser's engine follows the device's zone by itself. */
+export function watchZone(): () => boolean {
+  return () => false;
+}

@@ -1,0 +1,27 @@
+// Hermes keeps the time zone that it started in. `global.setTimeZone` moves the engine at once, and
+// these move only the phone, until the app reloads.
+import { kill, launch } from './phone';
+import { clearLastNotificationResponse } from './standIns/notifications';
+import { disk } from './standIns/sqlite';
+import { system } from './standIns/system';
+
+export function flyTo(zone) {
+  const flight = {
+    reloads: 0,
+    /** Starts the new engine, once the app has asked for it. */
+    async finishReload() {
+      expect(flight.reloads).toBe(1);
+      await kill();
+      clearLastNotificationResponse();
+      global.setTimeZone(zone);
+      await launch();
+    },
+  };
+  system.zone = zone;
+  system.onReload = async () => {
+    flight.reloads++;
+    // Whatever is not stored by now is gone.
+    disk.crash();
+  };
+  return flight;
+}
