@@ -11,8 +11,7 @@ import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-// TabScene decides when each tab is first drawn.
-const OPTIONS = { headerShown: false, lazy: false };
+const OPTIONS = { headerShown: false };
 
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
