@@ -39,7 +39,7 @@ async function swap(replacement) {
   for await (const entry of pool.values()) {
     const handle = /** @type {FileSystemFileHandle} */ (entry);
     const file = await handle.getFile();
-    if (!(await file.slice(0, HEADER).text()).includes('.db\0')) continue;
+    if (!(await file.slice(0, HEADER).text()).includes('quiet-prep.db\0')) continue;
     if (!replacement) return new Uint8Array(await file.slice(HEADER).arrayBuffer()).toBase64();
     const header = await file.slice(0, HEADER).arrayBuffer();
     const writer = await handle.createWritable();

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { confessionActions, type ConfessionActions } from './actions/confession';
 import { draftActions, type DraftActions } from './actions/drafts';
+import { eraseActions, type EraseActions } from './actions/erase';
 import { historyActions, type HistoryActions } from './actions/history';
 import { journalActions, type JournalActions } from './actions/journal';
 import { lifecycleActions, type LifecycleActions } from './actions/lifecycle';
@@ -24,6 +25,7 @@ export interface Application extends Pick<
 > {
   confession: ConfessionActions;
   drafts: DraftActions;
+  erase: EraseActions;
   history: HistoryActions;
   journal: JournalActions;
   lifecycle: LifecycleActions;
@@ -63,10 +65,11 @@ export function createApp(ports: Ports): Application {
     reveal,
     penance,
     confession: confessionActions(context, penance, drafts),
+    erase: eraseActions(context, reminders),
     history: historyActions(context),
     journal: journalActions(context),
     lifecycle: lifecycleActions(context, { drafts, lock, purchase, reminders, reveal, timeZone }),
     list: listActions(context),
-    settings: settingsActions(context, reminders),
+    settings: settingsActions(context),
   };
 }

@@ -6,7 +6,12 @@ import { StorageFailure } from './ports/storage';
 export function failureMessage(error: unknown): string {
   if (error instanceof Refusal) return error.message;
   if (!(error instanceof StorageFailure)) return 'That did not work. Please try again.';
-  return error.fault === 'full'
-    ? 'The device’s storage is full, so this was not saved. Free some space and try again.'
-    : 'The device’s storage failed, so nothing was changed. Check that it is not full, and try again.';
+  switch (error.fault) {
+    case 'full':
+      return 'The device’s storage is full, so this was not saved. Free some space and try again.';
+    case 'damaged':
+      return 'This is damaged and cannot be read. You can delete it. If that fails, Delete everything in Settings will work.';
+    default:
+      return 'The device’s storage failed, so nothing was changed. Check that it is not full, and try again.';
+  }
 }

@@ -5,23 +5,19 @@ import { AccessibilityInfo, Animated, Text } from 'react-native';
 
 import { ErrorBoundary } from '@/presentation/shell/ErrorBoundary';
 
-import { seed } from '../support/headless';
+import { dump, seed } from '../support/headless';
 import { launch, launchWith, tap, title, type, visibleText } from '../support/phone';
 import { disk } from '../support/standIns/sqlite';
 
 const seedItem = () => seed((app) => app.addItem('Alpha'));
 
 test.each([
-  [
-    'damaged',
-    () => fs.writeFileSync(disk.file, 'not a database'.repeat(99)),
-    'could not be opened',
-  ],
+  ['damaged', () => fs.writeFileSync(disk.file, 'not a database'.repeat(99)), 'are damaged'],
   ['newer', () => disk.query('PRAGMA user_version = 99'), 'needs an update'],
 ])(
   'a %s database is left untouched, until it is erased with the usual word',
   async (_, harm, words) => {
-    await seedItem();
+    await seed((app) => app.unlock().then(() => app.addItem('Alpha')));
     harm();
     const before = disk.files();
     await launch();
@@ -32,8 +28,9 @@ test.each([
 
     await type('Type DELETE to confirm', 'DELETE');
     await tap('Delete everything');
-    expect(title()).toBe('Welcome');
+    expect(title()).toBe('Peace be with you');
     expect(disk.holds('Alpha')).toBe(false);
+    expect(dump().entitlement).toMatchObject([{ unlocked: 1 }]);
   },
 );
 
@@ -46,8 +43,18 @@ test('erasing a damaged database takes a leftover rollback journal with it', asy
   await tap('Erase and start again');
   await type('Type DELETE to confirm', 'DELETE');
   await tap('Delete everything');
-  expect(title()).toBe('Welcome');
+  expect(title()).toBe('Peace be with you');
   expect(disk.holds('Alpha')).toBe(false);
+});
+
+test('the refusal of a wrong word goes once the word is changed', async () => {
+  await launchWith();
+  await tap('Settings', 'Delete everything');
+  await type('Type DELETE to confirm', 'DELET');
+  await tap('Delete everything');
+  expect(visibleText()).toContain('Nothing was deleted');
+  await type('Type DELETE to confirm', 'DELETE');
+  expect(visibleText()).not.toContain('Nothing was deleted');
 });
 
 test('after a passing fault, Try again opens everything', async () => {

@@ -56,7 +56,7 @@ test.each([
   ...Object.keys(WRITE).map((what) => [
     what,
     'Delete everything',
-    (app) => app.settings.deleteEverything('DELETE'),
+    (app) => app.erase.everything('DELETE'),
   ]),
 ])('%s: its words are in no byte on disk after %s', async (what, _, erase) => {
   const app = await startHeadless();

@@ -1,6 +1,5 @@
 import { MINUTE } from '@/domain/day';
 import { draftKey } from '@/domain/draft';
-import { requireConfirmationWord } from '@/domain/erasure';
 
 import type { Context } from '../context';
 import type { Phase } from '../ports/device';
@@ -49,8 +48,6 @@ export interface LifecycleActions {
   /** Returns the way to stop. */
   start(): () => void;
   open(): Promise<void>;
-  /** The last resort for a database that will not open. */
-  eraseAndOpen(confirmation: string): Promise<void>;
 }
 
 export function lifecycleActions(
@@ -136,12 +133,6 @@ export function lifecycleActions(
         clearTimeout(nextTick);
         void attempt(storage.close());
       };
-    },
-
-    async eraseAndOpen(confirmation) {
-      requireConfirmationWord(confirmation);
-      await storage.destroy();
-      await open();
     },
   };
 }

@@ -1,12 +1,9 @@
 import { requireAccess } from '@/domain/entitlement';
-import { requireConfirmationWord } from '@/domain/erasure';
 import { acceptEstimate, type EstimateForm } from '@/domain/estimate';
 import { RETENTIONS, type Retention } from '@/domain/retention';
 
 import type { Context } from '../context';
 import { selectToday } from '../selectors';
-import { EMPTY } from '../state';
-import type { ReminderActions } from './reminders';
 import { eraseExpiredItems } from './sweep';
 
 export interface SettingsActions {
@@ -16,13 +13,9 @@ export interface SettingsActions {
   forgetLastConfession(): Promise<void>;
   setRetention(retention: Retention): Promise<void>;
   setHistoryEnabled(enabled: boolean): Promise<void>;
-  deleteEverything(confirmation: string): Promise<void>;
 }
 
-export function settingsActions(
-  { transact, showNotice }: Context,
-  reminders: ReminderActions,
-): SettingsActions {
+export function settingsActions({ transact }: Context): SettingsActions {
   return {
     finishOnboarding: () => transact(({ saveSettings }) => saveSettings({ onboardingDone: true })),
 
@@ -50,19 +43,5 @@ export function settingsActions(
         if (historyEnabled) requireAccess(state().entitlement);
         return saveSettings({ historyEnabled });
       }),
-
-    async deleteEverything(confirmation) {
-      requireConfirmationWord(confirmation);
-      await transact(async ({ tables, set, saveSettings }) => {
-        await tables.clearAllButEntitlement();
-        set(EMPTY);
-        await saveSettings({ onboardingDone: true });
-      });
-      showNotice(
-        (await reminders.sync())
-          ? 'Everything has been deleted.'
-          : 'Deleted, but a reminder could not be cancelled. The app will try again.',
-      );
-    },
   };
 }

@@ -6,7 +6,7 @@ import type { ActiveItem, ItemForm, KeptItem } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
 import type { Settings } from '@/domain/settings';
 
-export type StorageFault = 'full' | 'newer' | 'elsewhere' | 'unknown';
+export type StorageFault = 'full' | 'damaged' | 'newer' | 'elsewhere' | 'unknown';
 
 /** Carries only the kind of fault: a driver's own message could quote what was being saved. */
 export class StorageFailure extends Error {
@@ -71,15 +71,21 @@ export interface Tables {
   drafts: DraftTable;
   settings: SingleRow<Settings>;
   entitlement: SingleRow<Entitlement>;
-  clearAllButEntitlement(): Promise<void>;
 }
 
-/** Every call waits its turn in one queue. */
+/**
+ * Every call waits its turn in one queue. Work that meets damage is run a second time, once the
+ * file has been rebuilt.
+ */
 export interface Storage {
   open(): Promise<void>;
   close(): Promise<void>;
-  /** Deletes the database itself. For one that will not open. */
-  destroy(): Promise<void>;
+  /**
+   * Deletes everything but the entitlement, whether or not the database will open. `onErased` runs
+   * before the next call's turn. A write that was asked for before then counts as erased with the
+   * rest, unless it saves the entitlement alone.
+   */
+  erase(onErased: () => void): Promise<void>;
   read<T>(work: (tables: Tables) => Promise<T>): Promise<T>;
   /** One transaction. `onDurable` runs after the commit and before the next call's turn. */
   write<T>(work: (tables: Tables) => Promise<T>, onDurable: (result: T) => void): Promise<void>;

@@ -1,8 +1,6 @@
-import type { SQLiteDatabase, SQLiteExecuteAsyncResult } from 'expo-sqlite';
-
 import { StorageFailure } from '@/application/ports/storage';
 
-type Value = string | number | boolean | null;
+export type Value = string | number | boolean | null;
 
 /** People's words reach SQLite only as bound values. */
 export interface Sql {
@@ -14,39 +12,30 @@ export interface Sql {
   first<Row>(source: string, ...values: Value[]): Promise<Row | null>;
 }
 
+/** SQLite itself found the file's structure broken. A record that reads as nonsense is not this. */
+export class Corruption extends StorageFailure {
+  constructor() {
+    super('damaged');
+  }
+}
+
+// Told by the words: `execAsync` gives no code, and Android writes a code as one character.
+const CORRUPT = /disk image is malformed|malformed database schema|not a database|file format/i;
+const FULL = /disk is full|QuotaExceeded/i;
+
 /** Keeps the kind of fault and drops the driver's message. */
 export function asStorageFailure(error: unknown): never {
   if (error instanceof StorageFailure) throw error;
-  throw new StorageFailure(/disk is full|QuotaExceeded/i.test(String(error)) ? 'full' : 'unknown');
+  if (CORRUPT.test(String(error))) throw new Corruption();
+  throw new StorageFailure(FULL.test(String(error)) ? 'full' : 'unknown');
 }
 
-export function createSql(database: SQLiteDatabase): Sql {
-  /** The library's shorthands report a failed finalize in place of the failure that caused it. */
-  async function execute<Row, T>(
-    source: string,
-    values: Value[],
-    collect: (result: SQLiteExecuteAsyncResult<Row>) => T | Promise<T>,
-  ): Promise<T> {
-    const statement = await database.prepareAsync(source);
-    try {
-      return await collect(await statement.executeAsync<Row>(values));
-    } finally {
-      // Awaited: a phone runs these calls concurrently, and an open statement holds its table.
-      await Promise.allSettled([statement.finalizeAsync()]);
-    }
-  }
-
-  return {
-    script: (source) => database.execAsync(source).catch(asStorageFailure),
-    run: (source, ...values) =>
-      execute(source, values, (result) => result.changes).catch(asStorageFailure),
-    all: <Row>(source: string, ...values: Value[]) =>
-      execute<Row, Row[]>(source, values, (result) => result.getAllAsync()).catch(asStorageFailure),
-    first: <Row>(source: string, ...values: Value[]) =>
-      execute<Row, Row | null>(source, values, (result) => result.getFirstAsync()).catch(
-        asStorageFailure,
-      ),
-  };
+/** Resolves to null where the file is too damaged to answer. */
+export function unlessCorrupt<T>(reading: Promise<T>): Promise<T | null> {
+  return reading.catch((error: unknown) => {
+    if (error instanceof Corruption) return null;
+    throw error;
+  });
 }
 
 export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {

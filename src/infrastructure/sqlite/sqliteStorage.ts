@@ -1,65 +1,104 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-
 import { StorageFailure, type Storage, type Tables } from '@/application/ports/storage';
 import { createQueue } from '@/application/queue';
+import type { Entitlement } from '@/domain/entitlement';
 
-import { claimDatabase } from './claimDatabase';
-import { migrate, PAGE_SIZE } from './migrations';
-import { asStorageFailure, createSql, inTransaction, type Sql } from './sql';
+import type { Connection } from './connection';
+import { updateEntitlementCopy } from './entitlementCopy';
+import { eraseMainFile, MAIN_FILE, openMainFile } from './mainFile';
+import { rebuild } from './rebuild';
+import { Corruption, inTransaction, type Sql } from './sql';
 import { createTables } from './tables';
 
-const FILE_NAME = 'quiet-prep.db';
-
-// The journal stays in its default mode: a write-ahead log would keep erased text in a side file.
-const PRAGMAS = `
-  PRAGMA secure_delete = ON;
-  PRAGMA temp_store = MEMORY;
-  PRAGMA busy_timeout = 2000;
-  PRAGMA page_size = ${PAGE_SIZE};
-  PRAGMA synchronous = EXTRA;
-`;
+/** Ends a write that was waiting while everything was erased. */
+class Overtaken extends Error {}
+const overtake = (): Promise<never> => Promise.reject(new Overtaken());
+const ERASED: Sql = { script: overtake, run: overtake, all: overtake, first: overtake };
 
 export function createSqliteStorage(): Storage {
   const inTurn = createQueue();
-  let database: SQLiteDatabase | null = null;
-  let ready: { sql: Sql; tables: Tables } | null = null;
+  let inUse = false;
+  let connection: Connection | null = null;
+  let erasures = 0;
 
-  function opened(): { sql: Sql; tables: Tables } {
-    if (!ready) throw new StorageFailure('unknown');
-    return ready;
+  async function disconnect(): Promise<void> {
+    const closing = connection;
+    connection = null;
+    await closing?.close();
   }
 
-  async function close(): Promise<void> {
-    const closing = database;
-    database = ready = null;
-    await closing?.closeAsync();
+  async function connected<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    if (!inUse) throw new StorageFailure('unknown');
+    try {
+      connection ??= await openMainFile();
+      return await work(connection);
+    } catch (error) {
+      // A browser's quota error is thrown through SQLite, which leaves the connection unusable.
+      if (error instanceof StorageFailure && error.fault === 'full') await disconnect();
+      throw error;
+    }
   }
 
-  async function open(): Promise<void> {
-    await close();
-    await claimDatabase();
-    // A connection of our own is not shared, and not offered to Expo's development tools.
-    database = await openDatabaseAsync(FILE_NAME, { useNewConnection: true });
-    const sql = createSql(database);
-    await sql.script(PRAGMAS);
-    await migrate(sql);
-    ready = { sql, tables: createTables(sql) };
+  async function withRepair<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    try {
+      return await connected(work);
+    } catch (error) {
+      if (!(error instanceof Corruption)) throw error;
+      await disconnect();
+      await rebuild(MAIN_FILE);
+      return connected(work);
+    }
   }
 
-  async function destroy(): Promise<void> {
-    await close();
-    await deleteDatabaseAsync(FILE_NAME);
+  function write<T>(
+    work: (tables: Tables) => Promise<T>,
+    onDurable: (result: T) => void,
+  ): Promise<void> {
+    const erasuresBefore = erasures;
+    let saved: Entitlement | undefined;
+
+    function writableTables(sql: Sql): Tables {
+      const tables = createTables(sql);
+      const { get, save } = tables.entitlement;
+      return {
+        ...(erasures === erasuresBefore ? tables : createTables(ERASED)),
+        entitlement: { get, save: (entitlement) => save((saved = entitlement)) },
+      };
+    }
+
+    return inTurn(async () => {
+      try {
+        onDurable(await withRepair((sql) => inTransaction(sql, () => work(writableTables(sql)))));
+      } catch (error) {
+        if (error instanceof Overtaken) return;
+        throw error;
+      }
+      if (saved) await updateEntitlementCopy(saved);
+    });
   }
 
   return {
-    open: () => inTurn(open).catch(asStorageFailure),
-    close: () => inTurn(close).catch(asStorageFailure),
-    destroy: () => inTurn(destroy).catch(asStorageFailure),
-    read: (work) => inTurn(() => work(opened().tables)),
-    write: (work, onDurable) =>
+    open: () =>
       inTurn(async () => {
-        const { sql, tables } = opened();
-        onDurable(await inTransaction(sql, () => work(tables)));
+        await disconnect();
+        inUse = true;
+        await withRepair(async () => {});
       }),
+
+    close: () =>
+      inTurn(() => {
+        inUse = false;
+        return disconnect();
+      }),
+
+    erase: (onErased) =>
+      inTurn(async () => {
+        await disconnect();
+        await eraseMainFile();
+        erasures++;
+        onErased();
+      }),
+
+    read: (work) => inTurn(() => withRepair((sql) => work(createTables(sql)))),
+    write,
   };
 }

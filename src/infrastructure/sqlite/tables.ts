@@ -17,13 +17,5 @@ export function createTables(sql: Sql): Tables {
     drafts: draftTable(sql),
     settings: settingsRow(sql),
     entitlement: entitlementRow(sql),
-
-    /** Asks the schema, so that a table added later cannot be forgotten here. */
-    async clearAllButEntitlement() {
-      const tables = await sql.all<{ name: string }>(
-        `SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'entitlement'`,
-      );
-      for (const { name } of tables) await sql.script(`DELETE FROM ${name}`);
-    },
   };
 }

@@ -20,7 +20,11 @@ const WORDS: Record<StorageFault, [title: string, text: string]> = {
   ],
   full: [
     'Storage is full',
-    'The device has no room left. Your notes have not been changed. Free some space, then try again.',
+    'The device has no room left, which does no harm to your notes. Free some space, then try again.',
+  ],
+  damaged: [
+    'Your notes are damaged',
+    'The file that holds them cannot be read. If trying again does not help, you can erase it and start again.',
   ],
   unknown: [
     'Your notes could not be opened',
@@ -29,16 +33,22 @@ const WORDS: Record<StorageFault, [title: string, text: string]> = {
 };
 
 export function StorageTroubleScreen({ fault }: { fault: StorageFault }): ReactElement {
-  const { lifecycle } = useApp();
+  const { erase, lifecycle } = useApp();
   const task = useTask();
   const [erasing, setErasing] = useState(false);
   const [title, text] = WORDS[fault];
 
+  async function eraseAndOpen(confirmation: string): Promise<void> {
+    await erase.everything(confirmation);
+    await lifecycle.open();
+    setErasing(false);
+  }
+
   if (erasing) {
     return (
       <ErasePage
-        unlockNote="If you bought the unlock, Restore purchase in Settings brings it back."
-        onErase={lifecycle.eraseAndOpen}
+        unlockNote="If you bought the unlock, you keep it. Should it be missing, Restore purchase in Settings brings it back."
+        onErase={eraseAndOpen}
         onCancel={() => setErasing(false)}
       />
     );

@@ -6,17 +6,17 @@ import { ErasePage } from './ErasePage';
 
 export function DeleteEverythingScreen(props: ScreenProps<'DeleteEverything'>): ReactElement {
   const { navigation } = props;
-  const { settings } = useApp();
+  const { erase } = useApp();
 
-  async function erase(confirmation: string): Promise<void> {
-    await settings.deleteEverything(confirmation);
+  async function eraseAndGoHome(confirmation: string): Promise<void> {
+    await erase.everything(confirmation);
     navigation.popTo('Tabs', { screen: 'Home' });
   }
 
   return (
     <ErasePage
       unlockNote="If you bought the unlock, you keep it."
-      onErase={erase}
+      onErase={eraseAndGoHome}
       onCancel={navigation.goBack}
     />
   );

@@ -20,17 +20,25 @@ interface Props {
 /** The typed confirmation, for Delete everything and for a database that will not open. */
 export function ErasePage({ unlockNote, onErase, onCancel }: Props): ReactElement {
   const [typed, setTyped] = useState('');
+  const [tried, setTried] = useState<string | null>(null);
   const task = useTask();
+
+  function confirm(): void {
+    setTried(typed);
+    void task.run(() => onErase(typed));
+  }
+
   const footer = (
     <>
-      <Problem text={task.problem} />
+      <Problem text={typed === tried ? task.problem : null} />
       <View style={layout.wrap}>
         <Button label="Cancel" kind="tinted" style={layout.grow} onPress={onCancel} />
         <Button
           label="Delete everything"
           kind="danger"
           style={layout.grow}
-          onPress={() => task.run(() => onErase(typed))}
+          waiting={task.busy}
+          onPress={confirm}
         />
       </View>
     </>

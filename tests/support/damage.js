@@ -1,0 +1,61 @@
+// A filled database that is the same on every run, and ways to damage it.
+import { createHash } from 'node:crypto';
+
+import { createExpoDevice } from '@/infrastructure/device/expoDevice';
+import { PAGE_SIZE } from '@/infrastructure/sqlite/migrations';
+
+import { dump, form, idle, startHeadless } from './headless';
+import { disk } from './standIns/sqlite';
+
+export const ITEMS = Array.from({ length: 8 }, (_, n) => `Secret item ${n} ${'x'.repeat(n * 50)}.`);
+export const ENTRIES = [5, 2500, 900].map(
+  (length, n) => `Secret entry ${n} ${'y'.repeat(length)}.`,
+);
+
+export const seeded = (seed, length) =>
+  createHash('shake256', { outputLength: length }).update(`${seed}`).digest();
+
+let idsGiven = 0;
+const newId = () => seeded(idsGiven++, 18).toString('hex');
+
+export function launch() {
+  return startHeadless({ device: { ...createExpoDevice(), newId } });
+}
+
+export async function filled() {
+  idsGiven = 0;
+  const app = await launch();
+  await app.settings.finishOnboarding();
+  await app.unlock();
+  await app.confess('2027-01-05', 'delete', form({ text: 'Secret penance' }));
+  for (const words of ITEMS) await app.addItem(words);
+  for (const words of [...ENTRIES, 'z'.repeat(4000)]) await app.addEntry('', words);
+  // This leaves free pages, and a list of them, to be damaged too.
+  await app.journal.remove(dump().journalEntries.at(-1).id);
+  app.drafts.write({ id: 'draft', kind: 'penance' }, form({ text: 'Secret draft' }));
+  await idle();
+  await app.kill();
+  disk.query(`INSERT INTO confessionDates VALUES ('a', '2026-12-05'), ('b', '2027-01-05')`);
+  const { listItems, journalEntries } = dump();
+  return {
+    files: disk.files(),
+    records: [
+      ...listItems.map(({ id, text }) => ({ id, actions: 'list', field: 'text', words: text })),
+      ...journalEntries.map(({ id, body }) => ({
+        id,
+        actions: 'journal',
+        field: 'body',
+        words: body,
+      })),
+    ],
+  };
+}
+
+export function damage(files, page, bytes = Buffer.alloc(PAGE_SIZE)) {
+  const main = Buffer.from(files['quiet-prep.db']);
+  bytes.copy(main, page * PAGE_SIZE);
+  disk.format({ ...files, 'quiet-prep.db': main });
+}
+
+export const pageHolding = (files, words) =>
+  Math.floor(files['quiet-prep.db'].indexOf(words) / PAGE_SIZE);
