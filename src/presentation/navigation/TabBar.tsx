@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   Animated,
   Easing,
@@ -74,24 +74,25 @@ const Centre = memo(function Centre({ navigation }: Navigation): ReactElement {
 });
 
 /** Slides behind the chosen tab. React Native's own Animated keeps Reanimated off the way to Home. */
-function Pill({ index, width }: { index: number; width: number }): ReactElement {
+const Pill = memo(function Pill({ index, width }: { index: number; width: number }): ReactElement {
   const styles = useStyles();
   const still = useReduceMotion();
   const distance = index * width + (index < 2 ? 0 : GAP);
   const toValue = I18nManager.isRTL ? -distance : distance;
   const [translateX] = useState(() => new Animated.Value(toValue));
+  const destination = useRef(toValue);
 
   useEffect(() => {
-    const slide = Animated.timing(translateX, {
+    if (destination.current === toValue) return;
+    destination.current = toValue;
+    Animated.timing(translateX, {
       toValue,
       duration: still ? 0 : MOTION_MS,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.OS !== 'web',
       // Lists draw no further rows while an interaction runs.
       isInteraction: false,
-    });
-    slide.start();
-    return () => slide.stop();
+    }).start();
   }, [translateX, toValue, still]);
 
   return (
@@ -100,7 +101,7 @@ function Pill({ index, width }: { index: number; width: number }): ReactElement 
       style={[styles.pill, { width, transform: [{ translateX }] }]}
     />
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
