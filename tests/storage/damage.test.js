@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { damage, ENTRIES, filled, ITEMS, launch, pageHolding } from '../support/damage';
-import { dump } from '../support/headless';
+import { damage, ENTRIES, filled, ITEMS, pageHolding, watchKills } from '../support/damage';
+import { dump, startHeadless } from '../support/headless';
 import { disk } from '../support/standIns/sqlite';
 
 describe('an entry whose chain of pages is broken', () => {
@@ -12,7 +12,7 @@ describe('an entry whose chain of pages is broken', () => {
     damage(files, pageHolding(files, 'Secret entry 1') + 1);
     const { id } = records.find(({ words }) => words === ENTRIES[1]);
     const journalEntries = before.journalEntries.filter((row) => row.id !== id);
-    return { app: await launch(), id, afterDeleting: { ...before, journalEntries } };
+    return { app: await startHeadless(), id, afterDeleting: { ...before, journalEntries } };
   }
 
   test('can be deleted unread, which changes no other row and leaves none of its words', async () => {
@@ -29,18 +29,14 @@ describe('an entry whose chain of pages is broken', () => {
 
   test('costs nothing else after a kill at any step of the repair', async () => {
     const { app, id, afterDeleting } = await withBrokenEntry();
-    const kills = new Map();
-    disk.beforeStatement = disk.beforeFileStep = () => {
-      const files = disk.files();
-      kills.set(Buffer.concat(Object.values(files)).toString('latin1'), files);
-    };
+    const kills = watchKills();
     await app.journal.remove(id);
     await app.kill();
 
     expect(kills.size).toBeGreaterThan(1);
     for (const files of kills.values()) {
       disk.format(files);
-      await (await launch()).journal.remove(id);
+      await (await startHeadless()).journal.remove(id);
       expect(dump()).toEqual(afterDeleting);
     }
   });
@@ -60,7 +56,7 @@ describe('an entry whose chain of pages is broken', () => {
 test('a file of an earlier format is repaired on its way to the present one', async () => {
   const files = { 'quiet-prep.db': fs.readFileSync(path.join(__dirname, 'released/format-1.db')) };
   damage(files, pageHolding(files, 'é'.repeat(400)));
-  const app = await launch();
+  const app = await startHeadless();
   await app.journal.load();
   const [broken, intact] = app.state().journal.rows;
   await app.journal.remove(broken.id);
@@ -73,7 +69,7 @@ test('a table that has lost its pages and its index never passes for empty', asy
   const roots = disk.query(`SELECT rootpage FROM sqlite_schema WHERE tbl_name = 'journalEntries'`);
   for (const { rootpage } of roots) damage(disk.files(), rootpage - 1);
   const before = disk.files();
-  const app = await launch();
+  const app = await startHeadless();
   await expect(app.journal.load()).rejects.toMatchObject({ fault: 'damaged' });
   expect(disk.files()).toEqual(before);
   await app.addItem('The list is still in use');

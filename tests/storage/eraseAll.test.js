@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 
+import { watchKills } from '../support/damage';
 import { dump, form, idle, seed, startHeadless } from '../support/headless';
 import { disk } from '../support/standIns/sqlite';
 
@@ -18,13 +19,6 @@ const erase = (app) => app.erase.everything('DELETE');
 
 /** As a release that kept no copy of the unlock left it. */
 const withoutTheCopy = () => fs.rmSync(disk.path('unlock.db'));
-
-/** Calls `onStep` before each statement and each thing done to a file. */
-function watchSteps(onStep = () => {}) {
-  const steps = [];
-  disk.beforeStatement = disk.beforeFileStep = (step) => onStep(steps.push(step) - 1);
-  return steps;
-}
 
 async function newUnlockedPhone() {
   await seed((app) => app.unlock());
@@ -75,7 +69,8 @@ test('it takes the same steps at any size, and none of them reads a record', asy
     disk.format();
     await seed(filledWith(entries));
     const app = await startHeadless();
-    const steps = watchSteps();
+    const steps = [];
+    disk.beforeStatement = disk.beforeFileStep = (step) => void steps.push(step);
     await erase(app);
     return steps;
   }
@@ -93,13 +88,12 @@ test.each([
   const everything = dump();
   const app = await startHeadless();
   harm();
-  const kills = [];
-  watchSteps(() => void kills.push(disk.files()));
+  const kills = watchKills();
   await erase(app);
   await app.kill();
 
   const outcomes = new Set();
-  for (const files of kills) {
+  for (const files of kills.values()) {
     disk.format(files);
     const { 'quiet-prep.db': main, ...others } = files;
     expect(Buffer.concat(Object.values(others)).includes(MARKER)).toBe(false);

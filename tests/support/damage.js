@@ -1,7 +1,6 @@
 // A filled database that is the same on every run, and ways to damage it.
-import { createHash } from 'node:crypto';
+import crypto from 'node:crypto';
 
-import { createExpoDevice } from '@/infrastructure/device/expoDevice';
 import { PAGE_SIZE } from '@/infrastructure/sqlite/migrations';
 
 import { dump, form, idle, startHeadless } from './headless';
@@ -13,18 +12,12 @@ export const ENTRIES = [5, 2500, 900].map(
 );
 
 export const seeded = (seed, length) =>
-  createHash('shake256', { outputLength: length }).update(`${seed}`).digest();
-
-let idsGiven = 0;
-const newId = () => seeded(idsGiven++, 18).toString('hex');
-
-export function launch() {
-  return startHeadless({ device: { ...createExpoDevice(), newId } });
-}
+  crypto.createHash('shake256', { outputLength: length }).update(`${seed}`).digest();
 
 export async function filled() {
-  idsGiven = 0;
-  const app = await launch();
+  let idsGiven = 0;
+  jest.spyOn(crypto, 'randomUUID').mockImplementation(() => seeded(idsGiven++, 18).toString('hex'));
+  const app = await startHeadless();
   await app.settings.finishOnboarding();
   await app.unlock();
   await app.confess('2027-01-05', 'delete', form({ text: 'Secret penance' }));
@@ -59,3 +52,14 @@ export function damage(files, page, bytes = Buffer.alloc(PAGE_SIZE)) {
 
 export const pageHolding = (files, words) =>
   Math.floor(files['quiet-prep.db'].indexOf(words) / PAGE_SIZE);
+
+/** Collects each distinct state in which a kill, from now on, could leave the files. */
+export function watchKills() {
+  const kills = new Map();
+  disk.beforeStatement = disk.beforeFileStep = () => {
+    const files = disk.files();
+    const bytes = Buffer.concat(Object.values(files)).toString('latin1');
+    kills.set(`${Object.keys(files)} ${bytes}`, files);
+  };
+  return kills;
+}
