@@ -1,8 +1,18 @@
+const assert = require('node:assert');
+
 const { version } = require('./package.json');
 const permissions = require('./native/permissions.json');
 const palette = require('./src/presentation/theme/palette.json');
 
 const APP_ID = 'app.quietprep';
+
+// Where you host dist/web/privacy.html. About links to it once this is set.
+const PRIVACY_POLICY_URL = '';
+assert.match(
+  PRIVACY_POLICY_URL,
+  /^(https:\/\/\S+)?$/,
+  'PRIVACY_POLICY_URL must begin with https:// and hold no spaces',
+);
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -15,6 +25,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   updates: { enabled: false },
+  extra: { privacyPolicyUrl: PRIVACY_POLICY_URL },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: '1',

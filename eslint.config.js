@@ -9,7 +9,7 @@ const LAYERS = {
   application: { layers: ['domain'], packages: ['date-fns', 'zustand'] },
   infrastructure: {
     layers: ['domain', 'application'],
-    packages: ['expo(-[a-z-]+)?', 'react-native'],
+    packages: ['expo(-[a-z-]+)?', 'react-native', 'superstruct'],
   },
   presentation: {
     layers: ['domain', 'content', 'application'],

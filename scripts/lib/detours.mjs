@@ -41,7 +41,17 @@ export async function detours(page, url, look) {
   await tap('Home', 'I went to confession', 'Glory Be', 'Remind me', 'Keep for 7 days');
   await tap('Cancel', 'Keep as a draft', 'Penance');
   await stop('draft-waiting', control('Open the draft'));
-  await tap('Open the draft', 'Save');
+  await tap('Open the draft');
+  await stop('draft-resumed', text(/^This is a draft from/));
+  await tap('Save', 'Close', 'Add to my list');
+  await field('In your own words').fill('Half a thought');
+  await tap('Cancel', 'Keep as a draft', 'I went to confession');
+  await page.getByLabel('Date', { exact: true }).fill('2020-02-02');
+  await stop('items-staying', text(/^1 item stays/));
+  await sheet('correction-sheet', 'Save');
+  await tap('Cancel', 'Discard', 'My List');
+  await stop('unfinished-item', text('Unfinished'));
+  await tap('Penance');
   await sheet('delete-sheet', 'Delete penance');
   await tap('Home', 'Settings');
   await sheet('kept-date-sheet', 'Clear the kept date');
@@ -70,7 +80,15 @@ export async function detours(page, url, look) {
   await reopenAfter('UPDATE settings SET appLock = 1');
   await stop('locked', text(/no longer has a passcode/));
 
-  await reopenAfter(`UPDATE settings SET appLock = 0; UPDATE penances SET assignedOn = 'never'`);
+  await reopenAfter(
+    `UPDATE settings SET appLock = 0; UPDATE drafts SET form = '{'; UPDATE penances SET prayers = '{'`,
+  );
+  await stop('damaged-draft', text(/draft is damaged/));
+  await tap('Penance');
+  await stop('damaged-penance', text(/penance is damaged/));
+
+  await reopenAfter(`UPDATE penances SET prayers = '{}', reminderAt = 'never'`);
+  await tap('Penance');
   await stop('screen-failed', 'Something went wrong');
 
   await reopenAfter('PRAGMA user_version = 99');
@@ -79,5 +97,5 @@ export async function detours(page, url, look) {
   await stop('erase-and-start-again', 'Delete everything');
   await field('Type DELETE to confirm').fill('DELETE');
   await tap('Delete everything');
-  await heading('Welcome').waitFor();
+  await heading('Peace be with you').waitFor();
 }

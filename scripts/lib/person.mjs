@@ -1,4 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 /** @typedef {import('@playwright/test').Page} Page */
+
+/** The app drops a second press that comes sooner than this, near the first. */
+export const BETWEEN_TAPS_MS = 450;
+const NEAR = 60;
+
+/** @type {WeakMap<Page, { x: number, y: number, at: number }>} */
+const lastTaps = new WeakMap();
 
 /**
  * What a person does with the browser build, by the names that they see or hear.
@@ -13,7 +22,7 @@ export function personAt(page) {
    */
   function control(name) {
     const pattern = new RegExp(`^${name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}(,|$)`);
-    return /** @type {const} */ (['tab', 'radio', 'switch'])
+    return /** @type {const} */ (['tab', 'radio', 'switch', 'checkbox'])
       .reduce(
         (found, role) => found.or(page.getByRole(role, { name: pattern })),
         page.getByRole('button', { name: pattern }),
@@ -21,9 +30,26 @@ export function personAt(page) {
       .last();
   }
 
+  /**
+   * Clicks as someone who means it: never twice in one spot at once.
+   * @param {import('@playwright/test').Locator} target
+   * @param {number} [delay] How long the finger stays down.
+   */
+  async function press(target, delay = 0) {
+    await target.click({ trial: true });
+    const box = await target.boundingBox();
+    const spot = { x: box ? box.x + box.width / 2 : 0, y: box ? box.y + box.height / 2 : 0 };
+    const last = lastTaps.get(page);
+    if (last && Math.hypot(spot.x - last.x, spot.y - last.y) < NEAR) {
+      await sleep(Math.max(0, last.at + BETWEEN_TAPS_MS - Date.now()));
+    }
+    await target.click({ delay });
+    lastTaps.set(page, { ...spot, at: Date.now() });
+  }
+
   /** @param {...string} names */
   async function tap(...names) {
-    for (const name of names) await control(name).click();
+    for (const name of names) await press(control(name));
   }
 
   /** @param {string} label */
@@ -38,6 +64,7 @@ export function personAt(page) {
   return {
     dialog,
     control,
+    press,
     tap,
     field,
     text,
@@ -65,7 +92,7 @@ export function personAt(page) {
     },
 
     async holdDone() {
-      await control('Done').click({ delay: 900 });
+      await press(control('Done'), 900);
       await dialog.waitFor();
     },
   };

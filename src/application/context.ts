@@ -1,7 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Instant } from '@/domain/day';
-import { draftKey, type DraftSlot } from '@/domain/draft';
 import type { Settings } from '@/domain/settings';
 
 import { failureMessage } from './failure';
@@ -17,9 +16,9 @@ export interface Transaction {
   state(): State;
   set(change: Partial<State>): void;
   saveSettings(change: Partial<Settings>): Promise<void>;
-  eraseDraft(slot: DraftSlot): Promise<void>;
-  /** Call after deleting records: an unsaved edit must not outlive what it was editing. */
-  eraseOrphanDrafts(): Promise<void>;
+  eraseDraft(id: string): Promise<void>;
+  /** Call on deleting records: an unsaved edit must not outlive what it was editing. */
+  eraseDraftsOf(recordIds: string[]): Promise<void>;
 }
 
 /** What every action works with. */
@@ -27,21 +26,29 @@ export interface Context extends Ports {
   memory: StoreApi<State>;
   transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
   showNotice(text: string): void;
+  dismissNotice(): void;
   /** For work that no form is waiting on: a failure reaches the person as a notice. */
   attempt(work: Promise<unknown>): Promise<void>;
 }
 
 export function createContext(ports: Ports, memory: StoreApi<State>): Context {
   function transact(work: (transaction: Transaction) => Promise<void>): Promise<void> {
-    const changes: Partial<State> = {};
-    const erasedDrafts: string[] = [];
+    let changes: Partial<State>;
+    let erasedIds: Set<string>;
     let now: Instant;
     const state = (): State => ({ ...memory.getState(), ...changes, now });
     const set = (change: Partial<State>): void => void Object.assign(changes, change);
 
     return ports.storage.write(
       (tables) => {
+        // Storage runs the work a second time after it has mended a damaged file.
+        changes = {};
+        erasedIds = new Set();
         now = ports.clock.now();
+        function eraseDrafts(ids: string[]): Promise<void> {
+          ids.forEach((id) => erasedIds.add(id));
+          return tables.drafts.remove(ids);
+        }
         return work({
           tables,
           state,
@@ -50,18 +57,19 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
             set({ settings: { ...state().settings, ...change } });
             await tables.settings.save(state().settings);
           },
-          async eraseDraft(slot) {
-            erasedDrafts.push(draftKey(slot));
-            await tables.drafts.remove(draftKey(slot));
-          },
-          async eraseOrphanDrafts() {
-            erasedDrafts.push(...(await tables.drafts.removeOrphans()));
+          eraseDraft: (id) => eraseDrafts([id]),
+          eraseDraftsOf(recordIds) {
+            set({ deletedIds: new Set([...state().deletedIds, ...recordIds]) });
+            return eraseDrafts(recordIds);
           },
         });
       },
       () => {
         // Typing goes on outside the queue, so drafts are taken as they stand at the commit.
         const { drafts, draftProblems } = state();
+        const erasedDrafts = Object.values(drafts)
+          .filter(({ id, recordId }) => erasedIds.has(id) || erasedIds.has(recordId ?? id))
+          .map(({ id }) => id);
         set({
           drafts: without(drafts, erasedDrafts),
           draftProblems: without(draftProblems, erasedDrafts),
@@ -73,6 +81,8 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
 
   const showNotice = (text: string): void => memory.setState({ notice: { text } });
 
+  const dismissNotice = (): void => memory.setState({ notice: null });
+
   async function attempt(work: Promise<unknown>): Promise<void> {
     try {
       await work;
@@ -81,5 +91,5 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
     }
   }
 
-  return { ...ports, memory, transact, showNotice, attempt };
+  return { ...ports, memory, transact, showNotice, dismissNotice, attempt };
 }

@@ -21,8 +21,9 @@ import { initialState } from './state';
 /** All that the screens can reach. */
 export interface Application extends Pick<
   Context,
-  'memory' | 'device' | 'clock' | 'showNotice' | 'attempt'
+  'memory' | 'device' | 'clock' | 'showNotice' | 'dismissNotice' | 'attempt'
 > {
+  region: string | null;
   confession: ConfessionActions;
   drafts: DraftActions;
   erase: EraseActions;
@@ -49,22 +50,23 @@ export function createApp(ports: Ports): Application {
   const purchase = purchaseActions(context);
   const reminders = reminderActions(context);
   const reveal = revealActions(context);
-  const penance = penanceActions(context, reminders);
 
   return {
     memory,
     device,
     clock,
     showNotice: context.showNotice,
+    dismissNotice: context.dismissNotice,
     attempt: context.attempt,
+    region: clock.region(),
     drafts,
     timeZone,
     lock,
     purchase,
     reminders,
     reveal,
-    penance,
-    confession: confessionActions(context, penance, drafts),
+    penance: penanceActions(context, reminders),
+    confession: confessionActions(context, reminders),
     erase: eraseActions(context, reminders),
     history: historyActions(context),
     journal: journalActions(context),

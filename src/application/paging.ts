@@ -1,4 +1,4 @@
-const PAGE_SIZE = 30;
+export const PAGE_SIZE = 30;
 
 export interface Page<T> {
   rows: T[];

@@ -11,6 +11,17 @@ import type { Phase } from './ports/device';
 import type { Permission } from './ports/reminders';
 import type { StorageFault } from './ports/storage';
 
+/** How an editor's Save stands. It is held here so that it outlasts the lock screen. */
+export type Submission = 'busy' | 'done' | { problem: string };
+
+/** How far Confession Mode has got: the row last revealed, and whether the closing words followed. */
+export interface ModeProgress {
+  rowId: string | null;
+  closed: boolean;
+}
+
+export const MODE_UNBEGUN: ModeProgress = { rowId: null, closed: false };
+
 /** What the person has written or chosen. Delete everything puts all of it back to `EMPTY`. */
 export interface PersonalState {
   settings: Settings;
@@ -20,9 +31,19 @@ export interface PersonalState {
   drafts: Record<string, Draft>;
   /** For each draft whose last change is only in memory, the reason. */
   draftProblems: Record<string, string>;
+  hasDamagedDraft: boolean;
+  submissions: Record<string, Submission>;
+  /** Records deleted since the app started. An editor that is still open on one stores nothing. */
+  deletedIds: ReadonlySet<string>;
+  modeProgress: ModeProgress;
+  /** The date that After Confession last saved, for its closing page. */
+  lastRecordedDay: Day | null;
+  /** Until the Penance screen has scrolled to it. */
+  justSavedPenanceId: string | null;
   /** The one masked row whose words are showing. */
   revealed: { key: string; text: string } | null;
-  latestInHistory: Day | null;
+  /** The newest few dates in history. */
+  recentDates: Day[];
   /** Null until their screens are first opened. */
   journal: Page<EntryStub> | null;
   history: (Page<Day> & { inLastYear: number }) | null;
@@ -36,6 +57,7 @@ export interface State extends PersonalState {
   entitlement: Entitlement;
   locked: boolean;
   deviceHasLock: boolean;
+  /** True from entering Confession Mode until the last of its dark screens is left. */
   inConfession: boolean;
   permission: Permission;
   schedulingFailed: boolean;
@@ -53,8 +75,14 @@ export const EMPTY: PersonalState = {
   penances: [],
   drafts: {},
   draftProblems: {},
+  hasDamagedDraft: false,
+  submissions: {},
+  deletedIds: new Set(),
+  modeProgress: MODE_UNBEGUN,
+  lastRecordedDay: null,
+  justSavedPenanceId: null,
   revealed: null,
-  latestInHistory: null,
+  recentDates: [],
   journal: null,
   history: null,
 };

@@ -1,14 +1,18 @@
-import type { Instant } from './day';
+import type { Day } from './day';
 import { acceptText, type TextRule } from './text';
 
-export const ENTRY_TITLE: TextRule = { subject: 'The title', max: 80, required: false };
-export const ENTRY_BODY: TextRule = { subject: 'The entry', max: 5000, required: true };
+export const ENTRY_TITLE: TextRule = { max: 80, tooLong: 'The title is too long.' };
+export const ENTRY_BODY: TextRule = {
+  max: 5000,
+  tooLong: 'The entry is too long.',
+  blank: 'The entry cannot be empty. Write a few words first.',
+};
 const PREVIEW_LENGTH = 140;
 
 /** An entry without its words. */
 export interface EntryStub {
   id: string;
-  createdAt: Instant;
+  writtenOn: Day;
 }
 
 export interface EntryForm {

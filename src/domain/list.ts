@@ -1,15 +1,24 @@
-import { instantOf, shiftDay, type Day, type Instant } from './day';
+import { dayOf, type Day, type Instant } from './day';
 import { Refusal } from './refusal';
 import type { TextRule } from './text';
 import { numeral } from './wording';
 
-export const ITEM_TEXT: TextRule = { subject: 'The item', max: 500, required: true };
+export const ITEM_TEXT: TextRule = {
+  max: 500,
+  tooLong: 'The item is too long.',
+  blank: 'The item cannot be empty. Write a few words first.',
+};
 const MAX_ITEMS = 1000;
 
+export interface LastChange {
+  changedAt: Instant;
+  /** What the calendar read where the change was made. */
+  changedOn: Day;
+}
+
 /** An item without its words. Those stay in the database until one is revealed or edited. */
-export interface ActiveItem {
+export interface ActiveItem extends LastChange {
   id: string;
-  updatedAt: Instant;
 }
 
 export interface KeptItem {
@@ -17,9 +26,19 @@ export interface KeptItem {
   confessedAt: Instant;
 }
 
+/** A row of the list: an active item, or after those a new one that is still a draft. */
+export interface ListRow {
+  id: string;
+  unfinished?: boolean;
+}
+
 export interface ItemForm {
   text: string;
   promptId: string | null;
+}
+
+export function changeMadeAt(now: Instant): LastChange {
+  return { changedAt: now, changedOn: dayOf(now) };
 }
 
 export function requireRoomForItem(count: number): void {
@@ -28,12 +47,6 @@ export function requireRoomForItem(count: number): void {
       `The list is full: it holds ${numeral(MAX_ITEMS)} items, confessed ones included. Delete one to add another.`,
     );
   }
-}
-
-/** Words written or changed after the day of a confession cannot have been part of it. */
-export function writtenBy(items: ActiveItem[], day: Day): ActiveItem[] {
-  const nextMidnight = instantOf(shiftDay(day, 1));
-  return items.filter((item) => item.updatedAt < nextMidnight);
 }
 
 export function moved<T>(items: T[], from: number, to: number): T[] {

@@ -1,41 +1,67 @@
-import type { Day } from './day';
+import { DAY, MINUTE, type ClockTime, type Day, type Instant } from './day';
 import type { PrayerCounts } from './prayers';
 import { Refusal } from './refusal';
-import type { Moment } from './reminderTime';
 
 const MAX_OPEN_PENANCES = 20;
+export const UNDO_MINUTES = 10;
 
-/** A single reminder comes at the instant; a daily one at the clock time, from the day onward. */
-export interface Reminder extends Moment {
+export type Reminder = {
   /** Random, and new whenever the time changes, which is how a stale notification is known. */
   notificationId: string;
-}
+} & ({ at: Instant } | { time: ClockTime; notBefore: Day | null });
 
 export interface Penance {
   id: string;
   text: string;
   prayers: PrayerCounts;
   assignedOn: Day;
-  status: 'open' | 'done';
   /** How many marks finish it: 1, or 2 to 40 for "Each day". */
   days: number;
-  marks: number;
-  lastMarkedOn: Day | null;
-  /** How many prayers "Pray now" has moved past. */
-  place: number;
+  /** The penance day of each mark, in the order made. Null where it was not recorded. */
+  marks: (Day | null)[];
+  lastMarkedAt: Instant | null;
+  /** How many prayers Pray now has moved past, and on which penance day. */
+  prayerIndex: number;
+  prayedOn: Day | null;
   reminder: Reminder | null;
+  /** Its words and prayers could not be read back. */
+  damaged?: boolean;
+}
+
+export function blankPenance(id: string, assignedOn: Day): Penance {
+  return {
+    id,
+    assignedOn,
+    text: '',
+    prayers: {},
+    days: 1,
+    marks: [],
+    lastMarkedAt: null,
+    prayerIndex: 0,
+    prayedOn: null,
+    reminder: null,
+  };
+}
+
+export function daysLeft({ days, marks }: Penance): number {
+  return days - marks.length;
 }
 
 export function isOpen(penance: Penance): boolean {
-  return penance.status === 'open';
+  return daysLeft(penance) > 0;
 }
 
 export function isDaily({ days }: { days: number }): boolean {
   return days > 1;
 }
 
-export function awaitsMark(penance: Penance, today: Day): boolean {
-  return isOpen(penance) && penance.lastMarkedOn !== today;
+export function awaitsMark(penance: Penance, day: Day): boolean {
+  return isOpen(penance) && !penance.marks.includes(day);
+}
+
+/** Where Pray now opens. Each day of a daily penance starts at the first prayer. */
+export function prayerIndexOn(penance: Penance, day: Day): number {
+  return isDaily(penance) && penance.prayedOn !== day ? 0 : penance.prayerIndex;
 }
 
 export function requireRoomForPenance(penances: Penance[]): void {
@@ -46,14 +72,18 @@ export function requireRoomForPenance(penances: Penance[]): void {
   }
 }
 
-export function marked(penance: Penance, today: Day): Penance {
-  if (!awaitsMark(penance, today)) return penance;
-  const marks = penance.marks + 1;
-  const status = marks >= penance.days ? 'done' : 'open';
-  return { ...penance, marks, status, lastMarkedOn: today, place: 0 };
+/** A mark touches neither the prayers nor the reminder, which is what lets Undo restore both. */
+export function withMark(penance: Penance, day: Day, now: Instant): Penance {
+  if (!awaitsMark(penance, day)) return penance;
+  return { ...penance, marks: [...penance.marks, day], lastMarkedAt: now };
 }
 
-export function unmarked(penance: Penance): Penance {
-  if (penance.lastMarkedOn === null) return penance;
-  return { ...penance, marks: penance.marks - 1, status: 'open', lastMarkedOn: null };
+export function withoutLastMark(penance: Penance): Penance {
+  return { ...penance, marks: penance.marks.slice(0, -1), lastMarkedAt: null };
+}
+
+/** A mark dated by a clock that was far ahead would otherwise keep the words for years. */
+export function isPastUndo(penance: Penance, now: Instant): boolean {
+  const elapsed = now - (penance.lastMarkedAt ?? 0);
+  return !isOpen(penance) && (elapsed >= UNDO_MINUTES * MINUTE || elapsed < -2 * DAY);
 }

@@ -1,41 +1,61 @@
+import type { Prayer } from './prayerBook';
 import { countWithNoun } from './wording';
 
-export type Prayer = 'ourFather' | 'hailMary' | 'gloryBe';
+/** How many times each prayer is to be said, by its id. One that is not listed counts as none. */
+export type PrayerCounts = Record<string, number>;
 
-export const PRAYER_CHOICES = ['ourFather', 'hailMary', 'gloryBe', 'decade'] as const;
-export type PrayerChoice = (typeof PRAYER_CHOICES)[number];
-export type PrayerCounts = Record<PrayerChoice, number>;
-
-export const NO_PRAYERS: PrayerCounts = { ourFather: 0, hailMary: 0, gloryBe: 0, decade: 0 };
 export const MAX_PRAYER_COUNT = 20;
 
-export const PRAYER_NAMES: Record<PrayerChoice, string> = {
-  ourFather: 'Our Father',
-  hailMary: 'Hail Mary',
-  gloryBe: 'Glory Be',
-  decade: 'Decade of the Rosary',
-};
-
-const DECADE: Prayer[] = ['ourFather', ...Array<Prayer>(10).fill('hailMary'), 'gloryBe'];
-
-export function prayerSequence(counts: PrayerCounts): Prayer[] {
-  return PRAYER_CHOICES.flatMap((choice) =>
-    Array<Prayer[]>(counts[choice])
-      .fill(choice === 'decade' ? DECADE : [choice])
-      .flat(),
-  );
+/** One screen of Pray now. */
+export interface PrayerStep {
+  name: string;
+  text: string;
+  /** Which of a run of the same prayer this is, from 1, and how long the run is. */
+  bead: number;
+  beads: number;
+  /** The set that it is part of, such as a decade. */
+  within?: string;
 }
 
 export function hasPrayers(counts: PrayerCounts): boolean {
-  return PRAYER_CHOICES.some((choice) => counts[choice] > 0);
+  return Object.values(counts).some((count) => count > 0);
 }
 
-export function prayersInWords(counts: PrayerCounts): string {
-  return PRAYER_CHOICES.filter((choice) => counts[choice] > 0)
-    .map((choice) =>
-      choice === 'decade'
-        ? `${countWithNoun(counts.decade, 'decade')} of the Rosary`
-        : countWithNoun(counts[choice], PRAYER_NAMES[choice]),
-    )
+export function areSamePrayers(a: PrayerCounts, b: PrayerCounts): boolean {
+  return Object.keys({ ...a, ...b }).every((id) => (a[id] ?? 0) === (b[id] ?? 0));
+}
+
+export function withPrayerCount(counts: PrayerCounts, id: string, count: number): PrayerCounts {
+  return Object.fromEntries(Object.entries({ ...counts, [id]: count }).filter(([, n]) => n > 0));
+}
+
+/** "Hail Mary, 3 of 10", or the bare name of what is said once. */
+export function nameWithCount(name: string, ordinal: number, total: number): string {
+  return total > 1 ? `${name}, ${ordinal} of ${total}` : name;
+}
+
+function stepsOf(book: Prayer[], id: string, times: number, within?: string): PrayerStep[] {
+  const prayer = book.find((candidate) => candidate.id === id);
+  if (!prayer) return [];
+  const { name } = prayer;
+  return Array.from({ length: times }, (_, index) =>
+    'text' in prayer
+      ? [{ name, text: prayer.text, bead: index + 1, beads: times, within }]
+      : prayer.parts.flatMap(([part, count]) =>
+          stepsOf(book, part, count, nameWithCount(name, index + 1, times)),
+        ),
+  ).flat();
+}
+
+export function prayerSteps(book: Prayer[], counts: PrayerCounts): PrayerStep[] {
+  return book.flatMap(({ id }) => stepsOf(book, id, counts[id] ?? 0));
+}
+
+export function prayersInWords(book: Prayer[], counts: PrayerCounts): string {
+  return book
+    .flatMap(({ id, noun }) => {
+      const count = counts[id];
+      return count ? [countWithNoun(count, ...noun)] : [];
+    })
     .join(', ');
 }

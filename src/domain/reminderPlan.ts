@@ -1,9 +1,12 @@
-import { dayOf, instantOf, shiftDay, type Day, type Instant } from './day';
-import { isDaily, isOpen, type Penance, type Reminder } from './penance';
-import { DAILY_REACH_DAYS, isWithinDailyReach, momentAt, type Moment } from './reminderTime';
+import { dayOf, shiftDay, type ClockTime, type Day, type Instant } from './day';
+import { daysLeft, isOpen, type Penance, type Reminder } from './penance';
+import { instantInPenanceDay, penanceDay } from './penanceDay';
+import { momentAt, type Moment } from './reminderTime';
 
 /** iOS keeps 64 pending requests and drops the rest. */
 const MAX_PENDING = 60;
+/** A skipped day makes a penance longer, so even a short one is given a week. */
+const FEWEST_DAILY = 7;
 
 export interface Occurrence {
   id: string;
@@ -11,44 +14,68 @@ export interface Occurrence {
 }
 
 export interface ReminderPlan {
-  pending: Occurrence[];
-  /** Reminders whose time has come and that still apply, so they may stay in the tray. */
-  mayStay: string[];
+  upcoming: Occurrence[];
+  /** Their time has come and they still apply: one may be in the tray, or late on its way. */
+  due: string[];
 }
 
-function comingDays(now: Instant): Day[] {
-  const today = dayOf(now);
-  return Array.from({ length: DAILY_REACH_DAYS + 2 }, (_, offset) => shiftDay(today, offset));
+type DailyTime = Pick<Extract<Reminder, { time: ClockTime }>, 'time' | 'notBefore'>;
+
+/** Today's, even if it has gone by, and then `count` that are ahead. Marked days have none. */
+function dailyInstants(
+  daily: DailyTime,
+  marks: Penance['marks'],
+  now: Instant,
+  count: number,
+): Instant[] {
+  const instants: Instant[] = [];
+  let ahead = 0;
+  for (let day: Day = penanceDay(now); ahead < count; day = shiftDay(day, 1)) {
+    const at = instantInPenanceDay(day, daily.time);
+    if (marks.includes(day) || (daily.notBefore && dayOf(at) < daily.notBefore)) continue;
+    instants.push(at);
+    if (at > now) ahead++;
+  }
+  return instants;
 }
 
-function dailyOccurrences(penance: Penance, reminder: Reminder, days: Day[]): Occurrence[] {
-  return days
-    .filter((day) => day >= reminder.day && day !== penance.lastMarkedOn)
-    .map((day) => ({ id: `${reminder.notificationId}.${day}`, at: instantOf(day, reminder.time) }));
+export function nextOccurrence(
+  time: ClockTime,
+  marks: Penance['marks'],
+  now: Instant,
+  notBefore: Day | null = null,
+): Instant {
+  return Math.max(...dailyInstants({ time, notBefore }, marks, now, 1));
 }
 
 /** Says which reminders should exist now, in the phone's present time zone. */
 export function planReminders(penances: Penance[], now: Instant): ReminderPlan {
   const single: Occurrence[] = [];
   const daily: Occurrence[] = [];
-  const days = penances.some(isDaily) ? comingDays(now) : [];
   for (const penance of penances.filter(isOpen)) {
-    const { reminder } = penance;
+    const { reminder, marks } = penance;
     if (!reminder) continue;
-    if (isDaily(penance)) daily.push(...dailyOccurrences(penance, reminder, days));
-    else single.push({ id: reminder.notificationId, at: reminder.at });
+    const { notificationId } = reminder;
+    if ('at' in reminder) single.push({ id: notificationId, at: reminder.at });
+    else {
+      const count = Math.max(FEWEST_DAILY, daysLeft(penance));
+      // The instant is in the id, so one set in another zone is not taken for one that is late.
+      for (const at of dailyInstants(reminder, marks, now, count)) {
+        daily.push({ id: `${notificationId}.${at}`, at });
+      }
+    }
   }
-  const soonest = daily.filter(({ at }) => isWithinDailyReach(at, now)).sort((a, b) => a.at - b.at);
-  const all = [...single, ...soonest];
+  const all = [...single, ...daily.sort((a, b) => a.at - b.at)];
   return {
-    pending: all.filter(({ at }) => at > now).slice(0, MAX_PENDING),
-    mayStay: all.filter(({ at }) => at <= now).map(({ id }) => id),
+    upcoming: all.filter(({ at }) => at > now).slice(0, MAX_PENDING),
+    due: all.filter(({ at }) => at <= now).map(({ id }) => id),
   };
 }
 
 /** The time to show for a stored reminder: a single one's own, or a daily one's next. */
-export function reminderMoment(penance: Penance, now: Instant): Moment | null {
-  if (!penance.reminder) return null;
-  const [next] = planReminders([penance], now).pending;
-  return momentAt(next?.at ?? penance.reminder.at);
+export function reminderMoment({ reminder, marks }: Penance, now: Instant): Moment | null {
+  if (!reminder) return null;
+  if ('at' in reminder) return momentAt(reminder.at);
+  const { time, notBefore } = reminder;
+  return { ...momentAt(nextOccurrence(time, marks, now, notBefore)), time };
 }

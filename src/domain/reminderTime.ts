@@ -1,6 +1,5 @@
 import {
   clockTimeOf,
-  DAY,
   dayOf,
   HOUR,
   instantOf,
@@ -14,7 +13,6 @@ import {
 import { Refusal } from './refusal';
 
 const LEAD_MINUTES = 5;
-export const DAILY_REACH_DAYS = 7;
 
 /** An instant, with what the clock and the calendar read at it where it was chosen. */
 export interface Moment {
@@ -27,8 +25,12 @@ export function momentAt(at: Instant): Moment {
   return { at, day: dayOf(at), time: clockTimeOf(at) };
 }
 
+export function isClockTime(time: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(time);
+}
+
 function isComplete({ day, time }: Omit<Moment, 'at'>): boolean {
-  return isDay(day) && /^\d\d:\d\d$/.test(time);
+  return isDay(day) && isClockTime(time);
 }
 
 /** A browser's picker can be half filled in. Such a moment has no instant, and Save refuses it. */
@@ -36,7 +38,7 @@ export function momentOn(day: string, time: string): Moment {
   return { at: isComplete({ day, time }) ? instantOf(day, time) : 0, day, time };
 }
 
-export function isFarEnoughAhead(at: Instant, now: Instant): boolean {
+function isFarEnoughAhead(at: Instant, now: Instant): boolean {
   return at - now >= LEAD_MINUTES * MINUTE;
 }
 
@@ -49,15 +51,9 @@ export function acceptReminderTime(moment: Moment, now: Instant): Moment {
   return moment;
 }
 
-export function isWithinDailyReach(at: Instant, now: Instant): boolean {
-  return at - now <= DAILY_REACH_DAYS * DAY;
-}
-
-/** One that began later would be scheduled only if the app happened to be opened in time. */
-export function requireWithinDailyReach({ at }: Moment, now: Instant): void {
-  if (!isWithinDailyReach(at, now)) {
-    throw new Refusal(`A daily reminder must begin within ${DAILY_REACH_DAYS} days.`);
-  }
+export function acceptClockTime(time: string): ClockTime {
+  if (!isClockTime(time)) throw new Refusal('The reminder needs a time.');
+  return time;
 }
 
 export function inOneHour(now: Instant): Moment {
@@ -77,3 +73,9 @@ export function reminderPresets(now: Instant): Preset[] {
     { label: 'Tomorrow morning', moment: momentOn(shiftDay(today, 1), '09:00') },
   ].filter(({ moment }) => isFarEnoughAhead(moment.at, now));
 }
+
+export const DAILY_PRESETS: { label: string; time: ClockTime }[] = [
+  { label: 'Morning', time: '09:00' },
+  { label: 'Evening', time: '19:00' },
+  { label: 'Bedtime', time: '22:00' },
+];

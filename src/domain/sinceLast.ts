@@ -1,4 +1,4 @@
-import { daysBetween, laterDay, type Day } from './day';
+import { daysBetween, latestCredibleDay, type Day } from './day';
 import { estimatedDay } from './estimate';
 import type { Settings } from './settings';
 import { countWithNoun } from './wording';
@@ -9,14 +9,14 @@ export interface SinceLast {
   exact: boolean;
 }
 
-/** `latestInHistory` is null while history is off, empty or locked. */
+/** `latestInHistory` is null while history is off, empty or behind the unlock. */
 export function sinceLast(
   { lastConfessionMarkedAt, manualEstimate }: Settings,
   latestInHistory: Day | null,
   today: Day,
 ): SinceLast | null {
-  const known = laterDay(latestInHistory, lastConfessionMarkedAt);
-  const day = known ?? (manualEstimate && estimatedDay(manualEstimate));
+  const known = latestCredibleDay([latestInHistory, lastConfessionMarkedAt], today);
+  const day = known ?? (manualEstimate && estimatedDay(manualEstimate, today));
   return day === null ? null : { days: Math.max(0, daysBetween(day, today)), exact: !!known };
 }
 

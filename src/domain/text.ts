@@ -2,20 +2,27 @@ import { Refusal } from './refusal';
 import { numeral } from './wording';
 
 export interface TextRule {
-  /** How a message refers to the field, at the start of a sentence. */
-  subject: string;
   max: number;
-  required: boolean;
+  /** The sentence that opens the refusal of a text over `max`. */
+  tooLong: string;
+  /** The refusal of a blank text. Without one, the field is optional. */
+  blank?: string;
 }
 
 /** Past this many UTF-16 units a field turns the paste away, since laying it out would freeze. */
 export const FIELD_CAPACITY = 20_000;
 
-const INVISIBLE = /^[\s\u200b-\u200f\u2060]*$/;
+/** Spaces, controls, fillers, joiners, direction marks, variation selectors and tags. */
+const SHOWS_NOTHING =
+  /[\s\0-\x1f\x7f-\x9f\u00ad\u061c\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]|\u034f|[\u17b4\u17b5]|[\u180b-\u180f]|[\ufe00-\ufe0f]|\udb40[\udc00-\uddef]/g;
+
+export function visibleCharacters(raw: string): string {
+  return raw.replace(SHOWS_NOTHING, '');
+}
 
 /** NULs go because iOS's SQLite binding ends a string at the first one. */
 export function cleanText(raw: string): string {
-  return raw.replaceAll('\0', '').trim();
+  return visibleCharacters(raw) === '' ? '' : raw.replace(/\0/g, '').trim();
 }
 
 /** Limits count code points, so an emoji is one character and not two. */
@@ -31,13 +38,11 @@ export function pasteRefusal(raw: string, rule?: TextRule): string | null {
 
 export function acceptText(raw: string, rule: TextRule): string {
   const text = cleanText(raw);
-  if (rule.required && INVISIBLE.test(text)) {
-    throw new Refusal(`${rule.subject} cannot be empty. Write a few words first.`);
-  }
+  if (rule.blank && text === '') throw new Refusal(rule.blank);
   const length = characterCount(text);
   if (length > rule.max) {
     throw new Refusal(
-      `${rule.subject} is too long: the limit is ${numeral(rule.max)} characters, and this has ${numeral(length)}.`,
+      `${rule.tooLong} The limit is ${numeral(rule.max)} characters, and this has ${numeral(length)}.`,
     );
   }
   return text;

@@ -1,6 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@/domain/day';
 import { blankPenance, edited } from '@/domain/penanceForm';
-import { NO_PRAYERS } from '@/domain/prayers';
 import { planReminders } from '@/domain/reminderPlan';
 import { inOneHour, momentAt, momentOn } from '@/domain/reminderTime';
 
@@ -23,7 +22,7 @@ test('exactly five minutes ahead is enough, and a millisecond less is not', () =
 
 test.each([
   [{ days: 41 }, {}, '2 to 40 days'],
-  [{ prayers: { ...NO_PRAYERS, decade: 21 } }, {}, 'up to 20'],
+  [{ prayers: { decade: 21 } }, {}, 'up to 20'],
   [{ days: 3 }, { days: 9, marks: 3 }, 'already marked 3 days'],
   [{ remind: true, newTime: momentOn('', '09:00') }, {}, 'both a day and a time'],
 ])('%j is refused', (change, stored, cause) => {
@@ -36,9 +35,9 @@ test('a daily reminder must begin within the 7 days that are ever scheduled', ()
 });
 
 test('changing the prayers starts Pray now again, and changing the words does not', () => {
-  const stored = { prayers: { ...NO_PRAYERS, hailMary: 5 }, place: 4 };
+  const stored = { prayers: { hailMary: 5 }, place: 4 };
   expect(edit({ prayers: stored.prayers }, stored).place).toBe(4);
-  expect(edit({ prayers: { ...NO_PRAYERS, hailMary: 2 } }, stored).place).toBe(0);
+  expect(edit({ prayers: { hailMary: 2 } }, stored).place).toBe(0);
 });
 
 test('"In 1 hour" is an hour even while the clocks go back', () => {

@@ -5,7 +5,7 @@ import { penanceForm } from '@/domain/penanceForm';
 import { momentAt } from '@/domain/reminderTime';
 import { createDeviceReminders } from '@/infrastructure/reminders/deviceReminders';
 
-import { at, idle, startHeadless } from '../support/headless';
+import { at, idle, startHeadless, slot } from '../support/headless';
 import { notifications, resetNotifications } from '../support/standIns/notifications';
 import { disk } from '../support/standIns/sqlite';
 import { setAppState } from '../support/standIns/system';
@@ -128,10 +128,12 @@ async function play(sequence, seen) {
       const reminder = remind && ahead && wish(ahead);
       target.text = `${MARKER}${count++}`;
       const newTime = reminder ? momentAt(reminder.at) : null;
-      await app.penance.save(
-        { kind: 'penance', recordId: penance.id },
-        { ...penanceForm(penance), text: target.text, remind, newTime },
-      );
+      await app.penance.save(slot('penance', penance.id), {
+        ...penanceForm(penance),
+        text: target.text,
+        remind,
+        newTime,
+      });
       if (!remind) target.reminder = null;
       else if (reminder && allowed()) target.reminder = reminder;
     },

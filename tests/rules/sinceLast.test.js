@@ -28,7 +28,7 @@ test.each([
   expect(sinceLastSentence(since)).toBe(`About ${words} since your last confession`);
 });
 
-test.each([TODAY, '2027-01-09'])('%s, which is not in the past, says today', (day) => {
+test.each([TODAY, '2027-01-07'])('%s, which is not in the past, says today', (day) => {
   expect(sinceLastSentence(sinceLast(kept(day), null, TODAY))).toBe(
     'Your last confession was today',
   );

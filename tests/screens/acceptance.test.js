@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@/domain/day';
 import { momentAt } from '@/domain/reminderTime';
 
-import { dump } from '../support/headless';
+import { dump, slot } from '../support/headless';
 import {
   addItem,
   becomes,
@@ -74,7 +74,7 @@ test('3. Item exists: saving it empty is refused with a message, and the origina
 
 test('4. History on, last date 45 days ago: Confession Mode says "About 6 weeks since your last confession"', async () => {
   await launchUnlocked(async (app) => {
-    await app.settings.setHistoryEnabled(true);
+    await app.history.turnOn();
     await app.confess('2026-11-22');
     await app.settings.forgetLastConfession();
   });
@@ -94,13 +94,13 @@ test('5. Confession Mode open: the Act of Contrition is shown, and Back returns 
 
 test('6. Delete after confession, 3 items: Yes and today empty the list, and history gains one date with no text', async () => {
   await launchUnlocked(async (app) => {
-    await app.settings.setHistoryEnabled(true);
+    await app.history.turnOn();
     await threeItems(app);
   });
   await tap('Confession Mode');
   await holdDone();
   expect(title()).toBe('Did you make your confession?');
-  await tap('Yes', 'Save', 'My List');
+  await tap('Yes', 'Save', 'Close', 'My List');
 
   expect(visibleText()).toContain('Your list is empty');
   expect(dump().listItems).toEqual([]);
@@ -144,11 +144,11 @@ test('8. Unlocked, permission denied: "Notifications are off" appears, and the p
 test('9. Data in all entities: Delete everything empties them, leaves no reminders and keeps the unlock', async () => {
   notifications.permission = 'granted';
   await launchUnlocked(async (app) => {
-    await app.settings.setHistoryEnabled(true);
+    await app.history.turnOn();
     await app.confess('2027-01-02');
     await threeItems(app);
     await app.addEntry('A title', 'A body');
-    app.drafts.write({ kind: 'entry' }, { title: '', body: 'Unsaved' });
+    app.drafts.write(slot('entry'), { title: '', body: 'Unsaved' });
     for (const minutes of [10, 600]) {
       const newTime = momentAt(Date.now() + minutes * MINUTE);
       await app.addPenance({ text: 'A penance', remind: true, newTime });
@@ -203,7 +203,7 @@ test('11. Free user, 7-day retention, item confessed 8 days ago: opening the app
     ]) {
       skip(days * DAY);
       await app.addItem(words);
-      await app.list.markAllConfessed();
+      await app.markAllConfessed();
     }
     expect(disk.holds(BROTHER)).toBe(true);
   });
@@ -233,9 +233,9 @@ test('12. Airplane mode: every free feature works and no error appears', async (
   await use('Yes', 'Glory Be', 'Keep for 7 days', 'Save', 'Pray now', 'Next', 'Mark done');
   expect(dump()).toMatchObject({
     listItems: [{ text: BROTHER, status: 'confessed' }],
-    penances: [{ status: 'done' }],
+    penances: [{ marks: '["2027-01-06"]' }],
   });
-  await use('Home', 'Settings', 'About', 'Back', 'Delete everything');
+  await use('Close', 'Settings', 'About', 'Back', 'Delete everything');
   await type('Type DELETE to confirm', 'DELETE');
   await use('Delete everything');
 

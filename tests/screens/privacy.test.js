@@ -20,7 +20,7 @@ const MARKER = 'MARKER-7f3a';
 const EDITORS = [
   [['Add to my list'], ['In your own words'], 'Save'],
   [['I went to confession', 'Remind me'], ['In your own words'], 'Save'],
-  [['Add penance', 'Remind me'], ['In your own words'], 'Save'],
+  [['Close', 'Penance', 'Add penance', 'Remind me'], ['In your own words'], 'Save'],
   [['Home', 'Journal', 'New entry'], ['Title (optional)', 'Entry'], 'Save'],
   [['Back', 'Settings', 'Manual estimate'], ['How many'], 'Save'],
   [['Cancel', 'Discard', 'Delete everything'], ['Type DELETE to confirm'], 'Delete everything'],

@@ -26,7 +26,7 @@ import { notifications } from '../support/standIns/notifications';
 const withDates =
   (...days) =>
   async (app) => {
-    await app.settings.setHistoryEnabled(true);
+    await app.history.turnOn();
     for (const day of days) await app.confess(day);
   };
 
@@ -59,7 +59,7 @@ describe('the manual estimate', () => {
       ['-3', '1 or more'],
       ['2.5', 'whole number'],
       ['abc', 'in digits'],
-      ['500', 'the most is 100 years'],
+      ['500', 'The most is 100 years'],
     ]) {
       await type('How many', typed);
       await tap('Save');
@@ -99,7 +99,7 @@ describe('retention', () => {
       for (const days of [-40, 30]) {
         skip(days * DAY);
         await app.addItem('Kept');
-        await app.list.markAllConfessed();
+        await app.markAllConfessed();
       }
     });
     await tap('Settings', 'Keep for 30 days');
@@ -176,8 +176,8 @@ describe('the journal', () => {
     await tap('Journal', 'New entry');
     for (const [heading, body, cause] of [
       ['Advent', '  ', 'The entry cannot be empty'],
-      ['x'.repeat(81), 'Words', 'The title is too long: the limit is 80'],
-      ['', 'x'.repeat(5001), 'The entry is too long: the limit is 5,000'],
+      ['x'.repeat(81), 'Words', 'The title is too long. The limit is 80'],
+      ['', 'x'.repeat(5001), 'The entry is too long. The limit is 5,000'],
     ]) {
       await type('Title (optional)', heading);
       await type('Entry', body);

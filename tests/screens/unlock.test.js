@@ -166,7 +166,7 @@ test('with 90 days kept and a store that throws, the unlock and a 30-day-old ite
     await app.settings.setRetention('days90');
     skip(-30 * DAY);
     await app.addItem('Kept');
-    await app.list.markAllConfessed();
+    await app.markAllConfessed();
   });
   await tap('Settings', 'Restore purchase');
   store.mood = 'throw';
@@ -180,7 +180,7 @@ test('with 90 days kept and a store that throws, the unlock and a 30-day-old ite
 test('losing the unlock hides the journal and history, deletes neither, and keeps 7 days', async () => {
   await launchUnlocked(async (app) => {
     await app.settings.setRetention('untilDeleted');
-    await app.settings.setHistoryEnabled(true);
+    await app.history.turnOn();
     await app.confess('2027-01-01');
     await app.addEntry('', 'Still here');
   });

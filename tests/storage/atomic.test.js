@@ -8,7 +8,7 @@ import { momentAt } from '@/domain/reminderTime';
 import { createExpoDevice } from '@/infrastructure/device/expoDevice';
 import { MIGRATIONS } from '@/infrastructure/sqlite/migrations';
 
-import { dump, form, idle, seed, startHeadless } from '../support/headless';
+import { dump, form, idle, seed, startHeadless, slot } from '../support/headless';
 import { notifications } from '../support/standIns/notifications';
 import { disk } from '../support/standIns/sqlite';
 import { setAppState } from '../support/standIns/system';
@@ -18,13 +18,13 @@ const reminded = (text) => form({ text, remind: true, newTime: momentAt(Date.now
 async function fill(app) {
   notifications.permission = 'granted';
   await app.unlock();
-  await app.settings.setHistoryEnabled(true);
+  await app.history.turnOn();
   await app.addItem('Kept');
   await app.confess('2027-01-06', 'keep', reminded('First penance'));
   await app.addPenance({ text: 'Second penance' });
   for (const words of ['a', 'b', 'c']) await app.addItem(words);
   await app.addEntry('Title', 'Body');
-  app.drafts.write({ kind: 'confession' }, { ...confessionForm('2027-01-07'), text: 'Draft' });
+  app.drafts.write(slot('confession'), { ...confessionForm('2027-01-07', 'home'), text: 'Draft' });
 }
 
 const OPERATIONS = {
@@ -78,8 +78,8 @@ describe.each(['error', 'power'])('a failure (%s) at each statement', (fault) =>
       const after = dump();
 
       const next = await startHeadless();
-      const { pending } = planReminders(next.state().penances, Date.now());
-      expect([...notifications.pending.keys()].sort()).toEqual(pending.map(({ id }) => id).sort());
+      const { upcoming } = planReminders(next.state().penances, Date.now());
+      expect([...notifications.pending.keys()].sort()).toEqual(upcoming.map(({ id }) => id).sort());
       await next.kill();
       return { before, after, ...progress };
     }

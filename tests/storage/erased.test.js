@@ -1,7 +1,7 @@
 import { DAY } from '@/domain/day';
 import { PAGE_SIZE } from '@/infrastructure/sqlite/migrations';
 
-import { dump, form, idle, startHeadless } from '../support/headless';
+import { dump, form, idle, startHeadless, slot } from '../support/headless';
 import { disk } from '../support/standIns/sqlite';
 import { setAppState } from '../support/standIns/system';
 
@@ -9,16 +9,26 @@ const MARKER = 'MARKER-7f3a';
 const WORDS = `${MARKER} `.repeat(20);
 
 const itemId = (app) => app.state().active.at(-1).id;
-const itemSlot = (app) => ({ kind: 'item', recordId: itemId(app) });
+const itemSlot = (app) => slot('item', itemId(app));
 const penanceId = (app) => app.state().penances[0].id;
+const onlyDraft = (app) => ({ id: Object.keys(app.state().drafts)[0], kind: 'penance' });
 const entryId = () => dump().journalEntries[0].id;
 
 const WRITE = {
   item: (app) => app.addItem(WORDS),
   penance: (app) => app.addPenance({ text: WORDS }),
   entry: (app) => app.addEntry(MARKER, WORDS.repeat(20)),
-  draft: (app) => app.drafts.write({ kind: 'penance' }, form({ text: WORDS })),
+  draft: (app) => app.drafts.write(slot('penance'), form({ text: WORDS })),
   'unsaved edit': (app) => app.drafts.write(itemSlot(app), { text: WORDS, promptId: null }),
+  'edit to a penance': (app) =>
+    app
+      .addPenance({ text: 'x' })
+      .then(() => app.drafts.write(slot('penance', penanceId(app)), form({ text: WORDS }))),
+  'edit to an entry': (app) =>
+    app
+      .addEntry('', 'x')
+      .then(() => app.drafts.write(slot('entry', entryId()), { title: '', body: WORDS })),
+  'unfinished item': (app) => app.drafts.write(slot('item'), { text: WORDS, promptId: null }),
 };
 
 function weekAway() {
@@ -33,26 +43,31 @@ test.each([
   ['item', 'an edit', (app) => app.list.save(itemSlot(app), { text: 'x', promptId: null })],
   ['item', 'a delete', (app) => app.list.remove(itemId(app))],
   ['item', 'After Confession', afterConfession('delete')],
-  ['item', 'Mark all confessed', (app) => app.list.markAllConfessed()],
+  ['item', 'Mark all confessed', (app) => app.markAllConfessed()],
   ['item', 'the Final Review', (app) => app.list.finishReview([itemId(app)])],
   ['item', 'the sweep', (app) => afterConfession('keep')(app).then(weekAway)],
   [
     'penance',
     'an edit',
-    (app) => app.penance.save({ kind: 'penance', recordId: penanceId(app) }, form({ text: 'x' })),
+    (app) => app.penance.save(slot('penance', penanceId(app)), form({ text: 'x' })),
   ],
   ['penance', 'a delete', (app) => app.penance.remove(penanceId(app))],
   ['penance', 'the sweep', (app) => app.penance.mark(penanceId(app)).then(weekAway)],
   [
     'entry',
     'an edit',
-    (app) => app.journal.save({ kind: 'entry', recordId: entryId() }, { title: '', body: 'x' }),
+    (app) => app.journal.save(slot('entry', entryId()), { title: '', body: 'x' }),
   ],
   ['entry', 'a delete', (app) => app.journal.remove(entryId())],
-  ['draft', 'discarding', (app) => app.drafts.discard({ kind: 'penance' })],
-  ['draft', 'typing over it', (app) => app.drafts.write({ kind: 'penance' }, form({ text: 'x' }))],
+  ['draft', 'discarding', (app) => app.drafts.discard(onlyDraft(app).id)],
+  ['draft', 'typing over it', (app) => app.drafts.write(onlyDraft(app), form({ text: 'x' }))],
   ['unsaved edit', 'deleting its item', (app) => app.list.remove(itemId(app))],
   ['unsaved edit', 'After Confession', afterConfession('delete')],
+  ['edit to a penance', 'deleting it', (app) => app.penance.remove(penanceId(app))],
+  ['edit to a penance', 'the sweep', (app) => app.penance.mark(penanceId(app)).then(weekAway)],
+  ['edit to an entry', 'deleting it', (app) => app.journal.remove(entryId())],
+  ['unfinished item', 'After Confession', afterConfession('delete')],
+  ['unfinished item', 'the sweep', (app) => afterConfession('keep')(app).then(weekAway)],
   ...Object.keys(WRITE).map((what) => [
     what,
     'Delete everything',
@@ -72,6 +87,24 @@ test.each([
   expect(JSON.stringify(app.state())).not.toContain(MARKER);
 });
 
+test('a deletion takes the drafts of its own record, and no others', async () => {
+  const app = await startHeadless();
+  await app.unlock();
+  for (const what of ['item', 'unsaved edit', 'edit to a penance', 'edit to an entry', 'draft']) {
+    await WRITE[what](app);
+  }
+  const left = () =>
+    [dump().drafts, Object.values(app.state().drafts)].map((all) =>
+      all.map(({ kind }) => kind).join(),
+    );
+  await app.list.remove(itemId(app));
+  expect(left()).toEqual(Array(2).fill('penance,entry,penance'));
+  await app.penance.remove(penanceId(app));
+  expect(left()).toEqual(Array(2).fill('entry,penance'));
+  await app.journal.remove(entryId());
+  expect(left()).toEqual(['penance', 'penance']);
+});
+
 // The SQLite in these tests is newer than the phones', and does not leave their stale copies of
 // rows. So this checks the layout that makes such copies harmless.
 test('no words are ever on a b-tree page, which SQLite may copy and not wipe', async () => {
@@ -82,7 +115,7 @@ test('no words are ever on a b-tree page, which SQLite may copy and not wipe', a
     await app.addItem(words);
     await app.addEntry(MARKER, words.repeat(1 + (length % 9)));
     if (length < 140) await app.addPenance({ text: words });
-    app.drafts.write({ kind: 'item', promptId: `p${length}` }, { text: words, promptId: null });
+    app.drafts.write(slot('item'), { text: words, promptId: null });
   }
   await idle();
 

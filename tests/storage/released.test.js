@@ -8,6 +8,7 @@ import { at, dump, form, startHeadless } from '../support/headless';
 import { notifications } from '../support/standIns/notifications';
 import { disk } from '../support/standIns/sqlite';
 
+const NONE = { ourFather: 0, hailMary: 0, gloryBe: 0, decade: 0 };
 const fixture = (format) => path.join(__dirname, `released/format-${format}.db`);
 
 test('the present format has a fixture, with every table filled', () => {
@@ -35,14 +36,15 @@ test('format 1 opens whole', async () => {
     { title: 'A title', body: 'A body' },
   ]);
   expect(penances).toMatchObject([
-    { text: 'Once', days: 1, status: 'open' },
+    { text: 'Once', days: 1, marks: [] },
     {
       text: 'Each day, 祈り 🙏',
       prayers: { ourFather: 1, hailMary: 3, gloryBe: 0, decade: 1 },
       assignedOn: '2027-01-06',
       days: 9,
-      marks: 1,
-      place: 2,
+      marks: ['2027-01-06'],
+      prayerIndex: 2,
+      prayedOn: '2027-01-06',
     },
   ]);
   expect(notifications.times().slice(0, 3)).toEqual(
@@ -52,9 +54,17 @@ test('format 1 opens whole', async () => {
   expect(Object.values(drafts).map((draft) => draft.form)).toEqual([
     { text: 'First, being edited', promptId: 'family.words' },
     { title: 'Unsaved', body: '' },
-    form({ text: 'Half entered' }),
+    form({ text: 'Half entered', prayers: NONE }),
     { value: '2', unit: 'years' },
-    form({ text: 'Just given', day: '2027-01-05', cleanup: 'keep' }),
+    form({
+      text: 'Just given',
+      prayers: NONE,
+      day: '2027-01-05',
+      cleanup: 'keep',
+      coversAllOn: null,
+      chosenToStay: [],
+      chosenToCover: {},
+    }),
   ]);
   expect(settings).toEqual({
     onboardingDone: true,

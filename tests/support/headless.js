@@ -1,6 +1,11 @@
 // The application over the real phone adapters, without its screens.
+import { randomUUID } from 'node:crypto';
+
 import { devicePorts } from '@/App';
 import { createApp } from '@/application/createApp';
+import { selectRetention } from '@/application/selectors';
+import { confessionForm } from '@/domain/confession';
+import { dayOf } from '@/domain/day';
 import { penanceForm } from '@/domain/penanceForm';
 
 import { disk } from './standIns/sqlite';
@@ -11,6 +16,9 @@ export const at = (local) => new Date(local).getTime();
 
 export const form = (change) => ({ ...penanceForm(), ...change });
 
+/** A new visit to an editor, for a new record or for the one with this id. */
+export const slot = (kind, recordId) => ({ id: randomUUID(), kind, ...(recordId && { recordId }) });
+
 export async function startHeadless(ports = {}) {
   const app = createApp({ ...devicePorts(), ...ports });
   const stop = app.lifecycle.start();
@@ -18,11 +26,21 @@ export async function startHeadless(ports = {}) {
   return {
     ...app,
     state: app.memory.getState,
-    addItem: (text) => app.list.save({ kind: 'item' }, { text, promptId: null }),
-    addPenance: (change) => app.penance.save({ kind: 'penance' }, form(change)),
+    addItem: (text) => app.list.save(slot('item'), { text, promptId: null }),
+    addPenance: (change) => app.penance.save(slot('penance'), form(change)),
     confess: (day, cleanup = 'delete', penance = form()) =>
-      app.confession.record({ ...penance, day, cleanup }),
-    addEntry: (title, body) => app.journal.save({ kind: 'entry' }, { title, body }),
+      app.confession.record(slot('confession'), {
+        ...confessionForm(day, 'home'),
+        ...penance,
+        cleanup,
+      }),
+    markAllConfessed() {
+      const state = app.memory.getState();
+      const whole = confessionForm(dayOf(Date.now()), 'markAll', selectRetention(state));
+      return app.confession.record(slot('confession'), whole);
+    },
+    setEstimate: (value, unit) => app.settings.setEstimate(slot('estimate'), { value, unit }),
+    addEntry: (title, body) => app.journal.save(slot('entry'), { title, body }),
     unlock: () =>
       app.purchase.saveReceipt({
         productId: 'lifetime_unlock',

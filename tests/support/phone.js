@@ -76,12 +76,27 @@ export function control(name) {
   return found;
 }
 
-export async function tap(...names) {
-  for (const name of names) {
-    fireEvent.press(control(name));
-    await settle();
-  }
+let touchClock = 0;
+
+/** A finger at one spot, this long after it last landed or lifted. */
+export function touchAfter(ms, pageY = 600) {
+  touchClock += ms;
+  return { nativeEvent: { pageX: 200, pageY, timestamp: touchClock } };
 }
+
+/** The finger lands `gap` ms after it last lifted, and stays down for 80. */
+export async function press(element, { gap = 1000, y, ending = 'press' } = {}) {
+  fireEvent(element, 'pressIn', touchAfter(gap, y));
+  fireEvent(element, ending, touchAfter(80, y));
+  await settle();
+}
+
+export async function tap(...names) {
+  for (const name of names) await press(control(name));
+}
+
+/** The second tap of a shaking hand, on whatever of this name has come under the finger. */
+export const tapAgain = (name, gap = 200) => press(control(name), { gap });
 
 export async function type(label, words) {
   fireEvent.changeText(control(label), words);
@@ -105,7 +120,7 @@ export async function pick(label, local) {
   await happen(() => pickers.choose(picker, local));
 }
 
-export const holdDone = () => happen(() => fireEvent(control('Done'), 'longPress'));
+export const holdDone = () => press(control('Done'), { ending: 'longPress' });
 
 export async function addItem(words) {
   await tap('Add');

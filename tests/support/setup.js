@@ -13,6 +13,9 @@ jest.mock('react-native-safe-area-context', () => ({
   ...require('react-native-safe-area-context/jest/mock').default,
   SafeAreaView: require('react-native').View,
 }));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('expo-haptics', () => require('./standIns/system').haptics);
 jest.mock('expo-keep-awake', () => require('./standIns/system').keepAwake);
 jest.mock('expo-localization', () => require('./standIns/system').localization);

@@ -1,3 +1,4 @@
+import { dayOf } from '@/domain/day';
 import type { DraftSlot } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
 import { acceptEntry, type EntryForm, type EntryStub } from '@/domain/journal';
@@ -17,7 +18,7 @@ export interface JournalActions extends Pager {
   remove(id: string): Promise<void>;
 }
 
-export function journalActions({ memory, storage, transact, device }: Context): JournalActions {
+export function journalActions({ memory, storage, transact }: Context): JournalActions {
   const reading = <T>(work: (journal: JournalTable) => Promise<T>): Promise<T> =>
     storage.read(({ journal }) => {
       requireAccess(memory.getState().entitlement);
@@ -42,16 +43,22 @@ export function journalActions({ memory, storage, transact, device }: Context): 
 
     save: (slot, form) =>
       changing(async (transaction) => {
-        const stub = { id: slot.recordId ?? device.newId(), createdAt: transaction.state().now };
-        await transaction.tables.journal.save(stub.id, acceptEntry(form), stub.createdAt);
-        await transaction.eraseDraft(slot);
-        if (!slot.recordId) changeRows(transaction, (rows) => [stub, ...rows]);
+        const { tables, state } = transaction;
+        const { now } = state();
+        const entry = acceptEntry(form);
+        if (slot.recordId) await tables.journal.rewrite(slot.recordId, entry, now);
+        else {
+          const stub = { id: slot.id, writtenOn: dayOf(now) };
+          await tables.journal.add(stub, entry, now);
+          changeRows(transaction, (rows) => [stub, ...rows]);
+        }
+        await transaction.eraseDraft(slot.id);
       }),
 
     remove: (id) =>
       changing(async (transaction) => {
         await transaction.tables.journal.remove(id);
-        await transaction.eraseOrphanDrafts();
+        await transaction.eraseDraftsOf([id]);
         changeRows(transaction, (rows) => rows.filter((row) => row.id !== id));
       }),
   };

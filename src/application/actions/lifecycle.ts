@@ -1,7 +1,7 @@
 import { MINUTE } from '@/domain/day';
-import { draftKey } from '@/domain/draft';
 
 import type { Context } from '../context';
+import { PAGE_SIZE } from '../paging';
 import type { Phase } from '../ports/device';
 import { StorageFailure, type Tables } from '../ports/storage';
 import type { State } from '../state';
@@ -14,14 +14,14 @@ import { sweep } from './sweep';
 import type { TimeZoneActions } from './timeZone';
 
 async function readStored(tables: Tables): Promise<Partial<State>> {
-  const [settings, entitlement, active, kept, penances, drafts, [latest]] = await Promise.all([
+  const [settings, entitlement, active, kept, penances, drafts, recentDates] = await Promise.all([
     tables.settings.get(),
     tables.entitlement.get(),
     tables.items.active(),
     tables.items.kept(),
     tables.penances.all(),
     tables.drafts.all(),
-    tables.history.newest(1, 0),
+    tables.history.newest(PAGE_SIZE, 0),
   ]);
   return {
     settings,
@@ -29,8 +29,9 @@ async function readStored(tables: Tables): Promise<Partial<State>> {
     active,
     kept,
     penances,
-    drafts: Object.fromEntries(drafts.map((draft) => [draftKey(draft.slot), draft])),
-    latestInHistory: latest ?? null,
+    drafts: Object.fromEntries(drafts.readable.map((draft) => [draft.id, draft])),
+    hasDamagedDraft: drafts.anyDamaged,
+    recentDates,
     locked: settings.appLock,
   };
 }

@@ -1,16 +1,16 @@
-import type { DraftSlot } from '@/domain/draft';
+import { isUnfinishedItem, type DraftSlot } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
-import { ITEM_TEXT, moved, requireRoomForItem, type ItemForm } from '@/domain/list';
+import { changeMadeAt, ITEM_TEXT, moved, requireRoomForItem, type ItemForm } from '@/domain/list';
 import { Refusal } from '@/domain/refusal';
-import { acceptText } from '@/domain/text';
+import { acceptText, cleanText } from '@/domain/text';
 
 import type { Context, Transaction } from '../context';
-import { selectRetention } from '../selectors';
 
+/** An id may also be that of an unfinished item. */
 export async function eraseItems(transaction: Transaction, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await transaction.tables.items.remove(ids);
-  await transaction.eraseOrphanDrafts();
+  await transaction.eraseDraftsOf(ids);
   const gone = new Set(ids);
   const { active, kept } = transaction.state();
   transaction.set({
@@ -20,28 +20,40 @@ export async function eraseItems(transaction: Transaction, ids: string[]): Promi
   });
 }
 
+async function rereadItems({ tables: { items }, set }: Transaction): Promise<void> {
+  set({ active: await items.active(), kept: await items.kept(), revealed: null });
+}
+
+/** An unfinished item among them is kept with the words that it has. */
 export async function keepAsConfessed(transaction: Transaction, ids: string[]): Promise<void> {
   const { items } = transaction.tables;
-  await items.confess(ids, transaction.state().now);
-  transaction.set({ active: await items.active(), kept: await items.kept(), revealed: null });
+  const { drafts, now } = transaction.state();
+  for (const draft of Object.values(drafts).filter(isUnfinishedItem)) {
+    if (!ids.includes(draft.id)) continue;
+    const text = cleanText(draft.form.text);
+    if (text) await items.append(draft.id, { ...draft.form, text }, draft);
+    await transaction.eraseDraft(draft.id);
+  }
+  await items.confess(ids, now);
+  await rereadItems(transaction);
 }
 
 async function addItem(transaction: Transaction, id: string, form: ItemForm): Promise<void> {
   const { active, kept, now } = transaction.state();
   requireRoomForItem(active.length + kept.length);
-  await transaction.tables.items.append(id, form, now);
-  transaction.set({ active: [...active, { id, updatedAt: now }] });
+  const change = changeMadeAt(now);
+  await transaction.tables.items.append(id, form, change);
+  transaction.set({ active: [...active, { id, ...change }] });
 }
 
 async function rewriteItem(transaction: Transaction, id: string, text: string): Promise<void> {
   const { active, now } = transaction.state();
-  if ((await transaction.tables.items.find(id))?.text === text) return;
-  if (!(await transaction.tables.items.rewrite(id, text, now))) {
-    throw new Refusal('This item reached the end of its keeping time and has been deleted.');
-  }
-  transaction.set({
-    active: active.map((item) => (item.id === id ? { id, updatedAt: now } : item)),
-  });
+  const stored = await transaction.tables.items.find(id);
+  if (!stored) throw new Refusal('This item has been deleted.');
+  if (stored.text === text) return;
+  const change = changeMadeAt(now);
+  await transaction.tables.items.rewrite(id, text, change);
+  transaction.set({ active: active.map((item) => (item.id === id ? { id, ...change } : item)) });
 }
 
 export interface ListActions {
@@ -49,11 +61,12 @@ export interface ListActions {
   save(slot: DraftSlot<'item'>, form: ItemForm): Promise<void>;
   move(id: string, to: number): Promise<void>;
   remove(id: string): Promise<void>;
-  markAllConfessed(): Promise<void>;
+  /** Makes a kept item active again. That counts as a change to it. */
+  putBack(id: string): Promise<void>;
   finishReview(removedIds: string[]): Promise<void>;
 }
 
-export function listActions({ storage, transact, device }: Context): ListActions {
+export function listActions({ storage, transact }: Context): ListActions {
   return {
     read: (id) => storage.read(({ items }) => items.find(id)),
 
@@ -61,8 +74,8 @@ export function listActions({ storage, transact, device }: Context): ListActions
       transact(async (transaction) => {
         const text = acceptText(form.text, ITEM_TEXT);
         if (slot.recordId) await rewriteItem(transaction, slot.recordId, text);
-        else await addItem(transaction, device.newId(), { ...form, text });
-        await transaction.eraseDraft(slot);
+        else await addItem(transaction, slot.id, { ...form, text });
+        await transaction.eraseDraft(slot.id);
       }),
 
     move: (id, to) =>
@@ -77,13 +90,10 @@ export function listActions({ storage, transact, device }: Context): ListActions
 
     remove: (id) => transact((transaction) => eraseItems(transaction, [id])),
 
-    markAllConfessed: () =>
-      transact((transaction) => {
-        const state = transaction.state();
-        const ids = state.active.map(({ id }) => id);
-        return selectRetention(state) === 'deleteAfterConfession'
-          ? eraseItems(transaction, ids)
-          : keepAsConfessed(transaction, ids);
+    putBack: (id) =>
+      transact(async (transaction) => {
+        await transaction.tables.items.putBack(id, changeMadeAt(transaction.state().now));
+        await rereadItems(transaction);
       }),
 
     finishReview: (removedIds) =>

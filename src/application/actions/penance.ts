@@ -1,9 +1,17 @@
 import type { Day } from '@/domain/day';
 import type { DraftSlot } from '@/domain/draft';
-import { requireAccess } from '@/domain/entitlement';
-import { isOpen, marked, requireRoomForPenance, unmarked, type Penance } from '@/domain/penance';
-import { blankPenance, edited, penanceForm, type PenanceForm } from '@/domain/penanceForm';
+import {
+  blankPenance,
+  isOpen,
+  requireRoomForPenance,
+  withMark,
+  withoutLastMark,
+  type Penance,
+} from '@/domain/penance';
+import { penanceDay } from '@/domain/penanceDay';
+import { applyPenanceForm, penanceForm, type PenanceForm } from '@/domain/penanceForm';
 import { Refusal } from '@/domain/refusal';
+import type { ReminderMeans } from '@/domain/reminderForm';
 import type { Moment } from '@/domain/reminderTime';
 
 import type { Context, Transaction } from '../context';
@@ -13,7 +21,7 @@ import type { ReminderActions } from './reminders';
 export async function erasePenances(transaction: Transaction, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await transaction.tables.penances.remove(ids);
-  await transaction.eraseOrphanDrafts();
+  await transaction.eraseDraftsOf(ids);
   transaction.set({ penances: transaction.state().penances.filter(({ id }) => !ids.includes(id)) });
 }
 
@@ -35,97 +43,77 @@ async function putPenance({ tables, state, set }: Transaction, penance: Penance)
   });
 }
 
-/** Writes a form to the penance with this id, or as a new penance given on this day. */
-export type WritePenance = (target: { id: string } | { assignedOn: Day }) => Promise<void>;
+/** Writes a form over a stored penance, or over a blank one. */
+export async function writePenanceForm(
+  transaction: Transaction,
+  before: Penance,
+  form: PenanceForm,
+  means: ReminderMeans,
+): Promise<void> {
+  await putPenance(transaction, applyPenanceForm(before, form, transaction.state().now, means));
+  transaction.set({ justSavedPenanceId: before.id });
+}
 
 export interface PenanceActions {
-  /** Runs a transaction that may save this form, with the reminder's work on either side of it. */
-  saving(
-    form: PenanceForm,
-    work: (transaction: Transaction, write: WritePenance) => Promise<void>,
-  ): Promise<void>;
-  save(slot: DraftSlot<'penance'>, form: PenanceForm): Promise<void>;
+  /** A new penance is dated today, unless `givenOn` says otherwise. */
+  save(slot: DraftSlot<'penance'>, form: PenanceForm, givenOn?: Day): Promise<void>;
   remindAgain(penance: Penance, newTime: Moment): Promise<void>;
-  mark(id: string): Promise<void>;
+  /** Marks the present penance day, unless another is given. */
+  mark(id: string, day?: Day): Promise<void>;
   undoMark(id: string): Promise<void>;
-  keepPlace(id: string, place: number): Promise<void>;
+  goToPrayer(id: string, prayerIndex: number, day: Day): Promise<void>;
   remove(id: string): Promise<void>;
+  /** The Penance screen has scrolled to the one just saved. */
+  clearJustSaved(): void;
 }
 
 export function penanceActions(context: Context, reminders: ReminderActions): PenanceActions {
-  const { memory, transact, device, showNotice } = context;
+  const { memory, transact, device, clock } = context;
 
-  async function change(
-    work: (transaction: Transaction) => Promise<void>,
-    ifUnsynced: string,
-  ): Promise<void> {
-    await transact(work);
-    void reminders.sync().then((matched) => matched || showNotice(ifUnsynced));
-  }
+  const update = (id: string, change: (penance: Penance) => Penance): Promise<void> =>
+    transact((transaction) => putPenance(transaction, change(storedPenance(transaction, id))));
 
-  const changeOne = (
-    id: string,
-    update: (penance: Penance, today: Day) => Penance,
-  ): Promise<void> =>
-    change((transaction) => {
-      const today = selectToday(transaction.state());
-      return putPenance(transaction, update(storedPenance(transaction, id), today));
-    }, 'Saved, but reminders could not be updated.');
-
-  const saving: PenanceActions['saving'] = async (form, work) => {
-    const setsTime = form.remind && form.newTime !== null;
-    if (setsTime) {
-      requireAccess(memory.getState().entitlement);
-      await context.attempt(reminders.refreshPermission());
-    }
-    const mayNotify = memory.getState().permission === 'granted';
-    await change(
-      (transaction) =>
-        work(transaction, (target) => {
-          const before =
-            'id' in target
-              ? storedPenance(transaction, target.id)
-              : blankPenance(device.newId(), target.assignedOn);
-          const { now } = transaction.state();
-          const after = edited(before, form, { now, mayNotify, newId: device.newId });
-          return putPenance(transaction, after);
-        }),
-      setsTime
-        ? 'The penance is saved, but its reminder could not be set.'
-        : 'Saved, but reminders could not be updated.',
-    );
-    if (setsTime && !mayNotify) showNotice('Notifications are off. Saved without a new reminder.');
+  const save: PenanceActions['save'] = async (slot, form, givenOn) => {
+    const mayNotify = await reminders.checkPermissionFor(form);
+    await transact(async (transaction) => {
+      const before = slot.recordId
+        ? storedPenance(transaction, slot.recordId)
+        : blankPenance(slot.id, givenOn ?? selectToday(transaction.state()));
+      await writePenanceForm(transaction, before, form, { mayNotify, newId: device.newId });
+      await transaction.eraseDraft(slot.id);
+    });
+    reminders.followChange(form);
   };
 
   return {
-    saving,
-
-    save: (slot, form) =>
-      saving(form, async (transaction, write) => {
-        const assignedOn = selectToday(transaction.state());
-        await write(slot.recordId ? { id: slot.recordId } : { assignedOn });
-        await transaction.eraseDraft(slot);
-      }),
+    save,
 
     remindAgain: (penance, newTime) =>
-      saving({ ...penanceForm(penance), newTime }, (_, write) => write({ id: penance.id })),
+      save(
+        { id: device.newId(), kind: 'penance', recordId: penance.id },
+        { ...penanceForm(penance), newTime },
+      ),
 
-    async mark(id) {
-      await changeOne(id, marked);
+    async mark(id, day) {
+      const now = clock.now();
+      await update(id, (penance) => withMark(penance, day ?? penanceDay(now), now));
       device.lightHaptic();
+      reminders.followChange();
     },
 
-    undoMark: (id) => changeOne(id, unmarked),
+    async undoMark(id) {
+      await update(id, withoutLastMark);
+      reminders.followChange();
+    },
 
-    keepPlace: (id, place) =>
-      transact((transaction) =>
-        putPenance(transaction, { ...storedPenance(transaction, id), place }),
-      ),
+    goToPrayer: (id, prayerIndex, prayedOn) =>
+      update(id, (penance) => ({ ...penance, prayerIndex, prayedOn })),
 
-    remove: (id) =>
-      change(
-        (transaction) => erasePenances(transaction, [id]),
-        'Deleted, but reminders could not be updated.',
-      ),
+    async remove(id) {
+      await transact((transaction) => erasePenances(transaction, [id]));
+      reminders.followChange();
+    },
+
+    clearJustSaved: () => memory.setState({ justSavedPenanceId: null }),
   };
 }

@@ -1,3 +1,5 @@
+import { requireAccess } from '@/domain/entitlement';
+import { setsNewReminder, type ReminderForm } from '@/domain/reminderForm';
 import { planReminders } from '@/domain/reminderPlan';
 
 import type { Context } from '../context';
@@ -8,14 +10,19 @@ export interface ReminderActions {
   caveat: string | null;
   /** Makes the phone's reminders match the database. Resolves to whether it managed to. */
   sync(): Promise<boolean>;
-  refreshPermission(): Promise<void>;
+  /** Before a form is saved: resolves to whether a new time in it can be honoured. */
+  checkPermissionFor(form: ReminderForm): Promise<boolean>;
+  /** After penances have changed: syncs behind the screen, and says what could not be done. */
+  followChange(form?: ReminderForm): void;
   requestPermission(): Promise<void>;
   openSettings: (() => Promise<void>) | null;
   /** The screens have acted on a tapped reminder. */
   clearTap(): void;
 }
 
-export function reminderActions({ memory, reminders, clock }: Context): ReminderActions {
+export function reminderActions(context: Context): ReminderActions {
+  const { memory, reminders, clock, attempt, showNotice } = context;
+  const isPermitted = (): boolean => memory.getState().permission === 'granted';
   const inTurn = createQueue();
 
   async function refreshPermission(): Promise<void> {
@@ -27,10 +34,12 @@ export function reminderActions({ memory, reminders, clock }: Context): Reminder
     const existing = await reminders.list();
     const state = memory.getState();
     const plan = planReminders(selectPurchased(state) ? state.penances : [], clock.now());
-    const wanted = state.permission === 'granted' ? plan.pending : [];
+    const wanted = state.permission === 'granted' ? plan.upcoming : [];
+    // Android's alarms run late. One that is due is left alone: setting it again would drop it.
+    const mayStay = new Set([...plan.due, ...wanted.map(({ id }) => id)]);
     const stale = [
-      ...existing.pending.filter((id) => !wanted.some((reminder) => reminder.id === id)),
-      ...existing.delivered.filter((id) => !plan.mayStay.includes(id)),
+      ...existing.pending.filter((id) => !mayStay.has(id)),
+      ...existing.delivered.filter((id) => !plan.due.includes(id)),
     ];
     const cancelled = await Promise.allSettled(stale.map((id) => reminders.cancel(id)));
     // All are scheduled again: after a force stop Android still lists alarms that are gone.
@@ -40,17 +49,35 @@ export function reminderActions({ memory, reminders, clock }: Context): Reminder
     return [...cancelled, ...scheduled].every(({ status }) => status === 'fulfilled');
   }
 
+  const sync = (): Promise<boolean> =>
+    inTurn(async () => {
+      const matched = await matchPlan().catch(() => false);
+      memory.setState({ schedulingFailed: !matched });
+      return matched;
+    });
+
   return {
     caveat: reminders.caveat,
     openSettings: reminders.openSettings,
-    refreshPermission,
+    sync,
 
-    sync: () =>
-      inTurn(async () => {
-        const matched = await matchPlan().catch(() => false);
-        memory.setState({ schedulingFailed: !matched });
-        return matched;
-      }),
+    async checkPermissionFor(form) {
+      if (setsNewReminder(form)) {
+        requireAccess(memory.getState().entitlement);
+        await attempt(refreshPermission());
+      }
+      return isPermitted();
+    },
+
+    followChange(form) {
+      const isNew = !!form && setsNewReminder(form);
+      if (isNew && !isPermitted())
+        showNotice('Notifications are off. Saved without a new reminder.');
+      const ifUnmatched = isNew
+        ? 'The penance is saved, but its reminder could not be set.'
+        : 'The change is saved, but reminders could not be updated.';
+      void sync().then((matched) => matched || showNotice(ifUnmatched));
+    },
 
     async requestPermission() {
       memory.setState({ permission: await reminders.requestPermission() });

@@ -1,69 +1,68 @@
+import { isUnfinishedItem } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
 import { entryPreview } from '@/domain/journal';
+import { cleanText } from '@/domain/text';
 
 import type { Context } from '../context';
 import type { Tables } from '../ports/storage';
 
 export interface MaskedRecord {
-  /** Names the row, so the same item on two screens is not revealed on both. */
-  key: string;
-  kind: 'item' | 'entry';
+  /** The same item on two screens is never revealed on both. */
+  screen: 'list' | 'mode' | 'review' | 'nextTime' | 'journal';
   id: string;
 }
 
+export function rowKey({ screen, id }: MaskedRecord): string {
+  return `${screen}:${id}`;
+}
+
 export interface RevealActions {
-  /** Begins the read as a finger lands, so that the words are ready when it lifts. Shows nothing. */
-  anticipate(record: MaskedRecord): void;
+  /** Reads a row's words and shows them in place of any other's, or hides them if they show. */
   toggle(record: MaskedRecord): Promise<void>;
   mask(): void;
 }
 
-interface Reading {
-  key: string;
-  text: Promise<string | undefined>;
-}
-
 export function revealActions({ memory, storage, device }: Context): RevealActions {
-  let latest: Reading | null = null;
+  let wanted: MaskedRecord | null = null;
 
   function mask(): void {
-    latest = null;
+    wanted = null;
     if (memory.getState().revealed) memory.setState({ revealed: null });
   }
 
-  async function wordsOf({ kind, id }: MaskedRecord, tables: Tables): Promise<string | undefined> {
-    if (kind === 'item') return (await tables.items.find(id))?.text;
-    requireAccess(memory.getState().entitlement);
+  async function wordsOf(
+    { screen, id }: MaskedRecord,
+    tables: Tables,
+  ): Promise<string | undefined> {
+    const { entitlement, drafts } = memory.getState();
+    const draft = drafts[id];
+    if (draft && isUnfinishedItem(draft)) return cleanText(draft.form.text) || 'No words yet';
+    if (screen !== 'journal') return (await tables.items.find(id))?.text;
+    requireAccess(entitlement);
     const entry = await tables.journal.find(id);
     return entry ? entryPreview(entry) : undefined;
   }
 
-  function read(record: MaskedRecord): Reading {
-    latest = { key: record.key, text: storage.read((tables) => wordsOf(record, tables)) };
-    return latest;
-  }
-
-  const isRevealed = ({ key }: MaskedRecord): boolean => memory.getState().revealed?.key === key;
-
   return {
     mask,
 
-    anticipate(record) {
-      // A failure matters only if the tap is completed, and `toggle` reports it then.
-      if (!isRevealed(record)) void Promise.allSettled([read(record).text]);
-    },
-
     async toggle(record) {
-      if (isRevealed(record)) return mask();
-      const reading = latest?.key === record.key ? latest : read(record);
+      const key = rowKey(record);
+      if (memory.getState().revealed?.key === key) return mask();
+      const request = (wanted = { ...record });
+      const progress = record.screen === 'mode' && {
+        modeProgress: { rowId: record.id, closed: false },
+      };
+      let text: string | undefined;
       try {
-        const text = await reading.text;
-        // The person may have left, or touched another row, while the database was busy.
-        if (latest !== reading || text === undefined) return;
-        memory.setState({ revealed: { key: record.key, text } });
-        device.lightHaptic();
+        text = await storage.read((tables) => wordsOf(record, tables));
       } finally {
-        if (latest === reading) latest = null;
+        // The person may have left, or touched another row, while the database was busy. A row
+        // that cannot be read is still passed, or "Next item" would never get beyond it.
+        if (wanted === request) {
+          memory.setState({ revealed: text === undefined ? null : { key, text }, ...progress });
+          if (text !== undefined) device.lightHaptic();
+        }
       }
     },
   };

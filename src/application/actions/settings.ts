@@ -1,5 +1,6 @@
+import type { DraftSlot } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
-import { acceptEstimate, type EstimateForm } from '@/domain/estimate';
+import { acceptEstimate, estimateForm, type EstimateForm } from '@/domain/estimate';
 import { RETENTIONS, type Retention } from '@/domain/retention';
 
 import type { Context } from '../context';
@@ -8,22 +9,26 @@ import { eraseExpiredItems } from './sweep';
 
 export interface SettingsActions {
   finishOnboarding(): Promise<void>;
-  setEstimate(form: EstimateForm): Promise<void>;
+  setEstimate(slot: DraftSlot<'estimate'>, form: EstimateForm): Promise<void>;
   /** Clears the kept date or the estimate. There is never more than one of the two. */
   forgetLastConfession(): Promise<void>;
   setRetention(retention: Retention): Promise<void>;
-  setHistoryEnabled(enabled: boolean): Promise<void>;
 }
 
 export function settingsActions({ transact }: Context): SettingsActions {
   return {
     finishOnboarding: () => transact(({ saveSettings }) => saveSettings({ onboardingDone: true })),
 
-    setEstimate: (form) =>
+    setEstimate: (slot, form) =>
       transact(async ({ state, saveSettings, eraseDraft }) => {
-        const manualEstimate = acceptEstimate(form, selectToday(state()));
-        await saveSettings({ manualEstimate, lastConfessionMarkedAt: null });
-        await eraseDraft({ kind: 'estimate' });
+        const today = selectToday(state());
+        const manualEstimate = acceptEstimate(form, today);
+        const shown = estimateForm(state().settings.manualEstimate, today);
+        // Saved as it was shown, the estimate would lose the days that rounding hid.
+        if (shown.value !== String(manualEstimate.value) || shown.unit !== form.unit) {
+          await saveSettings({ manualEstimate, lastConfessionMarkedAt: null });
+        }
+        await eraseDraft(slot.id);
       }),
 
     forgetLastConfession: () =>
@@ -36,12 +41,6 @@ export function settingsActions({ transact }: Context): SettingsActions {
         requireAccess(transaction.state().entitlement, RETENTIONS[retention]);
         await transaction.saveSettings({ retention });
         await eraseExpiredItems(transaction);
-      }),
-
-    setHistoryEnabled: (historyEnabled) =>
-      transact(({ state, saveSettings }) => {
-        if (historyEnabled) requireAccess(state().entitlement);
-        return saveSettings({ historyEnabled });
       }),
   };
 }

@@ -1,4 +1,4 @@
-import { isOpen } from '@/domain/penance';
+import { isPastUndo } from '@/domain/penance';
 import { expiredItems } from '@/domain/retention';
 
 import type { Context, Transaction } from '../context';
@@ -11,15 +11,15 @@ function expiredItemIds(state: State): string[] {
   return expiredItems(state.kept, selectRetention(state), state.now).map(({ id }) => id);
 }
 
-function donePenanceIds({ penances }: State): string[] {
-  return penances.filter((penance) => !isOpen(penance)).map(({ id }) => id);
+function donePenanceIds({ penances, now }: State): string[] {
+  return penances.filter((penance) => isPastUndo(penance, now)).map(({ id }) => id);
 }
 
 export function eraseExpiredItems(transaction: Transaction): Promise<void> {
   return eraseItems(transaction, expiredItemIds(transaction.state()));
 }
 
-/** Erases confessed items that are past their keeping time, and every done penance. */
+/** Erases confessed items that are past their keeping time, and done penances past their Undo. */
 export async function sweep({ memory, transact }: Context): Promise<void> {
   const state = memory.getState();
   if (expiredItemIds(state).length + donePenanceIds(state).length === 0) return;

@@ -6,6 +6,8 @@ export type Phase = 'active' | 'inactive' | 'background';
 export interface Clock {
   now(): Instant;
   uses24Hours(): boolean;
+  /** The phone's region, such as `US`, which decides the order of day and month. */
+  region(): string | null;
 }
 
 export interface DeviceLock {
@@ -32,4 +34,6 @@ export interface Device {
   /** Colours the window behind the app's own views, and Android's navigation bar to match. */
   setBackdrop(colour: string, scheme: 'light' | 'dark'): void;
   hideSplash(): void;
+  /** Opens the hosted privacy policy in the browser. Null until its address is set. */
+  openPolicy: (() => Promise<void>) | null;
 }

@@ -2,7 +2,7 @@ import type { Day, Instant } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
 import type { Entitlement } from '@/domain/entitlement';
 import type { EntryForm, EntryStub } from '@/domain/journal';
-import type { ActiveItem, ItemForm, KeptItem } from '@/domain/list';
+import type { ActiveItem, ItemForm, KeptItem, LastChange } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
 import type { Settings } from '@/domain/settings';
 
@@ -19,12 +19,13 @@ export interface ItemTable {
   active(): Promise<ActiveItem[]>;
   kept(): Promise<KeptItem[]>;
   find(id: string): Promise<ItemForm | null>;
-  append(id: string, form: ItemForm, now: Instant): Promise<void>;
-  /** Resolves to false when there is no such item. */
-  rewrite(id: string, text: string, now: Instant): Promise<boolean>;
+  append(id: string, form: ItemForm, change: LastChange): Promise<void>;
+  rewrite(id: string, text: string, change: LastChange): Promise<void>;
   /** Puts one item where another stands, and closes up those between. */
   move(id: string, ontoId: string): Promise<void>;
   confess(ids: string[], now: Instant): Promise<void>;
+  /** Makes a kept item the last of the active ones. */
+  putBack(id: string, change: LastChange): Promise<void>;
   remove(ids: string[]): Promise<void>;
 }
 
@@ -37,7 +38,8 @@ export interface PenanceTable {
 export interface JournalTable {
   newest(limit: number, offset: number): Promise<EntryStub[]>;
   find(id: string): Promise<EntryForm | null>;
-  save(id: string, form: EntryForm, now: Instant): Promise<void>;
+  add(stub: EntryStub, form: EntryForm, now: Instant): Promise<void>;
+  rewrite(id: string, form: EntryForm, now: Instant): Promise<void>;
   remove(id: string): Promise<void>;
 }
 
@@ -51,11 +53,12 @@ export interface HistoryTable {
 }
 
 export interface DraftTable {
-  all(): Promise<Draft[]>;
+  /** In the order that they were begun. */
+  all(): Promise<{ readable: Draft[]; anyDamaged: boolean }>;
   save(draft: Draft): Promise<void>;
-  remove(key: string): Promise<void>;
-  /** Removes the drafts whose record is gone, and resolves to their keys. */
-  removeOrphans(): Promise<string[]>;
+  /** Removes the drafts with these ids, and those that edit a record with one of them. */
+  remove(ids: string[]): Promise<void>;
+  removeDamaged(): Promise<void>;
 }
 
 export interface SingleRow<T> {

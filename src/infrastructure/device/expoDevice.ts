@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 import type { Device } from '@/application/ports/device';
 
 import { createAppPhase } from './appPhase';
+import { policyOpener } from './policyOpener';
 import { shieldScreen } from './shieldScreen';
 import { watchZone } from './watchZone';
 
@@ -44,5 +45,6 @@ export function createExpoDevice(): Device {
 
     lightHaptic: () => optionally(impactAsync(ImpactFeedbackStyle.Light)),
     hideSplash: () => hide(),
+    openPolicy: policyOpener(),
   };
 }

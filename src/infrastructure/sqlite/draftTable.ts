@@ -1,35 +1,57 @@
-import type { DraftTable } from '@/application/ports/storage';
-import { draftKey, type Draft } from '@/domain/draft';
+import type { Struct } from 'superstruct';
 
-import { upsert, type Sql } from './sql';
+import type { DraftTable } from '@/application/ports/storage';
+import { isDay } from '@/domain/day';
+import type { Draft } from '@/domain/draft';
+
+import { EACH_ID, upsert, type Sql } from './sql';
+import { FORMS, parseStored } from './stored';
+
+interface Row extends Omit<Draft, 'recordId' | 'form'> {
+  rowid: number;
+  recordId: string | null;
+  form: string;
+}
+
+const ID = /^[\w-]+$/;
+
+function readDraft({ rowid: _, recordId, ...row }: Row): Draft | null {
+  const isSound =
+    ID.test(row.id) && ID.test(recordId ?? row.id) && row.kind in FORMS && isDay(row.changedOn);
+  const form = isSound && parseStored(row.form, FORMS[row.kind] as Struct<Draft['form']>);
+  return form ? { ...row, ...(recordId && { recordId }), form } : null;
+}
 
 export function draftTable(sql: Sql): DraftTable {
+  const rows = (): Promise<Row[]> =>
+    sql.all(
+      'SELECT rowid, id, kind, recordId, begunAt, changedAt, changedOn, form FROM drafts ORDER BY rowid',
+    );
+
   return {
     async all() {
-      const rows = await sql.all<{ draft: string }>('SELECT draft FROM drafts');
-      return rows.map(({ draft }) => JSON.parse(draft) as Draft);
+      const drafts = (await rows()).map(readDraft);
+      return {
+        readable: drafts.filter((draft) => draft !== null),
+        anyDamaged: drafts.includes(null),
+      };
     },
 
-    save: (draft) =>
-      upsert(sql, 'drafts', {
-        id: draftKey(draft.slot),
-        recordId: draft.slot.recordId ?? null,
-        draft: JSON.stringify(draft),
-      }),
+    save: ({ recordId = null, form, ...rest }) =>
+      upsert(sql, 'drafts', { ...rest, recordId, form: JSON.stringify(form) }),
 
-    async remove(key) {
-      await sql.run('DELETE FROM drafts WHERE id = ?', key);
-    },
-
-    async removeOrphans() {
-      const rows = await sql.all<{ id: string }>(
-        `DELETE FROM drafts WHERE recordId IS NOT NULL
-           AND NOT EXISTS (SELECT 1 FROM listItems WHERE id = recordId)
-           AND NOT EXISTS (SELECT 1 FROM penances WHERE id = recordId)
-           AND NOT EXISTS (SELECT 1 FROM journalEntries WHERE id = recordId)
-         RETURNING id`,
+    async remove(ids) {
+      const each = JSON.stringify(ids);
+      await sql.run(
+        `DELETE FROM drafts WHERE id IN ${EACH_ID} OR recordId IN ${EACH_ID}`,
+        each,
+        each,
       );
-      return rows.map(({ id }) => id);
+    },
+
+    async removeDamaged() {
+      const rowids = (await rows()).filter((row) => !readDraft(row)).map(({ rowid }) => rowid);
+      await sql.run(`DELETE FROM drafts WHERE rowid IN ${EACH_ID}`, JSON.stringify(rowids));
     },
   };
 }

@@ -1,6 +1,10 @@
 import type { ItemTable } from '@/application/ports/storage';
+import type { ItemForm } from '@/domain/list';
 
 import { EACH_ID, type Sql } from './sql';
+import { holdsNul, requireIntact } from './stored';
+
+const NEXT_POSITION = `(SELECT coalesce(max(position), 0) + 1 FROM listItems WHERE status = 'active')`;
 
 export function itemTable(sql: Sql): ItemTable {
   const positionOf = async (id: string): Promise<number | undefined> =>
@@ -9,29 +13,42 @@ export function itemTable(sql: Sql): ItemTable {
 
   return {
     active: () =>
-      sql.all(`SELECT id, updatedAt FROM listItems WHERE status = 'active' ORDER BY position`),
+      sql.all(`SELECT id, updatedAt AS changedAt, updatedOn AS changedOn FROM listItems
+               WHERE status = 'active' ORDER BY position`),
 
     kept: () =>
       sql.all(`SELECT id, confessedAt FROM listItems WHERE status = 'confessed'
                ORDER BY confessedAt DESC, position`),
 
-    find: (id) => sql.first('SELECT text, promptId FROM listItems WHERE id = ?', id),
+    find: async (id) =>
+      requireIntact<ItemForm>(
+        await sql.first(
+          `SELECT text, promptId, ${holdsNul('text')} AS damaged FROM listItems WHERE id = ?`,
+          id,
+        ),
+      ),
 
-    async append(id, { text, promptId }, now) {
+    async append(id, { text, promptId }, { changedAt, changedOn }) {
       await sql.run(
-        `INSERT INTO listItems (id, position, status, createdAt, updatedAt, promptId, text)
-         SELECT ?1, coalesce(max(position), 0) + 1, 'active', ?2, ?2, ?3, ?4
-         FROM listItems WHERE status = 'active'`,
+        `INSERT INTO listItems (id, position, status, createdAt, updatedAt, updatedOn, promptId, text)
+         VALUES (?1, ${NEXT_POSITION}, 'active', ?2, ?2, ?3, ?4, ?5)`,
         id,
-        now,
+        changedAt,
+        changedOn,
         promptId,
         text,
       );
     },
 
-    rewrite: async (id, text, now) =>
-      (await sql.run('UPDATE listItems SET text = ?, updatedAt = ? WHERE id = ?', text, now, id)) >
-      0,
+    async rewrite(id, text, { changedAt, changedOn }) {
+      await sql.run(
+        'UPDATE listItems SET text = ?, updatedAt = ?, updatedOn = ? WHERE id = ?',
+        text,
+        changedAt,
+        changedOn,
+        id,
+      );
+    },
 
     async move(id, ontoId) {
       const from = await positionOf(id);
@@ -51,6 +68,18 @@ export function itemTable(sql: Sql): ItemTable {
         `UPDATE listItems SET status = 'confessed', confessedAt = ? WHERE id IN ${EACH_ID}`,
         now,
         JSON.stringify(ids),
+      );
+    },
+
+    async putBack(id, { changedAt, changedOn }) {
+      await sql.run(
+        `UPDATE listItems
+         SET status = 'active', confessedAt = NULL, position = ${NEXT_POSITION},
+             updatedAt = ?, updatedOn = ?
+         WHERE id = ? AND status = 'confessed'`,
+        changedAt,
+        changedOn,
+        id,
       );
     },
 

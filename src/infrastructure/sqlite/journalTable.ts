@@ -1,27 +1,38 @@
 import type { JournalTable } from '@/application/ports/storage';
+import type { EntryForm } from '@/domain/journal';
 
-import type { Sql } from './sql';
+import { upsert, type Sql } from './sql';
+import { holdsNul, requireIntact } from './stored';
 
 export function journalTable(sql: Sql): JournalTable {
   return {
     // The order of writing, which is the order of dates unless the phone's clock was wrong.
     newest: (limit, offset) =>
       sql.all(
-        'SELECT id, createdAt FROM journalEntries ORDER BY rowid DESC LIMIT ? OFFSET ?',
+        'SELECT id, writtenOn FROM journalEntries ORDER BY rowid DESC LIMIT ? OFFSET ?',
         limit,
         offset,
       ),
 
-    find: (id) => sql.first('SELECT title, body FROM journalEntries WHERE id = ?', id),
+    find: async (id) =>
+      requireIntact<EntryForm>(
+        await sql.first(
+          `SELECT title, body, ${holdsNul('title', 'body')} AS damaged
+         FROM journalEntries WHERE id = ?`,
+          id,
+        ),
+      ),
 
-    async save(id, { title, body }, now) {
+    add: (stub, { title, body }, now) =>
+      upsert(sql, 'journalEntries', { ...stub, createdAt: now, updatedAt: now, title, body }),
+
+    async rewrite(id, { title, body }, now) {
       await sql.run(
-        `INSERT INTO journalEntries (id, createdAt, updatedAt, title, body) VALUES (?1, ?2, ?2, ?3, ?4)
-         ON CONFLICT (id) DO UPDATE SET updatedAt = ?2, title = ?3, body = ?4`,
-        id,
+        'UPDATE journalEntries SET updatedAt = ?, title = ?, body = ? WHERE id = ?',
         now,
         title,
         body,
+        id,
       );
     },
 

@@ -1,5 +1,6 @@
 import { StorageFailure } from '@/application/ports/storage';
 
+import { FORMAT_2 } from './format2';
 import { inTransaction, type Sql } from './sql';
 
 /*
@@ -11,7 +12,7 @@ import { inTransaction, type Sql } from './sql';
 export const PAGE_SIZE = 1024;
 
 /** Migration n is at index n - 1. A released one is never edited: add the next. */
-export const MIGRATIONS: string[][] = [
+export const MIGRATIONS: (string | ((sql: Sql) => Promise<void>))[][] = [
   [
     `CREATE TABLE listItems (
        id TEXT PRIMARY KEY,
@@ -74,15 +75,16 @@ export const MIGRATIONS: string[][] = [
        unfinishedSince INTEGER
      )`,
   ],
+  FORMAT_2,
 ];
 
 export async function migrate(sql: Sql): Promise<void> {
   const row = await sql.first<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new StorageFailure('newer');
-  for (const [index, statements] of MIGRATIONS.slice(version).entries()) {
+  for (const [index, steps] of MIGRATIONS.slice(version).entries()) {
     await inTransaction(sql, async () => {
-      for (const statement of statements) await sql.script(statement);
+      for (const step of steps) await (typeof step === 'string' ? sql.script(step) : step(sql));
       await sql.script(`PRAGMA user_version = ${version + index + 1}`);
     });
   }

@@ -1,46 +1,68 @@
 import type { PenanceTable } from '@/application/ports/storage';
-import type { Penance } from '@/domain/penance';
-import type { PrayerCounts } from '@/domain/prayers';
+import type { ClockTime, Day, Instant } from '@/domain/day';
+import { blankPenance, type Penance, type Reminder } from '@/domain/penance';
 
 import { EACH_ID, upsert, type Sql } from './sql';
+import { holdsNul, MARKS, parseStored, PRAYER_COUNTS } from './stored';
 
-/** The four reminder columns are null together. */
-interface Row extends Omit<Penance, 'prayers' | 'reminder'> {
-  prayers: string;
-  reminderAt: number;
-  reminderDay: string;
-  reminderTime: string;
+/** A single reminder has an instant, and a daily one a clock time. */
+interface ReminderColumns {
   notificationId: string | null;
+  reminderAt: Instant | null;
+  reminderTime: ClockTime | null;
+  reminderNotBefore: Day | null;
+}
+
+interface Row extends Omit<Penance, 'prayers' | 'marks' | 'reminder' | 'damaged'>, ReminderColumns {
+  prayers: string;
+  marks: string;
+  damaged: number;
+}
+
+function reminderIn(columns: ReminderColumns): Reminder | null {
+  const { notificationId, reminderAt: at, reminderTime: time, reminderNotBefore } = columns;
+  if (notificationId === null) return null;
+  if (at !== null) return { notificationId, at };
+  return time === null ? null : { notificationId, time, notBefore: reminderNotBefore };
+}
+
+function columnsOf(reminder: Reminder | null): ReminderColumns {
+  const daily = reminder && 'time' in reminder ? reminder : null;
+  return {
+    notificationId: reminder?.notificationId ?? null,
+    reminderAt: reminder && 'at' in reminder ? reminder.at : null,
+    reminderTime: daily?.time ?? null,
+    reminderNotBefore: daily?.notBefore ?? null,
+  };
 }
 
 function fromRow(row: Row): Penance {
-  const { reminderAt: at, reminderDay: day, reminderTime: time, notificationId, ...rest } = row;
-  return {
-    ...rest,
-    prayers: JSON.parse(row.prayers) as PrayerCounts,
-    reminder: notificationId === null ? null : { at, day, time, notificationId },
-  };
+  const { id, text, assignedOn, days, lastMarkedAt, prayerIndex, prayedOn } = row;
+  const prayers = parseStored(row.prayers, PRAYER_COUNTS);
+  const marks = parseStored(row.marks, MARKS);
+  if (row.damaged || !prayers || !marks) return { ...blankPenance(id, assignedOn), damaged: true };
+  const progress = { days, marks, lastMarkedAt, prayerIndex, prayedOn };
+  return { id, text, prayers, assignedOn, ...progress, reminder: reminderIn(row) };
 }
 
 export function penanceTable(sql: Sql): PenanceTable {
   return {
     async all() {
       const rows = await sql.all<Row>(
-        `SELECT id, text, prayers, assignedOn, status, days, marks, lastMarkedOn, place,
-                reminderAt, reminderDay, reminderTime, notificationId
+        `SELECT id, text, prayers, assignedOn, days, marks, lastMarkedAt, prayerIndex, prayedOn,
+                notificationId, reminderAt, reminderTime, reminderNotBefore,
+                ${holdsNul('text')} AS damaged
          FROM penances ORDER BY rowid DESC`,
       );
       return rows.map(fromRow);
     },
 
-    save: ({ prayers, reminder, ...rest }) =>
+    save: ({ prayers, marks, reminder, damaged: _, ...rest }) =>
       upsert(sql, 'penances', {
         ...rest,
+        ...columnsOf(reminder),
         prayers: JSON.stringify(prayers),
-        reminderAt: reminder?.at ?? null,
-        reminderDay: reminder?.day ?? null,
-        reminderTime: reminder?.time ?? null,
-        notificationId: reminder?.notificationId ?? null,
+        marks: JSON.stringify(marks),
       }),
 
     async remove(ids) {

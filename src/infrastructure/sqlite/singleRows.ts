@@ -1,9 +1,10 @@
 import type { SingleRow } from '@/application/ports/storage';
 import { FREE_TIER, type Entitlement } from '@/domain/entitlement';
-import type { ManualEstimate } from '@/domain/estimate';
+import { RETENTIONS } from '@/domain/retention';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
 import { upsert, type Sql } from './sql';
+import { MANUAL_ESTIMATE, parseStored } from './stored';
 
 /** SQLite gives booleans back as 0 and 1. */
 type Stored<T> = { [K in keyof T]: T[K] extends boolean ? number : T[K] };
@@ -17,8 +18,9 @@ export function settingsRow(sql: Sql): SingleRow<Settings> {
       return {
         onboardingDone: !!row.onboardingDone,
         historyEnabled: !!row.historyEnabled,
-        manualEstimate: JSON.parse(row.manualEstimate ?? 'null') as ManualEstimate | null,
-        retention: row.retention,
+        manualEstimate: parseStored(row.manualEstimate, MANUAL_ESTIMATE),
+        // A damaged setting must not be read as one that deletes sooner.
+        retention: row.retention in RETENTIONS ? row.retention : 'untilDeleted',
         appLock: !!row.appLock,
         lastConfessionMarkedAt: row.lastConfessionMarkedAt,
       };

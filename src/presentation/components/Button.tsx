@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { corner, size, space } from '../theme/scales';
+import type { Variant } from '../theme/typography';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
@@ -23,9 +24,11 @@ interface Props extends TouchableProps {
   icon?: IconName;
   /** Shows a spinner, for a wait that is long enough to see. */
   waiting?: boolean;
+  variant?: Variant;
 }
 
-export function Button({ label, kind = 'filled', icon, waiting, ...rest }: Props): ReactElement {
+export function Button(props: Props): ReactElement {
+  const { label, kind = 'filled', icon, waiting, variant = 'label', ...rest } = props;
   const styles = useStyles();
   const tone = TONES[kind];
   return (
@@ -36,7 +39,7 @@ export function Button({ label, kind = 'filled', icon, waiting, ...rest }: Props
       style={[styles.button, styles[kind], rest.style]}
     >
       {waiting ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size={19} />}
-      <Text variant="label" tone={tone} centred style={layout.shrink}>
+      <Text variant={variant} tone={tone} centred style={layout.shrink}>
         {label}
       </Text>
     </Touchable>

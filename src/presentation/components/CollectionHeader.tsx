@@ -1,21 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { DraftKind, DraftSlot } from '@/domain/draft';
-
+import { useOpen } from '../navigation/useOpen';
 import { Button, IconButton } from './Button';
-import { DraftNotice } from './DraftNotice';
 import { EmptyState } from './EmptyState';
+import { DraftNotices } from './form/DraftNotices';
 import type { IconName } from './Icon';
 import { layout } from './layout';
 import { Title } from './Page';
 
 interface Props {
   title: string;
-  kind: DraftKind;
+  kind: 'item' | 'entry' | 'penance';
   addLabel: string;
-  /** With nothing in it for a new record, or with a draft's own place. */
-  openEditor(place: Omit<DraftSlot, 'kind'>): void;
   /** Shown under the title, above the empty state. */
   notice?: ReactNode;
   /** Given while there are no records. */
@@ -26,15 +23,16 @@ interface Props {
 
 /** The top of My List, Penance and the Journal. */
 export function CollectionHeader(props: Props): ReactElement {
-  const { title, kind, addLabel, openEditor, notice, empty, children } = props;
-  const add = (): void => openEditor({});
+  const { title, kind, addLabel, notice, empty, children } = props;
+  const open = useOpen();
+  const add = (): void => open.editor(kind, {});
   return (
     <View style={layout.stack}>
       <Title
         title={title}
         action={!empty && <IconButton label={addLabel} icon="add" onPress={add} />}
       />
-      <DraftNotice kind={kind} text={`You have an unsaved ${kind}.`} onOpen={openEditor} />
+      <DraftNotices kind={kind} />
       {notice}
       {empty ? (
         <EmptyState {...empty}>

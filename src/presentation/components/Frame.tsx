@@ -1,15 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, space } from '../theme/scales';
+import { space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
 import { IconButton } from './Button';
 import { layout } from './layout';
@@ -17,7 +11,7 @@ import { layout } from './layout';
 export interface FrameProps {
   /** Shows the Back button. */
   back?: boolean;
-  /** Pinned at the foot, above the keyboard. */
+  /** Pinned at the foot. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -31,41 +25,33 @@ const BackBar = memo(function BackBar(): ReactElement {
   );
 });
 
-/** The one owner of a screen's insets and keyboard. Its child is the part that scrolls. */
-export function Frame({ back, footer, children }: FrameProps): ReactElement {
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+/** It scrolls within itself when large text would let it take the screen. */
+export function Footer({ children, onLayout }: ViewProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={footer ? -bottom : 0}
-      style={[styles.frame, { paddingTop: top }]}
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={[useStyles().footer, { marginBottom: bottom, maxHeight: 0.45 * height }]}
+      contentContainerStyle={[layout.column, fixed.footerContent]}
+      onLayout={onLayout}
     >
-      {back && <BackBar />}
       {children}
-      {footer && (
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          style={[styles.footer, { marginBottom: bottom }]}
-          contentContainerStyle={[layout.column, fixed.footerContent]}
-        >
-          {footer}
-        </ScrollView>
-      )}
-    </KeyboardAvoidingView>
+    </ScrollView>
   );
 }
 
-/** Props for whatever scrolls inside a Frame. They keep its end clear of the bars. */
-export function useScrollProps(overTabs: boolean = false): ScrollViewProps {
-  const { bottom } = useSafeAreaInsets();
-  const paddingBottom = bottom + space.xl + (overTabs ? size.tabBar + space.xl : 0);
-  return {
-    style: layout.fill,
-    keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: [layout.column, { paddingBottom }],
-  };
+/** The one owner of a screen's insets. Its child is the part that scrolls. */
+export function Frame({ back, footer, children }: FrameProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[useStyles().frame, { paddingTop: top }]}>
+      {back && <BackBar />}
+      {children}
+      {footer && <Footer>{footer}</Footer>}
+    </View>
+  );
 }
 
 const fixed = StyleSheet.create({
@@ -78,8 +64,8 @@ const useStyles = themedStyles((colours) => ({
   footer: {
     flexGrow: 0,
     flexShrink: 0,
-    maxHeight: '45%',
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colours.line,
+    backgroundColor: colours.page,
   },
 }));

@@ -19,21 +19,26 @@ interface Props {
   note?: string | null;
   /** Its rows are one set of choices. */
   radio?: boolean;
+  /** A row under the others that is not one of the choices. */
+  lastRow?: ReactNode;
   children: ReactNode;
 }
 
 /** A bordered group of rows. */
-export function Group({ caption, note, radio, children }: Props): ReactElement {
+export function Group({ caption, note, radio, lastRow, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.group}>
       {caption && <Caption>{caption}</Caption>}
-      <View style={styles.box} {...(radio && { role: 'radiogroup', 'aria-label': caption })}>
-        {Children.toArray(children).map((row, index) => (
-          <View key={(row as ReactElement).key} style={index > 0 && styles.divided}>
-            {row}
-          </View>
-        ))}
+      <View style={styles.box}>
+        <View {...(radio && { role: 'radiogroup', 'aria-label': caption })}>
+          {Children.toArray(children).map((row, index) => (
+            <View key={(row as ReactElement).key} style={index > 0 && styles.divided}>
+              {row}
+            </View>
+          ))}
+        </View>
+        {lastRow && <View style={styles.divided}>{lastRow}</View>}
       </View>
       {note && <Footnote>{note}</Footnote>}
     </View>

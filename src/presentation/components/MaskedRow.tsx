@@ -1,58 +1,91 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { MaskedRecord } from '@/application/actions/reveal';
+import { rowKey, type MaskedRecord } from '@/application/actions/reveal';
+import type { ListRow } from '@/domain/list';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useApp, useAppState } from '../hooks/useApp';
 import { corner, size, space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
+import { layout } from './layout';
+import { ScrollerContext } from './scroll/useScroller';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MASK = '••••• tap to reveal';
 
-interface Props {
-  /** The screen that it is on. */
-  place: string;
-  id: string;
-  kind?: MaskedRecord['kind'];
+/** Each reveal scrolls once. A row that is drawn again after a long scroll must not pull back. */
+const broughtIntoView = new WeakSet<object>();
+
+interface Props extends MaskedRecord {
   /** What a screen reader calls it while it is hidden. */
   name: string;
+  number?: number;
   caption?: string;
   large?: boolean;
+  /** In Confession Mode: the row last revealed, or one above it. */
+  standing?: 'current' | 'passed';
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
+/** What every screen shows of a row of the list. */
+export function itemRowProps(
+  { id, unfinished }: ListRow,
+  index: number,
+): Pick<Props, 'id' | 'name' | 'number' | 'caption'> {
+  const number = index + 1;
+  return { id, number, name: `Item ${number}`, caption: unfinished ? 'Unfinished' : undefined };
+}
+
 /** Holds no words until tapped: they are read from the database then, and dropped on masking. */
 export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
-  const { place, id, kind = 'item', name, caption, large, leading, trailing } = props;
+  const { screen, id, name, number, caption, large, standing, leading, trailing } = props;
   const styles = useStyles();
   const { reveal, attempt } = useApp();
-  const key = `${place}:${id}`;
-  const text = useAppState(({ revealed }) => (revealed?.key === key ? revealed.text : null));
-  const record = { key, kind, id };
-  useAnnouncement(text);
+  const scroller = useContext(ScrollerContext);
+  const view = useRef<View>(null);
+  const key = rowKey({ screen, id });
+  const shown = useAppState(({ revealed }) => (revealed?.key === key ? revealed : null));
+  const isCurrent = standing === 'current';
+  useAnnouncement(shown?.text);
 
+  useEffect(() => {
+    if (!shown || broughtIntoView.has(shown)) return;
+    broughtIntoView.add(shown);
+    scroller?.bringIntoView(view.current);
+  }, [shown, scroller]);
+
+  const hiddenName = [name, caption, isCurrent && 'your place', 'hidden, tap to reveal'];
+  const variant = large ? 'large' : 'body';
+  // A number stands level with the words, so its row has the caption below them.
+  const captionLine = caption && (
+    <Text variant="note" tone="dim">
+      {caption}
+    </Text>
+  );
   return (
-    <View style={[styles.row, text !== null && styles.revealed]}>
+    <View ref={view} style={[styles.row, standing && styles[standing], shown && styles.revealed]}>
       {leading}
       <Touchable
-        aria-label={text ?? [name, caption, 'hidden, tap to reveal'].filter(Boolean).join(', ')}
-        aria-expanded={text !== null}
+        aria-label={shown?.text ?? hiddenName.filter(Boolean).join(', ')}
+        aria-expanded={!!shown}
         style={[styles.words, large && styles.large, !!leading && styles.led]}
-        onPressIn={() => reveal.anticipate(record)}
-        onPress={() => attempt(reveal.toggle(record))}
+        onPress={() => attempt(reveal.toggle({ screen, id }))}
       >
-        {caption && (
-          <Text variant="note" tone="dim">
-            {caption}
+        {number !== undefined && (
+          <Text variant={variant} tone={isCurrent ? 'primary' : 'dim'} style={styles.number}>
+            {number}
           </Text>
         )}
-        <Text variant={large ? 'large' : 'body'} tone={text === null ? 'dim' : 'text'}>
-          {text ?? MASK}
-        </Text>
+        <View style={layout.fill}>
+          {number === undefined && captionLine}
+          <Text variant={variant} tone={shown ? 'text' : isCurrent ? 'primary' : 'dim'}>
+            {shown?.text ?? MASK}
+          </Text>
+          {number !== undefined && captionLine}
+        </View>
       </Touchable>
       {trailing}
     </View>
@@ -71,14 +104,18 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.card,
   },
   revealed: { borderColor: colours.primary },
+  current: { borderColor: colours.primary, backgroundColor: colours.tint },
+  passed: { borderColor: colours.page, backgroundColor: colours.page },
   words: {
     flex: 1,
     minHeight: size.row,
-    justifyContent: 'center',
-    paddingVertical: space.m,
+    flexDirection: 'row',
+    gap: space.s,
+    paddingVertical: space.l,
     paddingLeft: space.l,
     paddingRight: space.s,
   },
+  number: { minWidth: space.xl },
   large: { paddingVertical: space.l + space.xs },
   led: { paddingLeft: 0 },
 }));

@@ -1,19 +1,13 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  Platform,
-  ScrollView,
-  StyleSheet,
-  TextInput,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { size, space } from '../theme/scales';
-import { Frame, useScrollProps, type FrameProps } from './Frame';
+import { Frame, type FrameProps } from './Frame';
 import { layout } from './layout';
+import { ScrollerContext, useScroller } from './scroll/useScroller';
 import { Text } from './Text';
 
-interface TitleProps {
+export interface TitleProps {
   title: string;
   /** A small line above the title. */
   caption?: string;
@@ -54,32 +48,13 @@ export interface PageProps extends TitleProps, FrameProps {
 
 /** A titled screen whose content scrolls. */
 export function Page({ back, footer, overTabs, children, ...title }: PageProps): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-
-  // Android and browsers follow the focused field when the keyboard takes its room. iOS does not.
-  function followField({ nativeEvent }: LayoutChangeEvent): void {
-    if (Platform.OS !== 'ios' || !content.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      content.current,
-      (_x, top, _w, height) => {
-        const y = Math.min(top, top + height + space.l - nativeEvent.layout.height);
-        if (y > 0) scroller.current?.scrollTo({ y, animated: false });
-      },
-    );
-  }
-
+  const scroller = useScroller(overTabs ? 'tabs' : footer ? 'footer' : 'nothing');
   return (
     <Frame back={back} footer={footer}>
-      <ScrollView
-        {...useScrollProps(overTabs)}
-        ref={scroller}
-        onLayout={followField}
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      >
-        <View ref={content} style={layout.stack}>
+      <ScrollView {...scroller.props} tabIndex={Platform.OS === 'web' ? 0 : undefined}>
+        <View style={layout.stack}>
           <Title {...title} />
-          {children}
+          <ScrollerContext value={scroller}>{children}</ScrollerContext>
         </View>
       </ScrollView>
     </Frame>

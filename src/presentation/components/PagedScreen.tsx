@@ -1,11 +1,13 @@
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import type { ListRenderItem } from 'react-native';
 
+import { failureMessage } from '@/application/failure';
 import type { Page, Pager } from '@/application/paging';
 
-import { useApp } from '../hooks/useApp';
 import { Frame } from './Frame';
+import { Problem } from './Notice';
 import { RowList } from './RowList';
+import { useScroller } from './scroll/useScroller';
 
 interface Props<Row> {
   pager: Pager;
@@ -17,16 +19,27 @@ interface Props<Row> {
 /** Reads its first rows on opening, and more as their end comes into view. */
 export function PagedScreen<Row extends string | { id: string }>(props: Props<Row>): ReactElement {
   const { pager, page, header, renderItem } = props;
-  const { attempt } = useApp();
-  useEffect(() => void attempt(pager.load()), [pager, attempt]);
+  const scroller = useScroller('nothing');
+  const [problem, setProblem] = useState<string | null>(null);
+  const read = useCallback(
+    (rows: Promise<void>) =>
+      void rows.then(
+        () => setProblem(null),
+        (error: unknown) => setProblem(failureMessage(error)),
+      ),
+    [],
+  );
+  useEffect(() => read(pager.load()), [pager, read]);
 
   return (
     <Frame back>
       <RowList
+        scroller={scroller}
         data={page?.rows}
         renderItem={renderItem}
         ListHeaderComponent={header}
-        onEndReached={() => page?.hasMore && attempt(pager.loadMore())}
+        onEndReached={() => page?.hasMore && read(pager.loadMore())}
+        ListFooterComponent={problem ? <Problem text={problem} /> : null}
       />
     </Frame>
   );

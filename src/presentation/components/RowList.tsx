@@ -1,21 +1,62 @@
-import type { ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement, type Ref, useImperativeHandle } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
-import { useScrollProps } from './Frame';
+import type { Scroller } from './scroll/scroller';
+import { ScrollerContext } from './scroll/useScroller';
 
-/** Draws about half a screenful either side of what is showing, however long the list is. */
+type Keyed = string | { id: string };
+
+/** Draws three screenfuls either side of what is showing, however long the list is. */
 export const LIST_PROPS = {
   initialNumToRender: 10,
-  maxToRenderPerBatch: 4,
-  windowSize: 2,
+  maxToRenderPerBatch: 10,
+  windowSize: 7,
   strictMode: true,
-  keyExtractor: (row: string | { id: string }): string => (typeof row === 'string' ? row : row.id),
+  keyExtractor: (row: Keyed): string => (typeof row === 'string' ? row : row.id),
 };
 
+export interface RowListHandle {
+  /** Works for a row that is not drawn, and for one that never has been. */
+  scrollToRow(index: number): void;
+}
+
+interface Props<Row> extends FlatListProps<Row> {
+  scroller: Scroller;
+  ref?: Ref<RowListHandle>;
+}
+
+const RETRY_MS = 100;
+
 /** The scrolling part of a Frame whose rows can run to thousands. */
-export function RowList<Row extends string | { id: string }>(
-  props: FlatListProps<Row> & { overTabs?: boolean },
-): ReactElement {
-  const { overTabs, ...list } = props;
-  return <FlatList {...useScrollProps(overTabs)} {...LIST_PROPS} {...list} />;
+export function RowList<Row extends Keyed>({ scroller, ref, ...rest }: Props<Row>): ReactElement {
+  const list = useRef<FlatList<Row> | null>(null);
+  const attach = useCallback(
+    (node: FlatList<Row> | null) => {
+      list.current = node;
+      scroller.props.ref(node);
+    },
+    [scroller],
+  );
+
+  function scrollToRow(index: number): void {
+    if (index >= (list.current?.props.data?.length ?? 0)) return;
+    if (index === 0) scroller.scrollTo(0);
+    else list.current?.scrollToIndex({ index, animated: false });
+  }
+  useImperativeHandle(ref, () => ({ scrollToRow }));
+
+  return (
+    <ScrollerContext value={scroller}>
+      <FlatList
+        {...scroller.props}
+        {...LIST_PROPS}
+        {...rest}
+        ref={attach}
+        onScrollToIndexFailed={({ index, averageItemLength }) => {
+          scroller.scrollTo(index * averageItemLength);
+          setTimeout(() => scrollToRow(index), RETRY_MS);
+        }}
+      />
+    </ScrollerContext>
+  );
 }

@@ -1,5 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type GestureResponderEvent,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 
 import { characterCount, FIELD_CAPACITY, pasteRefusal, type TextRule } from '@/domain/text';
 import { numeral } from '@/domain/wording';
@@ -8,6 +15,7 @@ import { corner, size, space } from '../theme/scales';
 import { typeStyles } from '../theme/typography';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Problem } from './Notice';
+import { notePress, spotOf } from './press/tapRule';
 import { Text } from './Text';
 
 const PRIVATE: TextInputProps = {
@@ -31,7 +39,15 @@ interface Props extends Pick<
   onChange(value: string): void;
   /** Shows a counter. Text past the rule's limit stays in the field, for Save to refuse. */
   rule?: TextRule;
-  height?: 'short' | 'tall';
+  /** How tall a field of several lines begins. It grows with its text, and the page scrolls. */
+  height?: 'short' | 'tall' | 'page';
+}
+
+/** The keyboard slides Save up under the finger, so a tap on a field counts as a first press. */
+function noteTouch(event: GestureResponderEvent): boolean {
+  const spot = spotOf(event);
+  if (spot) notePress(spot, null);
+  return false;
 }
 
 export function TextField({ label, value, onChange, rule, height, ...rest }: Props): ReactElement {
@@ -46,7 +62,7 @@ export function TextField({ label, value, onChange, rule, height, ...rest }: Pro
   }
 
   return (
-    <View style={styles.field}>
+    <View style={styles.field} onStartShouldSetResponderCapture={noteTouch}>
       <View style={styles.above}>
         <Text variant="note" tone="dim">
           {label}
@@ -60,10 +76,11 @@ export function TextField({ label, value, onChange, rule, height, ...rest }: Pro
         value={value}
         maxLength={CUT_AT}
         multiline={!!height}
+        scrollEnabled={!height}
         onChangeText={onChangeText}
         keyboardAppearance={scheme}
         placeholderTextColor={colours.dim}
-        style={[typeStyles.body, styles.input, height && styles[height]]}
+        style={[typeStyles.body, styles.input, height && [styles.growing, styles[height]]]}
       />
       <Problem text={turnedAway} />
     </View>
@@ -98,6 +115,11 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.card,
     outlineColor: colours.primary,
   },
-  short: { minHeight: 84, maxHeight: 180, textAlignVertical: 'top' },
-  tall: { minHeight: 180, maxHeight: 260, textAlignVertical: 'top' },
+  growing: {
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
+  },
+  short: { minHeight: 84 },
+  tall: { minHeight: 180 },
+  page: { minHeight: 400 },
 }));

@@ -1,28 +1,50 @@
-import type { ReactElement } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
+import { useReduceMotion } from '../hooks/useAccessibilitySetting';
+import { EasedPressable } from './press/EasedPressable';
+import type { EasedPressableProps } from './press/pressLook';
+import { isSlip, notePress, spotOf } from './press/tapRule';
+
+export interface TouchableProps extends Omit<EasedPressableProps, 'still' | 'onPressIn'> {
+  /** A counter: quick taps on it all count. */
+  repeatable?: boolean;
 }
 
-/** Anything that can be tapped: it shows a press, and shows when it is disabled. */
-export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
+type Handler = TouchableProps['onPress'];
+
+/** Anything that can be tapped. It keeps the rule on taps, and shows a press or being disabled. */
+export function Touchable(props: TouchableProps): ReactElement {
+  const { style, repeatable, onPress, onLongPress, ...rest } = props;
+  const still = useReduceMotion();
+  const label = rest['aria-label'];
+  /** The name that this control had when a finger landed on it, unless that was a slip. */
+  const landed = useRef<{ label?: string } | null>(null);
+
+  function onPressIn(event: GestureResponderEvent): void {
+    const spot = spotOf(event);
+    landed.current = spot && !isSlip(spot, landed) ? { label } : null;
+  }
+
+  function complete(event: GestureResponderEvent, handler: Handler): void {
+    const spot = spotOf(event);
+    const counts = !spot || (!!landed.current && (repeatable || landed.current.label === label));
+    landed.current = null;
+    if (spot) notePress(spot, repeatable && counts ? landed : null);
+    if (counts) handler?.(event);
+  }
+
   return (
-    <Pressable
+    <EasedPressable
       role="button"
       {...rest}
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      still={still}
+      style={[style, rest.disabled && styles.disabled]}
+      onPressIn={onPressIn}
+      onPress={(event) => complete(event, onPress)}
+      onLongPress={onLongPress && ((event) => complete(event, onLongPress))}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.7, transform: [{ scale: 0.99 }] },
-  disabled: { opacity: 0.45 },
-});
+const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });

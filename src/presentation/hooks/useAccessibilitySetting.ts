@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 const QUERIES = {
@@ -8,7 +8,7 @@ const QUERIES = {
     Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled(),
 };
 
-function useSetting(event: keyof typeof QUERIES): boolean {
+export function useAccessibilitySetting(event: keyof typeof QUERIES): boolean {
   const [on, setOn] = useState(false);
   useEffect(() => {
     void QUERIES[event]().then(setOn);
@@ -18,6 +18,9 @@ function useSetting(event: keyof typeof QUERIES): boolean {
   return on;
 }
 
-export const useReduceMotion = (): boolean => useSetting('reduceMotionChanged');
+/** Asked once for the whole app, so that a control or a sheet knows it when it is first drawn. */
+export const ReduceMotionContext = createContext(false);
 
-export const useScreenReader = (): boolean => useSetting('screenReaderChanged');
+export const useReduceMotion = (): boolean => useContext(ReduceMotionContext);
+
+export const useScreenReader = (): boolean => useAccessibilitySetting('screenReaderChanged');

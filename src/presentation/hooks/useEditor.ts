@@ -1,61 +1,82 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { draftKey, type DraftKind, type DraftSlot, type Forms } from '@/domain/draft';
+import { isUnderWay } from '@/application/actions/drafts';
+import type { State } from '@/application/state';
+import type { Day } from '@/domain/day';
+import type { DraftKind, DraftSlot, Forms } from '@/domain/draft';
 
+import type { EditorParams } from '../navigation/routes';
 import { useApp, useAppState } from './useApp';
-import { useRunner, type Runner } from './useTask';
 
-/** What FormPage needs of an editor. */
-export interface EditorStatus extends Pick<Runner, 'progress'> {
-  slot: DraftSlot;
-}
-
-export interface Editor<Form> extends EditorStatus {
+export interface DraftForm<Form> {
   form: Form;
   update(change: Partial<Form>): void;
-  /** Runs the work, and leaves the screen if it succeeds. */
-  finish(work: (form: Form) => Promise<void>, leave?: () => void): void;
+}
+
+export interface Editor<K extends DraftKind> extends DraftForm<Forms[K]> {
+  slot: DraftSlot<K>;
+  /** Given when a draft has been resumed. */
+  draftDay?: Day;
+  /** Runs the work that ends the editor. The screen moves on once that has succeeded. */
+  finish(work: (slot: DraftSlot<K>, form: Forms[K]) => Promise<void>): void;
 }
 
 /** A form that lives in a draft, so that it outlasts the lock screen and the app being killed. */
 export function useEditor<K extends DraftKind>(
-  slot: DraftSlot<K>,
+  kind: K,
+  { draftId: id, recordId, draftDay }: EditorParams,
   initial: Forms[K],
-): Editor<Forms[K]> {
+): Editor<K> {
   const { drafts, memory } = useApp();
-  const navigation = useNavigation();
-  const { progress, run } = useRunner();
-  const key = draftKey(slot);
-  // Saving erases the draft. This keeps its words on screen, and unchangeable, on the way out.
-  const submitted = useRef<Forms[K] | null>(null);
-  const changed = useAppState((state) => submitted.current ?? state.drafts[key]?.form);
-  const form = (changed as Forms[K] | undefined) ?? initial;
+  const slot = { id, kind, ...(recordId && { recordId }) };
+  const formIn = (state: State): Forms[K] | undefined =>
+    state.drafts[id]?.form as Forms[K] | undefined;
+  // Saving erases the draft. This keeps its words on screen on the way out.
+  const submitted = useRef<Forms[K] | undefined>(undefined);
+  const draft = useAppState(
+    (state) => formIn(state) ?? (isUnderWay(state.submissions[id]) ? submitted.current : undefined),
+  );
 
   return {
     slot,
-    form,
-    progress,
+    draftDay,
+    form: draft ?? initial,
 
     update(change) {
-      if (submitted.current) return;
-      const next = { ...initial, ...memory.getState().drafts[key]?.form, ...change };
+      const next = { ...initial, ...formIn(memory.getState()), ...change };
       drafts.write(slot, JSON.stringify(next) === JSON.stringify(initial) ? null : next);
-      if (progress.getState().problem) progress.setState({ problem: null });
     },
 
-    finish(work, leave = navigation.goBack) {
-      if (submitted.current) return;
-      void run(async () => {
-        submitted.current = form;
-        try {
-          await work(form);
-        } catch (error) {
-          submitted.current = null;
-          throw error;
-        }
-        if (navigation.isFocused()) leave();
+    finish(work) {
+      const changed = formIn(memory.getState());
+      void drafts.submit(id, () => {
+        submitted.current = changed;
+        return work(slot, changed ?? initial);
       });
     },
   };
+}
+
+/** Moves on when a Save is done, even one that finished behind the lock screen. */
+export function useMoveOn(draftId: string, moveOn?: () => void): void {
+  const { memory } = useApp();
+  const navigation = useNavigation();
+  const leave = useEffectEvent(() => (moveOn ?? navigation.goBack)());
+
+  useEffect(() => {
+    let left = false;
+    function check(): void {
+      if (left || memory.getState().submissions[draftId] !== 'done') return;
+      left = true;
+      leave();
+    }
+    // A navigator that is being put back after the lock takes no action until it has mounted.
+    const atMount = setTimeout(check);
+    const unsubscribe = memory.subscribe(check);
+    return () => {
+      clearTimeout(atMount);
+      unsubscribe();
+    };
+  }, [memory, draftId]);
 }

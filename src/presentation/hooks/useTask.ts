@@ -1,25 +1,24 @@
 import { useEffect, useRef, useState } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { failureMessage } from '@/application/failure';
 
 import { useApp } from './useApp';
 
-export interface Progress {
+interface Progress {
   busy: boolean;
   problem: string | null;
 }
 
-export interface Runner {
-  progress: StoreApi<Progress>;
-  /** Ignored while an earlier run is going, so that a double tap acts once. */
+export interface Task extends Progress {
+  /** Ignored while an earlier run is going. */
   run(work: () => Promise<unknown>): Promise<void>;
 }
 
-/** Does not redraw its caller. A small part of the screen can follow `progress` in its place. */
-export function useRunner(): Runner {
+/** Work that a screen waits for. Its failure shows in place, or as a notice if the screen has gone. */
+export function useTask(): Task {
   const { showNotice } = useApp();
-  const [progress] = useState(() => createStore<Progress>(() => ({ busy: false, problem: null })));
+  const [progress, setProgress] = useState<Progress>({ busy: false, problem: null });
+  const running = useRef(false);
   const onScreen = useRef(true);
 
   useEffect(() => {
@@ -30,23 +29,19 @@ export function useRunner(): Runner {
   }, []);
 
   async function run(work: () => Promise<unknown>): Promise<void> {
-    if (progress.getState().busy) return;
-    progress.setState({ busy: true, problem: null });
+    if (running.current) return;
+    running.current = true;
+    setProgress({ busy: true, problem: null });
+    let problem: string | null = null;
     try {
       await work();
-      progress.setState({ busy: false });
     } catch (error) {
-      const problem = failureMessage(error);
-      progress.setState({ busy: false, problem });
-      if (!onScreen.current) showNotice(problem);
+      problem = failureMessage(error);
     }
+    running.current = false;
+    setProgress({ busy: false, problem });
+    if (problem && !onScreen.current) showNotice(problem);
   }
 
-  return { progress, run };
-}
-
-/** Work that a screen waits for, whose failure it shows in place. */
-export function useTask(): Progress & Pick<Runner, 'run'> {
-  const { progress, run } = useRunner();
-  return { ...useStore(progress), run };
+  return { ...progress, run };
 }

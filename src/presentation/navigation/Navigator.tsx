@@ -8,17 +8,26 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { useApp, useAppState } from '../hooks/useApp';
 import { useTheme } from '../theme/useTheme';
+import { isNight } from './routes';
 import { Screens } from './Screens';
 
 /** Holds the navigation state, in memory only, while the lock screen is up. */
-export interface PlaceKeeper {
+export interface SavedNavigation {
   get(): NavigationState | undefined;
-  set(place: NavigationState | undefined): void;
+  set(state: NavigationState | undefined): void;
+}
+
+/** The params of Tabs name the tab that was last asked for, and would be obeyed again. */
+function withoutTabRequest(state: NavigationState): NavigationState {
+  const routes = state.routes.map((route) =>
+    route.name === 'Tabs' && route.state ? { ...route, params: undefined } : route,
+  );
+  return { ...state, routes };
 }
 
 const NO_TITLE = { enabled: false };
 
-export function Navigator({ place }: { place: PlaceKeeper }): ReactElement {
+export function Navigator({ saved }: { saved: SavedNavigation }): ReactElement {
   const { reveal, confession, reminders } = useApp();
   const { page } = useTheme().colours;
   const navigation = useNavigationContainerRef();
@@ -36,9 +45,9 @@ export function Navigator({ place }: { place: PlaceKeeper }): ReactElement {
   }, [ready, reminderTapped, reminders, navigation]);
 
   function onMove(state: NavigationState | undefined): void {
-    place.set(state);
+    saved.set(state && withoutTabRequest(state));
     reveal.mask();
-    confession.setModeOpen(!!state?.routes.some(({ name }) => name === 'ConfessionMode'));
+    confession.setInConfession(!!state?.routes.some(isNight));
   }
 
   return (
@@ -46,7 +55,7 @@ export function Navigator({ place }: { place: PlaceKeeper }): ReactElement {
       ref={navigation}
       theme={theme}
       documentTitle={NO_TITLE}
-      initialState={place.get()}
+      initialState={saved.get()}
       onStateChange={onMove}
       onReady={() => {
         setReady(true);

@@ -1,11 +1,13 @@
 import type { RouteProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
 import { memo, type ReactElement } from 'react';
 
 import { useReduceMotion } from '../hooks/useAccessibilitySetting';
 import { ActOfContritionScreen } from '../screens/confession/ActOfContritionScreen';
 import { AfterConfessionScreen } from '../screens/confession/AfterConfessionScreen';
+import { ClosingScreen } from '../screens/confession/ClosingScreen';
+import { NextTimeScreen } from '../screens/confession/NextTimeScreen';
+import { WhatHappensScreen } from '../screens/examination/WhatHappensScreen';
 import { ConfessionModeScreen } from '../screens/confession/ConfessionModeScreen';
 import { HelpScreen } from '../screens/examination/HelpScreen';
 import { SectionScreen } from '../screens/examination/SectionScreen';
@@ -22,25 +24,15 @@ import { HistoryScreen } from '../screens/settings/HistoryScreen';
 import { PrivacyPolicyScreen } from '../screens/settings/PrivacyPolicyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { UnlockScreen } from '../screens/settings/UnlockScreen';
-import { DARK } from '../theme/colours';
-import { ThemeContext } from '../theme/useTheme';
-import type { Routes } from './routes';
+import { NIGHT } from '../theme/colours';
+import { NightTheme } from './NightTheme';
+import { isNight, type Routes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-function isNight({ name, params }: RouteProp<Routes>): boolean {
-  return name === 'ConfessionMode' || !!(params && 'night' in params && params.night);
-}
-
 function themed(screen: { route: RouteProp<Routes>; children: ReactElement }): ReactElement {
-  if (!isNight(screen.route)) return screen.children;
-  return (
-    <ThemeContext value={DARK}>
-      <StatusBar style="light" />
-      {screen.children}
-    </ThemeContext>
-  );
+  return <NightTheme on={isNight(screen.route)}>{screen.children}</NightTheme>;
 }
 
 /**
@@ -56,7 +48,7 @@ export const Screens = memo(function Screens(): ReactElement {
         headerShown: false,
         gestureEnabled: route.name !== 'ConfessionMode',
         animation: still ? 'none' : route.name === 'ConfessionMode' ? 'fade' : 'default',
-        contentStyle: isNight(route) && { backgroundColor: DARK.colours.page },
+        contentStyle: isNight(route) && { backgroundColor: NIGHT.colours.page },
       })}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -66,6 +58,9 @@ export const Screens = memo(function Screens(): ReactElement {
       <Stack.Screen name="ConfessionMode" getComponent={() => ConfessionModeScreen} />
       <Stack.Screen name="ActOfContrition" getComponent={() => ActOfContritionScreen} />
       <Stack.Screen name="AfterConfession" getComponent={() => AfterConfessionScreen} />
+      <Stack.Screen name="NextTime" getComponent={() => NextTimeScreen} />
+      <Stack.Screen name="Closing" getComponent={() => ClosingScreen} />
+      <Stack.Screen name="WhatHappens" getComponent={() => WhatHappensScreen} />
       <Stack.Screen name="Help" getComponent={() => HelpScreen} />
       <Stack.Screen name="PenanceEditor" getComponent={() => PenanceEditorScreen} />
       <Stack.Screen name="PrayNow" getComponent={() => PrayNowScreen} />

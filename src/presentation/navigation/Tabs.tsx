@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { PrepareScreen } from '../screens/examination/PrepareScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ListScreen } from '../screens/list/ListScreen';
 import { PenanceScreen } from '../screens/penance/PenanceScreen';
-import { getListScreen } from './listScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
@@ -24,7 +24,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator tabBar={tabBar} screenLayout={scene} screenOptions={OPTIONS}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Prepare" getComponent={() => PrepareScreen} />
-      <Tab.Screen name="List" getComponent={getListScreen} />
+      <Tab.Screen name="List" getComponent={() => ListScreen} />
       <Tab.Screen name="Penance" getComponent={() => PenanceScreen} />
     </Tab.Navigator>
   );

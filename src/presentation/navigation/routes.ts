@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ConfessionOrigin } from '@/domain/confession';
 import type { Day } from '@/domain/day';
 
 export type TabRoutes = {
@@ -13,28 +14,44 @@ export type TabRoutes = {
 /** Opened from Confession Mode, so it stays dark. */
 type Night = { night?: boolean };
 
+export type EditorParams = Night & {
+  draftId: string;
+  recordId?: string;
+  /** Given when a draft is resumed: the day that it was left on. */
+  draftDay?: Day;
+};
+
+type ConfessionParams = EditorParams & { openedOn: Day; origin: ConfessionOrigin };
+
 /** Params hold ids and choices, which survive the lock screen. They never hold anyone's words. */
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Section: { id: string; openPrompt?: string };
-  ItemEditor: { recordId?: string; promptId?: string };
-  FinalReview: { step: number; removed: string[] };
+  ItemEditor: EditorParams & { promptId?: string };
+  FinalReview: { step: number; choices: Record<string, 'keep' | 'remove'> };
   ConfessionMode: undefined;
   ActOfContrition: Night;
-  AfterConfession: Night & { openedOn: Day };
+  AfterConfession: ConfessionParams;
+  NextTime: ConfessionParams;
+  Closing: Night & { day: Day };
+  WhatHappens: Night;
   Help: Night & { topic?: 'penance' };
-  PenanceEditor: { recordId?: string };
-  PrayNow: { id: string; finished?: boolean };
+  PenanceEditor: EditorParams & { givenOn?: Day; atReminder?: boolean };
+  PrayNow: Night & { id: string; begunOn: Day };
   Journal: undefined;
-  EntryEditor: { recordId?: string };
+  EntryEditor: EditorParams;
   Settings: undefined;
-  Estimate: undefined;
+  Estimate: EditorParams;
   History: undefined;
   Unlock: undefined;
   About: undefined;
   PrivacyPolicy: undefined;
   DeleteEverything: undefined;
 };
+
+export function isNight({ name, params }: { name: string; params?: object }): boolean {
+  return name === 'ConfessionMode' || !!(params as Night | undefined)?.night;
+}
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

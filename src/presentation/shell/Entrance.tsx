@@ -1,36 +1,56 @@
 import { memo, useState, type ReactElement } from 'react';
 
 import { SheetHost } from '../components/sheet/SheetHost';
+import { ReduceMotionContext, useAccessibilitySetting } from '../hooks/useAccessibilitySetting';
 import { useAppState } from '../hooks/useApp';
-import { Navigator, type PlaceKeeper } from '../navigation/Navigator';
+import { ScreenMemoryContext } from '../hooks/useScreenMemory';
+import { NightTheme } from '../navigation/NightTheme';
+import { Navigator, type SavedNavigation } from '../navigation/Navigator';
 import { LockScreen } from '../screens/entrance/LockScreen';
 import { StorageTroubleScreen } from '../screens/entrance/StorageTroubleScreen';
 import { WelcomeScreen } from '../screens/entrance/WelcomeScreen';
 
-function createPlaceKeeper(): PlaceKeeper {
-  let place: ReturnType<PlaceKeeper['get']>;
+function createSavedNavigation(): SavedNavigation {
+  let state: ReturnType<SavedNavigation['get']>;
   return {
-    get: () => place,
+    get: () => state,
     set(next) {
-      place = next;
+      state = next;
     },
   };
 }
 
 /** Decides what may be drawn at all. Behind the lock screen nothing is mounted. */
-export const Entrance = memo(function Entrance(): ReactElement | null {
+function Admitted(): ReactElement | null {
   const status = useAppState((state) => state.status);
   const locked = useAppState((state) => state.locked);
+  const lockedInConfession = useAppState((state) => state.locked && state.inConfession);
   const welcomed = useAppState((state) => state.settings.onboardingDone);
-  const [place] = useState(createPlaceKeeper);
+  const [saved] = useState(createSavedNavigation);
+  const [screenMemory] = useState(() => new Map<string, number>());
 
   if (status === 'opening') return null;
   if (status !== 'ready') return <StorageTroubleScreen fault={status} />;
-  if (locked) return <LockScreen />;
+  if (locked) {
+    return (
+      <NightTheme on={lockedInConfession}>
+        <LockScreen />
+      </NightTheme>
+    );
+  }
   if (!welcomed) return <WelcomeScreen />;
   return (
-    <SheetHost>
-      <Navigator place={place} />
-    </SheetHost>
+    <ScreenMemoryContext value={screenMemory}>
+      <SheetHost>
+        <Navigator saved={saved} />
+      </SheetHost>
+    </ScreenMemoryContext>
   );
+}
+
+const ADMITTED = <Admitted />;
+
+export const Entrance = memo(function Entrance(): ReactElement {
+  const still = useAccessibilitySetting('reduceMotionChanged');
+  return <ReduceMotionContext value={still}>{ADMITTED}</ReduceMotionContext>;
 });

@@ -2,17 +2,22 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import Toast from 'react-native-root-toast';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp, useAppState } from '../hooks/useApp';
 import { DARK } from '../theme/colours';
 import { corner, space } from '../theme/scales';
 import { typeStyles } from '../theme/typography';
 
+/** Clear of the tab bar's raised centre, and of the tallest foot. */
+const ABOVE_THE_FOOT = 148;
+
 const readingTime = (text: string): number => 1500 + 60 * text.length;
 
-/** Shows and announces the application's notice: at the top, clear of the keyboard and the thumb. */
+/** Shows and announces the application's notice, where it covers no title and no pinned control. */
 export function Toaster(): ReactElement {
-  const { memory } = useApp();
+  const { dismissNotice } = useApp();
+  const { bottom } = useSafeAreaInsets();
   const notice = useAppState((state) => (state.locked ? null : state.notice));
 
   useEffect(() => {
@@ -20,7 +25,7 @@ export function Toaster(): ReactElement {
     AccessibilityInfo.announceForAccessibility(notice.text);
     const toast = Toast.show(notice.text, {
       duration: 0,
-      position: space.m,
+      position: -(bottom + ABOVE_THE_FOOT),
       animation: false,
       shadow: false,
       opacity: 1,
@@ -29,12 +34,12 @@ export function Toaster(): ReactElement {
       textStyle: typeStyles.detail,
       containerStyle: styles.toast,
     });
-    const timer = setTimeout(() => memory.setState({ notice: null }), readingTime(notice.text));
+    const timer = setTimeout(dismissNotice, readingTime(notice.text));
     return () => {
       clearTimeout(timer);
       Toast.hide(toast);
     };
-  }, [notice, memory]);
+  }, [notice, dismissNotice, bottom]);
 
   return (
     <View id="toasts" style={[styles.layer, !notice && styles.unused]}>

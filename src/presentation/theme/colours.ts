@@ -20,6 +20,8 @@ export interface Colours {
 export interface Theme {
   scheme: 'light' | 'dark';
   colours: Colours;
+  /** Dark for the confessional, whatever the phone's setting. Screens opened from it stay so. */
+  night?: boolean;
 }
 
 export const LIGHT: Theme = {
@@ -59,3 +61,5 @@ export const DARK: Theme = {
     shadow: undefined,
   },
 };
+
+export const NIGHT: Theme = { ...DARK, night: true };

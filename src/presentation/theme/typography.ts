@@ -18,6 +18,9 @@ const FACES = {
   body: { family: 'Nunito-SemiBold', size: 17, line: 24 },
   detail: { family: 'Nunito-SemiBold', size: 15, line: 21 },
   note: { family: 'Nunito-SemiBold', size: 13, line: 18 },
+  // Confession Mode's foot, which must leave two thirds of a small screen to the list.
+  footMain: { family: 'Nunito-Bold', size: 19, line: 24, maxScale: 1.6 },
+  footMinor: { family: 'Nunito-Bold', size: 15, line: 20, maxScale: 1.4 },
   tab: { family: 'Nunito-Bold', size: 11, line: 14, maxScale: 1.15 },
 } satisfies Record<string, Face>;
 

@@ -3,8 +3,9 @@ import { useEffect, useRef, type ReactElement } from 'react';
 
 import type { Application } from '@/application/createApp';
 
-import { clockReading, dayInFull } from '../../format';
+import { clockReading } from '../../format';
 import { useApp } from '../../hooks/useApp';
+import { useDateWords } from '../../hooks/useDateWords';
 import { Button } from '../Button';
 import { nativeOptions } from './nativeOptions';
 import type { PickerProps } from './pickerProps';
@@ -24,10 +25,11 @@ function closeDialog(mode: PickerProps['mode'], { memory, attempt }: Application
 export function DialogPicker(props: PickerProps): ReactElement {
   const { label, mode, value, onChange } = props;
   const app = useApp();
+  const dates = useDateWords();
   const { clock, showNotice } = app;
   const dialogIsOpen = useRef(false);
   const is24Hour = clock.uses24Hours();
-  const shown = mode === 'date' ? dayInFull(value) : clockReading(value, is24Hour);
+  const shown = mode === 'date' ? dates.inFull(value) : clockReading(value, is24Hour);
 
   useEffect(
     () => () => {

@@ -14,7 +14,7 @@ export function Picker(props: PickerProps): ReactElement {
     padding: `0 ${space.m}px`,
     border: 0,
     borderRadius: corner.input,
-    font: 'min(1rem, 26px) Nunito_700Bold',
+    font: 'min(1rem, 26px) Nunito-Bold',
     color: colours.primary,
     backgroundColor: colours.tint,
     colorScheme: scheme,

@@ -1,34 +1,25 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReduceMotion } from '../../hooks/useAccessibilitySetting';
 import { useBackKey } from '../../hooks/useBackKey';
 import { corner, MOTION_MS, size, space } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 import { Button } from '../Button';
-import { layout } from '../layout';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { moveFocusTo } from './focus';
 import type { Question } from './useAsk';
 
 function useRise(): Animated.Value {
-  const [offset] = useState(() => new Animated.Value(0));
+  const still = useReduceMotion();
+  const [offset] = useState(() => new Animated.Value(still ? 0 : space.xxl));
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) => {
-      if (still) return;
-      offset.setValue(space.xxl);
-      const useNativeDriver = Platform.OS !== 'web';
-      Animated.timing(offset, { toValue: 0, duration: MOTION_MS, useNativeDriver }).start();
-    });
-  }, [offset]);
+    if (still) return offset.setValue(0);
+    const [easing, useNativeDriver] = [Easing.out(Easing.cubic), Platform.OS !== 'web'];
+    Animated.timing(offset, { toValue: 0, duration: MOTION_MS, easing, useNativeDriver }).start();
+  }, [offset, still]);
   return offset;
 }
 
@@ -43,8 +34,6 @@ export function Sheet({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const translateY = useRise();
-  // This keeps a confirmation's Delete from landing under the thumb that chose Delete in a menu.
-  const sideBySide = options.length === 1;
 
   const dismiss = useCallback(() => {
     onClose();
@@ -54,7 +43,7 @@ export function Sheet({
 
   return (
     <View style={styles.overlay}>
-      <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={dismiss} />
+      <Touchable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
       <Animated.View
         role="dialog"
         aria-modal
@@ -72,20 +61,20 @@ export function Sheet({
               {message}
             </Text>
           )}
-          <View style={sideBySide ? [layout.wrap, styles.cancelFirst] : styles.stacked}>
+          <View style={styles.stacked}>
             {options.map(({ label, kind = 'text', onChosen }) => (
               <Button
                 key={label}
                 label={label}
                 kind={kind}
-                style={[layout.grow, kind !== 'filled' && styles.outlined]}
+                style={kind !== 'filled' && styles.outlined}
                 onPress={() => {
                   onClose();
                   onChosen();
                 }}
               />
             ))}
-            <Button label={cancel} kind="tinted" style={layout.grow} onPress={dismiss} />
+            <Button label={cancel} kind="tinted" onPress={dismiss} />
           </View>
         </ScrollView>
       </Animated.View>
@@ -94,8 +83,12 @@ export function Sheet({
 }
 
 const useStyles = themedStyles((colours) => ({
-  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', overflow: 'hidden' },
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colours.scrim },
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: colours.scrim,
+  },
   sheet: {
     width: '100%',
     maxWidth: size.column,
@@ -115,6 +108,5 @@ const useStyles = themedStyles((colours) => ({
   },
   content: { padding: space.l, gap: space.m },
   stacked: { gap: space.s },
-  cancelFirst: { flexDirection: 'row-reverse' },
   outlined: { borderWidth: 1, borderColor: colours.line },
 }));

@@ -52,8 +52,7 @@ export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
 }
 
 /** Every deletion of a record is confirmed in the same words. */
-export function useConfirmDelete(): (what: string) => Promise<boolean> {
+export function useConfirmDelete(): (title: string) => Promise<boolean> {
   const confirm = useConfirm();
-  return (what) =>
-    confirm({ title: `Delete this ${what}?`, message: 'This cannot be undone.', action: 'Delete' });
+  return (title) => confirm({ title, message: 'This cannot be undone.', action: 'Delete' });
 }

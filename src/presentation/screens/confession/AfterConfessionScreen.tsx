@@ -1,50 +1,68 @@
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { selectToday } from '@/application/selectors';
-import { confessionForm } from '@/domain/confession';
+import { selectLastConfession, selectToday } from '@/application/selectors';
 import { isDay } from '@/domain/day';
-import { writtenBy } from '@/domain/list';
-import { isLeftBlank } from '@/domain/penanceForm';
 import { countWithNoun } from '@/domain/wording';
 
-import { FormPage } from '../../components/FormPage';
-import { Caption } from '../../components/Group';
+import { FormPage } from '../../components/form/FormPage';
 import { layout } from '../../components/layout';
 import { Footnote } from '../../components/Notice';
 import { Picker } from '../../components/picker/Picker';
+import { useAsk } from '../../components/sheet/useAsk';
+import { Text } from '../../components/Text';
 import { useApp, useAppState } from '../../hooks/useApp';
-import { useEditor } from '../../hooks/useEditor';
+import { useDateWords } from '../../hooks/useDateWords';
 import type { ScreenProps } from '../../navigation/routes';
+import { useOpen } from '../../navigation/useOpen';
+import { space } from '../../theme/scales';
 import { PenanceFields } from '../penance/PenanceFields';
 import { CleanupChoice } from './CleanupChoice';
+import { useConfessionEditor } from './useConfessionEditor';
 
-export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): ReactElement {
-  const { route, navigation } = props;
-  const { confession } = useApp();
-  const editor = useEditor({ kind: 'confession' }, confessionForm(route.params.openedOn));
+export function AfterConfessionScreen({ route }: ScreenProps<'AfterConfession'>): ReactElement {
+  const { confession, memory } = useApp();
+  const ask = useAsk();
+  const open = useOpen();
+  const dates = useDateWords();
+  const { editor, rows } = useConfessionEditor(route.params);
   const { day, cleanup } = editor.form;
   const today = useAppState(selectToday);
-  const items = useAppState((state) => state.active);
-  const covered = useMemo(() => (isDay(day) ? writtenBy(items, day).length : 0), [items, day]);
+  const covered = rows.filter(({ stays }) => !stays).length;
 
-  function save(): void {
-    const screen = isLeftBlank(editor.form) ? 'Home' : 'Penance';
-    editor.finish(confession.record, () => navigation.popTo('Tabs', { screen }));
+  function record(corrects: boolean): void {
+    const resumed = !!editor.draftDay;
+    editor.finish((slot, form) => confession.record(slot, form, { resumed, corrects }));
   }
 
-  const verb = cleanup === 'delete' ? 'deletes' : 'keeps';
+  function save(): void {
+    const last = selectLastConfession(memory.getState());
+    if (!last || !isDay(day) || day >= last) return record(false);
+    ask({
+      title: 'Does this correct the date?',
+      message: `Your last confession is recorded as ${dates.inFull(last)}, which is later than ${dates.inFull(day)}.`,
+      options: [
+        { label: 'Yes, correct it', onChosen: () => record(true) },
+        { label: 'No, this was an earlier one', onChosen: () => record(false) },
+      ],
+    });
+  }
+
+  const items = countWithNoun(covered, 'item');
+  const consequence =
+    cleanup === 'delete' ? `Saving deletes ${items}.` : `Saving keeps ${items} as confessed.`;
   return (
     <FormPage
       title="After Confession"
       editor={editor}
       onSave={save}
-      consequence={
-        covered > 0 && <Footnote>{`Saving ${verb} ${countWithNoun(covered, 'item')}.`}</Footnote>
+      onSaved={() =>
+        open.screen('Closing', { day: memory.getState().lastRecordedDay ?? day }, 'instead')
       }
+      consequence={covered > 0 && <Footnote>{consequence}</Footnote>}
     >
-      <Caption>Date of your confession</Caption>
-      <View style={layout.wrap}>
+      <View style={[layout.wrap, styles.date]}>
+        <Text>Date of confession</Text>
         <Picker
           label="Date"
           mode="date"
@@ -53,13 +71,17 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
           onChange={(picked) => editor.update({ day: picked })}
         />
       </View>
-      <PenanceFields editor={editor} caption="Your penance (optional)" />
       <CleanupChoice
+        rows={rows}
         cleanup={cleanup}
-        covered={covered}
-        later={isDay(day) ? items.length - covered : 0}
         onChange={(chosen) => editor.update({ cleanup: chosen })}
+        onChooseSome={() => open.screen('NextTime', route.params)}
       />
+      <PenanceFields editor={editor} caption="Your penance (optional)" />
     </FormPage>
   );
 }
+
+const styles = StyleSheet.create({
+  date: { justifyContent: 'space-between', paddingLeft: space.xs },
+});

@@ -1,34 +1,60 @@
 import type { ReactElement } from 'react';
 
 import { selectRetention } from '@/application/selectors';
+import type { CleanupRow, ReasonToStay } from '@/domain/cleanup';
 import type { Cleanup } from '@/domain/confession';
 import { RETENTIONS, retentionWhenKeeping } from '@/domain/retention';
-import { countWithNoun } from '@/domain/wording';
+import { countWithNoun, numeral } from '@/domain/wording';
 
 import { Group } from '../../components/Group';
-import { Footnote } from '../../components/Notice';
-import { ChoiceRow } from '../../components/Row';
+import { ChoiceRow, Row } from '../../components/Row';
 import { useAppState } from '../../hooks/useApp';
 
-interface Props {
-  cleanup: Cleanup;
-  /** How many items were written by the confirmed day, and how many after it. */
-  covered: number;
-  later: number;
-  onChange(cleanup: Cleanup): void;
+const WHY: Record<ReasonToStay, [one: string, many: (count: string) => string]> = {
+  chosen: ['1 item stays, as you chose.', (count) => `${count} items stay, as you chose.`],
+  changedAfterTheDay: [
+    '1 item stays, as it was written or changed after that day.',
+    (count) => `${count} items stay, as they were written or changed after that day.`,
+  ],
+  changedSinceTheDraft: [
+    '1 item stays, as it was written or changed since this draft was begun.',
+    (count) => `${count} items stay, as they were written or changed since this draft was begun.`,
+  ],
+};
+
+function whySomeStay(rows: CleanupRow[]): string {
+  return Object.entries(WHY)
+    .flatMap(([reason, [one, many]]) => {
+      const count = rows.filter(({ stays }) => stays === reason).length;
+      return count === 0 ? [] : [count === 1 ? one : many(numeral(count))];
+    })
+    .join(' ');
 }
 
-export function CleanupChoice({ cleanup, covered, later, onChange }: Props): ReactElement | null {
+interface Props {
+  rows: CleanupRow[];
+  cleanup: Cleanup;
+  onChange(cleanup: Cleanup): void;
+  onChooseSome(): void;
+}
+
+export function CleanupChoice(props: Props): ReactElement | null {
+  const { rows, cleanup, onChange, onChooseSome } = props;
   const inForce = useAppState(selectRetention);
   const keeping = retentionWhenKeeping(inForce);
-  const note =
-    later > 0
-      ? `${countWithNoun(later, 'item')} written after that day will stay on your list.`
-      : null;
+  if (rows.length === 0) return null;
 
-  if (covered === 0) return note ? <Footnote>{note}</Footnote> : null;
+  const caption = `Your list (${countWithNoun(rows.length, 'item')})`;
+  const some = (
+    <Row
+      label="Keep some for next time"
+      detail={whySomeStay(rows) || undefined}
+      onPress={onChooseSome}
+    />
+  );
+  if (rows.every(({ stays }) => stays)) return <Group caption={caption}>{some}</Group>;
   return (
-    <Group radio caption={`Your list (${countWithNoun(covered, 'item')})`} note={note}>
+    <Group radio caption={caption} lastRow={some}>
       <ChoiceRow
         label="Delete list now"
         chosen={cleanup === 'delete'}

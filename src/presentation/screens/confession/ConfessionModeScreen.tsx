@@ -1,55 +1,31 @@
-import { memo, useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { selectSinceLast } from '@/application/selectors';
-import { OPENING_WORDS } from '@/content/prayers';
-import { dayOf } from '@/domain/day';
-import type { ActiveItem } from '@/domain/list';
-import { sinceLastSentence } from '@/domain/sinceLast';
+import { selectListRows } from '@/application/selectors';
 
 import { Frame } from '../../components/Frame';
+import { layout } from '../../components/layout';
 import { RowList } from '../../components/RowList';
-import { MaskedRow } from '../../components/MaskedRow';
-import { Notice } from '../../components/Notice';
+import { useScroller } from '../../components/scroll/useScroller';
 import { useAsk } from '../../components/sheet/useAsk';
-import { Text } from '../../components/Text';
-import { useScreenReader } from '../../hooks/useAccessibilitySetting';
-import { useApp, useAppState } from '../../hooks/useApp';
+import { useAppState } from '../../hooks/useApp';
 import { useAwake } from '../../hooks/useAwake';
 import type { ScreenProps } from '../../navigation/routes';
-import { space } from '../../theme/scales';
+import { useOpen } from '../../navigation/useOpen';
+import { HoldHint } from './HoldHint';
 import { ModeControls } from './ModeControls';
-
-const HEADPHONES = 'An item that you reveal is read aloud. You may want to use headphones.';
-
-const Opening = memo(function Opening(): ReactElement {
-  const since = useAppState((state) => sinceLastSentence(selectSinceLast(state)));
-  const readsAloud = useScreenReader();
-  return (
-    <View style={styles.opening}>
-      {readsAloud && <Notice announced icon="headset-outline" text={HEADPHONES} />}
-      <Text variant="heading" level={1}>
-        {OPENING_WORDS}
-      </Text>
-      <Text variant="large" tone="primary">
-        {since}
-      </Text>
-    </View>
-  );
-});
-
-function NoItems(): ReactElement {
-  return <Text tone="dim">Your list is empty. Speak in your own words; the priest will help.</Text>;
-}
-
-function renderItem({ item, index }: ListRenderItemInfo<ActiveItem>): ReactElement {
-  return <MaskedRow large place="mode" id={item.id} name={`Item ${index + 1}`} />;
-}
+import { ModeEnding, ModeOpening, NoItems } from './ModeWords';
+import { useStepping } from './useStepping';
 
 export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode'>): ReactElement {
-  const { clock, confession } = useApp();
   const ask = useAsk();
-  const items = useAppState((state) => state.active);
+  const open = useOpen();
+  const rows = useAppState(selectListRows);
+  const scroller = useScroller('footer');
+  const { listRef, renderItem, next } = useStepping();
+  /** Counts the short taps on Done, each of which shows the hint afresh. */
+  const [hint, setHint] = useState(0);
+  const hideHint = useCallback(() => setHint(0), []);
   useAwake();
 
   // Android's Back arrives as GO_BACK. The mode's own ways out pop or replace it.
@@ -61,13 +37,9 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
     [navigation],
   );
 
-  function record(): void {
-    const today = dayOf(clock.now());
-    confession.redateDraft(today);
-    navigation.replace('AfterConfession', { openedOn: today, night: true });
-  }
-
   function leave(): void {
+    const record = (): void => open.editor('confession', { origin: 'mode' }, 'instead');
+    hideHint();
     ask({
       title: 'Did you make your confession?',
       options: [
@@ -78,19 +50,24 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
     });
   }
 
+  const controls = (
+    <ModeControls onNext={next} onLeave={leave} onShortTap={() => setHint(hint + 1)} />
+  );
   return (
-    <Frame footer={<ModeControls onLeave={leave} />}>
-      <RowList
-        initialNumToRender={7}
-        data={items}
-        renderItem={renderItem}
-        ListHeaderComponent={Opening}
-        ListEmptyComponent={NoItems}
-      />
+    <Frame footer={controls}>
+      <View style={layout.fill}>
+        <RowList
+          ref={listRef}
+          scroller={scroller}
+          initialNumToRender={7}
+          data={rows}
+          renderItem={renderItem}
+          ListHeaderComponent={ModeOpening}
+          ListEmptyComponent={NoItems}
+          ListFooterComponent={ModeEnding}
+        />
+        {hint > 0 && <HoldHint key={hint} onLeave={leave} onTimeUp={hideHint} />}
+      </View>
     </Frame>
   );
 }
-
-const styles = StyleSheet.create({
-  opening: { paddingTop: space.xl, paddingBottom: space.l, gap: space.s },
-});

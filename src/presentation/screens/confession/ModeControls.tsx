@@ -1,53 +1,82 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { selectListRows, selectModeIndex } from '@/application/selectors';
+import type { State } from '@/application/state';
 
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { AnxiousLink } from '../examination/AnxiousLink';
+import { spotOf } from '../../components/press/tapRule';
+import { useAppState } from '../../hooks/useApp';
+import { useOpen } from '../../navigation/useOpen';
+import { size, space } from '../../theme/scales';
+import { useTheme } from '../../theme/useTheme';
+import { LEAVE } from './HoldHint';
 
 const HOLD_MS = 600;
-const LEAVE = 'Leave Confession Mode';
 const ACTIONS = [{ name: 'leave', label: LEAVE }];
+const CONTRITION = 'Act of Contrition';
 
-/** All at the foot, under the thumb. The hint opens above them, so that none of them moves. */
-export function ModeControls({ onLeave }: { onLeave(): void }): ReactElement {
-  const { navigate } = useNavigation();
-  const [hinted, setHinted] = useState(false);
+function selectNextLabel(state: State): string {
+  const rows = selectListRows(state);
+  if (selectModeIndex(state) + 1 < rows.length) return 'Next item';
+  return state.modeProgress.closed || rows.length === 0 ? CONTRITION : 'Closing words';
+}
 
-  function leave(): void {
-    setHinted(false);
-    onLeave();
-  }
+interface Props {
+  onNext(): void;
+  onLeave(): void;
+  onShortTap(): void;
+}
+
+/** The large button never moves: it leads through the list to the closing words and the prayer. */
+export function ModeControls({ onNext, onLeave, onShortTap }: Props): ReactElement {
+  const open = useOpen();
+  const { colours } = useTheme();
+  const nextLabel = useAppState(selectNextLabel);
+  const pray = (): void => open.screen('ActOfContrition', {});
 
   return (
     <>
-      {hinted && (
-        <Notice announced icon="hand-left-outline" text="Press and hold">
-          <Button label={LEAVE} kind="text" onPress={leave} />
-        </Notice>
-      )}
-      <View style={layout.wrap}>
-        <Button
-          label="Act of Contrition"
-          kind="tinted"
-          style={layout.grow}
-          onPress={() => navigate('ActOfContrition', { night: true })}
-        />
+      <View style={styles.minorRow}>
+        {nextLabel !== CONTRITION && (
+          <Button
+            label={CONTRITION}
+            kind="tinted"
+            variant="footMinor"
+            style={[styles.minor, layout.grow]}
+            onPress={pray}
+          />
+        )}
         <Button
           label="Done"
           kind="tinted"
-          style={layout.grow}
+          variant="footMinor"
+          style={[styles.minor, styles.done]}
           accessibilityHint="Press and hold to leave"
           accessibilityActions={ACTIONS}
-          onAccessibilityAction={leave}
+          onAccessibilityAction={onLeave}
           delayLongPress={HOLD_MS}
-          onLongPress={leave}
-          onPress={() => setHinted(true)}
+          onLongPress={onLeave}
+          // A key or a switch cannot be brushed by accident, and may not be able to hold.
+          onPress={(event) => (spotOf(event) ? onShortTap() : onLeave())}
         />
       </View>
-      <AnxiousLink night />
+      <Button
+        label={nextLabel}
+        kind="tinted"
+        variant="footMain"
+        style={[styles.main, { borderColor: colours.primary }]}
+        onPress={nextLabel === CONTRITION ? pray : onNext}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  minorRow: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.s },
+  minor: { minHeight: size.target, paddingHorizontal: space.s, paddingVertical: space.xs },
+  done: { width: '30%' },
+  // Outlined and not filled, since a bright button of this size would light up a confessional.
+  main: { minHeight: size.tabBar, borderWidth: 2, paddingHorizontal: space.s },
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DISCLAIMER, PRIVACY } from '@/content/notes';
+import { DISCLAIMER, LOCK, PRIVACY } from '@/content/notes';
 
 import { Button } from '../../components/Button';
 import { NoteCard } from '../../components/Card';
@@ -25,6 +25,7 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <NoteCard {...PRIVACY} />
+      <NoteCard {...LOCK} />
       <NoteCard {...DISCLAIMER} />
     </Page>
   );

@@ -1,11 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { useOpen } from '../../navigation/useOpen';
 
-export function AnxiousLink({ night }: { night?: boolean }): ReactElement {
-  const { navigate } = useNavigation();
+export function AnxiousLink({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+  const open = useOpen();
   return (
-    <Button label="Feeling anxious?" kind="text" onPress={() => navigate('Help', { night })} />
+    <Button
+      label="Feeling anxious?"
+      kind="text"
+      style={style}
+      onPress={() => open.screen('Help', {})}
+    />
   );
 }

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { SECTIONS, type Section } from '@/content/examination';
 
+import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
+import { layout } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { useGate } from '../../hooks/useGate';
@@ -26,6 +29,7 @@ const NOT_THE_WHOLE =
   'The two free sections are not a whole examination. Any sound examination of conscience can cover the rest, and your list takes anything you write.';
 
 export function PrepareScreen(): ReactElement {
+  const { navigate } = useNavigation();
   const { paywalled } = useGate();
   return (
     <Page
@@ -33,12 +37,20 @@ export function PrepareScreen(): ReactElement {
       title="Examination"
       intro="Ask God for light, then read slowly. Not every question will apply to you."
     >
+      <View style={layout.wrap}>
+        <Button
+          label="What happens"
+          kind="tinted"
+          style={layout.grow}
+          onPress={() => navigate('WhatHappens', {})}
+        />
+        <AnxiousLink style={layout.grow} />
+      </View>
       <Group note={paywalled ? NOT_THE_WHOLE : null}>
         {SECTIONS.map((section) => (
           <SectionRow key={section.id} section={section} />
         ))}
       </Group>
-      <AnxiousLink />
     </Page>
   );
 }

@@ -1,54 +1,94 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SECTIONS } from '@/content/examination';
+import { SECTIONS, type Prompt, type Section } from '@/content/examination';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, LinkCard, NoteCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Page } from '../../components/Page';
+import { InView } from '../../components/scroll/InView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useGate } from '../../hooks/useGate';
 import type { ScreenProps } from '../../navigation/routes';
+import { useOpen } from '../../navigation/useOpen';
 import { space } from '../../theme/scales';
 import { AnxiousLink } from './AnxiousLink';
 
+function PromptCard(props: { prompt: Prompt; isOpen: boolean; onToggle(): void }): ReactElement {
+  const { prompt, isOpen, onToggle } = props;
+  const open = useOpen();
+  return (
+    <InView active={isOpen}>
+      <Card>
+        <Touchable
+          aria-label={prompt.text}
+          aria-expanded={isOpen}
+          style={[layout.row, styles.toTheEdges]}
+          onPress={onToggle}
+        >
+          <Text style={layout.fill}>{prompt.text}</Text>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="dim" size={18} />
+        </Touchable>
+        {isOpen && (
+          <>
+            <Text tone="dim">{prompt.reflection}</Text>
+            <Button
+              label="Add to my list"
+              kind="tinted"
+              icon="add"
+              onPress={() => open.editor('item', { promptId: prompt.id })}
+            />
+          </>
+        )}
+      </Card>
+    </InView>
+  );
+}
+
+function NextSection({ section }: { section: Section }): ReactElement {
+  const open = useOpen();
+  const gate = useGate(section);
+  return (
+    <LinkCard
+      icon="compass-outline"
+      title="Next section"
+      detail={section.title}
+      paywalled={gate.paywalled}
+      onPress={gate.guard(() => open.screen('Section', { id: section.id }, 'instead'))}
+    />
+  );
+}
+
 export function SectionScreen({ route, navigation }: ScreenProps<'Section'>): ReactElement {
-  const section = SECTIONS.find(({ id }) => id === route.params.id);
+  const { id, openPrompt } = route.params;
+  const section = SECTIONS.find((candidate) => candidate.id === id);
+  const next = section && SECTIONS[section.order + 1];
   const { paywalled } = useGate(section);
   const prompts = section && !paywalled ? section.prompts : [];
 
   return (
     <Page back title={section?.title ?? 'Examination'} intro="Tap a question to reflect on it.">
-      {prompts.map(({ id, text, reflection }) => {
-        const open = id === route.params.openPrompt;
-        return (
-          <Card key={id}>
-            <Touchable
-              aria-label={text}
-              aria-expanded={open}
-              style={[layout.row, styles.toTheEdges]}
-              onPress={() => navigation.setParams({ openPrompt: open ? undefined : id })}
-            >
-              <Text style={layout.fill}>{text}</Text>
-              <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="dim" size={18} />
-            </Touchable>
-            {open && (
-              <>
-                <Text tone="dim">{reflection}</Text>
-                <Button
-                  label="Add to my list"
-                  kind="tinted"
-                  icon="add"
-                  onPress={() => navigation.navigate('ItemEditor', { promptId: id })}
-                />
-              </>
-            )}
-          </Card>
-        );
-      })}
+      {prompts.map((prompt) => (
+        <PromptCard
+          key={prompt.id}
+          prompt={prompt}
+          isOpen={prompt.id === openPrompt}
+          onToggle={() =>
+            navigation.setParams({ openPrompt: prompt.id === openPrompt ? undefined : prompt.id })
+          }
+        />
+      ))}
+      {next ? (
+        <NextSection section={next} />
+      ) : (
+        <NoteCard
+          title="That is enough"
+          body="You have looked honestly, and need not go through it again. Leave the rest to God’s mercy."
+        />
+      )}
       <AnxiousLink />
     </Page>
   );

@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
-import { selectToday } from '@/application/selectors';
-import { instantOf } from '@/domain/day';
+import { selectListRows, selectToday } from '@/application/selectors';
 import { isOpen } from '@/domain/penance';
 import { countWithNoun } from '@/domain/wording';
 
 import { Button, IconButton } from '../../components/Button';
 import { LinkCard } from '../../components/Card';
+import { DamagedDraftNotice } from '../../components/form/DraftNotices';
 import { Page } from '../../components/Page';
 import { useAppState } from '../../hooks/useApp';
+import { useDateWords } from '../../hooks/useDateWords';
 import { useGate } from '../../hooks/useGate';
 import type { TabRoutes } from '../../navigation/routes';
+import { useOpen } from '../../navigation/useOpen';
 import { SinceLastHero } from './SinceLastHero';
 
 function ListLink({ onPress }: { onPress(): void }): ReactElement {
-  const items = useAppState((state) => state.active.length);
+  const items = useAppState((state) => selectListRows(state).length);
   const detail = items === 0 ? 'No items' : countWithNoun(items, 'item');
   return <LinkCard icon="list-outline" title="My List" detail={detail} onPress={onPress} />;
 }
@@ -28,25 +29,29 @@ function PenanceLink({ onPress }: { onPress(): void }): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { navigate } = useNavigation();
+  const open = useOpen();
+  const dates = useDateWords();
   const gate = useGate();
   const today = useAppState(selectToday);
+  const hasDamagedDraft = useAppState((state) => state.hasDamagedDraft);
   const toTab = (screen: keyof TabRoutes) => () => navigate('Tabs', { screen });
 
   return (
     <Page
       overTabs
-      caption={format(instantOf(today), 'EEEE, MMMM d')}
+      caption={dates.withWeekday(today)}
       title="Peace be with you"
       action={
         <IconButton label="Settings" icon="settings-outline" onPress={() => navigate('Settings')} />
       }
     >
       <SinceLastHero />
-      <Button label="Add to my list" icon="add" onPress={() => navigate('ItemEditor', {})} />
+      {hasDamagedDraft && <DamagedDraftNotice />}
+      <Button label="Add to my list" icon="add" onPress={() => open.editor('item', {})} />
       <Button
         label="I went to confession"
         kind="tinted"
-        onPress={() => navigate('AfterConfession', { openedOn: today })}
+        onPress={() => open.editor('confession', { origin: 'home' })}
       />
       <LinkCard
         icon="compass-outline"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -12,6 +11,7 @@ import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppState } from '../../hooks/useApp';
+import { useOpen } from '../../navigation/useOpen';
 import { size, space } from '../../theme/scales';
 
 function Figure({ days }: { days: number }): ReactElement {
@@ -27,7 +27,7 @@ function Figure({ days }: { days: number }): ReactElement {
 }
 
 export function SinceLastHero(): ReactElement {
-  const { navigate } = useNavigation();
+  const open = useOpen();
   const since = useAppState(useShallow(selectSinceLast));
 
   return (
@@ -42,13 +42,18 @@ export function SinceLastHero(): ReactElement {
           aria-label="Not set"
           accessibilityHint="Sets the time since your last confession"
           style={[layout.row, styles.notSet]}
-          onPress={() => navigate('Estimate')}
+          onPress={() => open.editor('estimate', {})}
         >
           <Text variant="title" tone="dim">
             Not set
           </Text>
           <Icon name="create-outline" />
         </Touchable>
+      )}
+      {!since && (
+        <Text variant="note" tone="dim">
+          A rough guess is enough.
+        </Text>
       )}
     </View>
   );

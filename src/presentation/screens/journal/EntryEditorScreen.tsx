@@ -3,30 +3,32 @@ import type { ReactElement } from 'react';
 import { ENTRY_BODY, ENTRY_TITLE, type EntryForm } from '@/domain/journal';
 
 import { Button } from '../../components/Button';
-import { FormPage } from '../../components/FormPage';
+import { FormPage } from '../../components/form/FormPage';
 import { useConfirmDelete } from '../../components/sheet/useAsk';
 import { TextField } from '../../components/TextField';
-import { WithStored } from '../../components/WithStored';
+import { WithStored } from '../../components/form/WithStored';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
-import type { ScreenProps } from '../../navigation/routes';
+import type { EditorParams, ScreenProps } from '../../navigation/routes';
 
-function EntryEditor(props: { recordId?: string; initial: EntryForm }): ReactElement {
-  const { recordId, initial } = props;
-  const { journal } = useApp();
+function DeleteEntry({ onConfirmed }: { onConfirmed(): void }): ReactElement {
   const confirm = useConfirmDelete();
-  const slot = { kind: 'entry', recordId } as const;
-  const editor = useEditor(slot, initial);
-
-  async function remove(id: string): Promise<void> {
-    if (await confirm('entry')) editor.finish(() => journal.remove(id));
+  async function onPress(): Promise<void> {
+    if (await confirm('Delete this entry?')) onConfirmed();
   }
+  return <Button label="Delete entry" kind="danger" onPress={onPress} />;
+}
+
+function EntryEditor(props: { params: EditorParams; initial: EntryForm }): ReactElement {
+  const { recordId } = props.params;
+  const { journal } = useApp();
+  const editor = useEditor('entry', props.params, props.initial);
 
   return (
     <FormPage
       title={recordId ? 'Edit entry' : 'New entry'}
       editor={editor}
-      onSave={() => editor.finish((form) => journal.save(slot, form))}
+      onSave={() => editor.finish(journal.save)}
     >
       <TextField
         label="Title (optional)"
@@ -36,23 +38,32 @@ function EntryEditor(props: { recordId?: string; initial: EntryForm }): ReactEle
       />
       <TextField
         label="Entry"
-        height="tall"
+        height="page"
         rule={ENTRY_BODY}
         value={editor.form.body}
         onChange={(body) => editor.update({ body })}
       />
-      {recordId && <Button label="Delete entry" kind="danger" onPress={() => remove(recordId)} />}
+      {recordId && (
+        <DeleteEntry onConfirmed={() => editor.finish(() => journal.remove(recordId))} />
+      )}
     </FormPage>
   );
 }
 
-export function EntryEditorScreen({ route }: ScreenProps<'EntryEditor'>): ReactElement {
-  const { journal } = useApp();
-  const { recordId } = route.params;
-  if (!recordId) return <EntryEditor initial={{ title: '', body: '' }} />;
+export function EntryEditorScreen({ route, navigation }: ScreenProps<'EntryEditor'>): ReactElement {
+  const { journal, attempt } = useApp();
+  const { params } = route;
+  const { recordId } = params;
+  if (!recordId) return <EntryEditor params={params} initial={{ title: '', body: '' }} />;
+  const remove = (): void => void attempt(journal.remove(recordId).then(navigation.goBack));
   return (
-    <WithStored title="Edit entry" id={recordId} read={journal.read}>
-      {(stored) => <EntryEditor recordId={recordId} initial={stored} />}
+    <WithStored
+      title="Edit entry"
+      id={recordId}
+      read={journal.read}
+      ifUnreadable={<DeleteEntry onConfirmed={remove} />}
+    >
+      {(stored) => <EntryEditor params={params} initial={stored} />}
     </WithStored>
   );
 }

@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 
-import { dayOf } from '@/domain/day';
 import type { EntryStub } from '@/domain/journal';
 
 import { IconButton } from '../../components/Button';
 import { CollectionHeader } from '../../components/CollectionHeader';
 import { MaskedRow } from '../../components/MaskedRow';
 import { PagedScreen } from '../../components/PagedScreen';
-import { dayInFull } from '../../format';
 import { useApp, useAppState } from '../../hooks/useApp';
+import { useDateWords } from '../../hooks/useDateWords';
+import { useOpen } from '../../navigation/useOpen';
 
 const EMPTY = {
   icon: 'book-outline',
@@ -19,33 +18,24 @@ const EMPTY = {
 } as const;
 
 const Header = memo(function Header(): ReactElement {
-  const { navigate } = useNavigation();
   const empty = useAppState((state) => state.journal?.rows.length === 0);
   return (
-    <CollectionHeader
-      title="Journal"
-      kind="entry"
-      addLabel="New entry"
-      openEditor={(place) => navigate('EntryEditor', place)}
-      empty={empty && EMPTY}
-    />
+    <CollectionHeader title="Journal" kind="entry" addLabel="New entry" empty={empty && EMPTY} />
   );
 });
 
-const EntryRow = memo(function EntryRow({ id, createdAt }: EntryStub): ReactElement {
-  const { navigate } = useNavigation();
-  const day = dayInFull(dayOf(createdAt));
-  const open = (
+const EntryRow = memo(function EntryRow({ id, writtenOn }: EntryStub): ReactElement {
+  const open = useOpen();
+  const day = useDateWords().inFull(writtenOn);
+  const edit = (
     <IconButton
       bare
       label={`Open the entry of ${day}`}
       icon="create-outline"
-      onPress={() => navigate('EntryEditor', { recordId: id })}
+      onPress={() => open.editor('entry', { recordId: id })}
     />
   );
-  return (
-    <MaskedRow place="journal" kind="entry" id={id} name="Entry" caption={day} trailing={open} />
-  );
+  return <MaskedRow screen="journal" id={id} name="Entry" caption={day} trailing={edit} />;
 });
 
 const renderItem = ({ item }: ListRenderItemInfo<EntryStub>): ReactElement => (

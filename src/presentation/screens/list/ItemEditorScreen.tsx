@@ -1,32 +1,40 @@
 import type { ReactElement } from 'react';
 
+import { SECTIONS } from '@/content/examination';
 import type { DraftSlot } from '@/domain/draft';
 import { ITEM_TEXT, type ItemForm } from '@/domain/list';
 
-import { FormPage } from '../../components/FormPage';
+import { FormPage } from '../../components/form/FormPage';
+import { WithStored } from '../../components/form/WithStored';
+import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
-import { WithStored } from '../../components/WithStored';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
-import type { ScreenProps } from '../../navigation/routes';
+import type { EditorParams, ScreenProps } from '../../navigation/routes';
 
-function ItemEditor(props: { slot: DraftSlot<'item'>; initial: ItemForm }): ReactElement {
-  const { slot, initial } = props;
+function questionOf(promptId: string | null): string | undefined {
+  return SECTIONS.flatMap(({ prompts }) => prompts).find(({ id }) => id === promptId)?.text;
+}
+
+function ItemEditor(props: { params: EditorParams; initial: ItemForm }): ReactElement {
+  const { recordId, night } = props.params;
   const { list, showNotice } = useApp();
-  const editor = useEditor(slot, initial);
+  const editor = useEditor('item', props.params, props.initial);
+  const question = !recordId && editor.form.promptId && questionOf(editor.form.promptId);
 
-  async function save(form: ItemForm): Promise<void> {
+  async function save(slot: DraftSlot<'item'>, form: ItemForm): Promise<void> {
     await list.save(slot, form);
-    if (!slot.recordId) showNotice('Added to your list');
+    if (!recordId && !night) showNotice('Added to your list.');
   }
 
   return (
     <FormPage
-      title={slot.recordId ? 'Edit item' : 'New item'}
+      title={recordId ? 'Edit item' : 'New item'}
       intro="A few words are enough. They stay hidden until you tap them."
       editor={editor}
       onSave={() => editor.finish(save)}
     >
+      {question && <Notice icon="compass-outline" text={question} />}
       <TextField
         autoFocus
         label="In your own words"
@@ -39,15 +47,13 @@ function ItemEditor(props: { slot: DraftSlot<'item'>; initial: ItemForm }): Reac
   );
 }
 
-export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactElement {
+export function ItemEditorScreen({ route: { params } }: ScreenProps<'ItemEditor'>): ReactElement {
   const { list } = useApp();
-  const { recordId, promptId } = route.params;
-  const slot = { kind: 'item', recordId, promptId } as const;
-  if (!recordId)
-    return <ItemEditor slot={slot} initial={{ text: '', promptId: promptId ?? null }} />;
+  const { recordId, promptId = null } = params;
+  if (!recordId) return <ItemEditor params={params} initial={{ text: '', promptId }} />;
   return (
     <WithStored title="Edit item" id={recordId} read={list.read}>
-      {(stored) => <ItemEditor slot={slot} initial={stored} />}
+      {(stored) => <ItemEditor params={params} initial={stored} />}
     </WithStored>
   );
 }

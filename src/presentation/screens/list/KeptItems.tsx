@@ -5,41 +5,43 @@ import { selectRetention, selectToday } from '@/application/selectors';
 import type { KeptItem } from '@/domain/list';
 import { expiryDay } from '@/domain/retention';
 
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Caption } from '../../components/Group';
 import { MaskedRow } from '../../components/MaskedRow';
-import { onDay } from '../../format';
 import { useAppState } from '../../hooks/useApp';
+import { useDateWords } from '../../hooks/useDateWords';
+import { useScreenMemory } from '../../hooks/useScreenMemory';
 import { space } from '../../theme/scales';
-import { useItemMenu } from './useItemMenu';
+import { ItemMenuButton } from './ItemRow';
 
 const AT_A_TIME = 10;
 
-function KeptRow({ item, name }: { item: KeptItem; name: string }): ReactElement {
-  const menu = useItemMenu(item.id, name);
+function useFate(item: KeptItem): string {
+  const dates = useDateWords();
   const today = useAppState(selectToday);
   const goes = expiryDay(item, useAppState(selectRetention));
+  if (!goes) return 'Kept until you delete it';
+  if (goes < today) return 'Will be deleted when you next open the app';
+  return `Will be deleted ${dates.onDay(goes, today)}`;
+}
+
+function KeptRow({ item, name }: { item: KeptItem; name: string }): ReactElement {
+  const menu = <ItemMenuButton id={item.id} name={name} />;
   return (
-    <MaskedRow
-      place="list"
-      id={item.id}
-      name={name}
-      caption={goes ? `Will be deleted ${onDay(goes, today)}` : 'Kept until you delete it'}
-      trailing={
-        <IconButton
-          bare
-          label={`Actions for ${name}`}
-          icon="ellipsis-horizontal"
-          onPress={menu.open}
-        />
-      }
-    />
+    <MaskedRow screen="list" id={item.id} name={name} caption={useFate(item)} trailing={menu} />
   );
 }
 
 export const KeptItems = memo(function KeptItems(): ReactElement | null {
   const kept = useAppState((state) => state.kept);
-  const [shown, setShown] = useState(AT_A_TIME);
+  const remembered = useScreenMemory('keptShown');
+  const [shown, setShown] = useState(remembered.get() ?? AT_A_TIME);
+
+  function showMore(): void {
+    remembered.set(shown + AT_A_TIME);
+    setShown(shown + AT_A_TIME);
+  }
+
   if (kept.length === 0) return null;
   return (
     <View style={styles.group}>
@@ -47,9 +49,7 @@ export const KeptItems = memo(function KeptItems(): ReactElement | null {
       {kept.slice(0, shown).map((item, index) => (
         <KeptRow key={item.id} item={item} name={`Confessed item ${index + 1}`} />
       ))}
-      {kept.length > shown && (
-        <Button label="Show more" kind="text" onPress={() => setShown(shown + AT_A_TIME)} />
-      )}
+      {kept.length > shown && <Button label="Show more" kind="text" onPress={showMore} />}
     </View>
   );
 });

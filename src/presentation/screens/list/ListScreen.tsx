@@ -2,44 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { selectRetention } from '@/application/selectors';
-import { RETENTIONS } from '@/domain/retention';
-import { countWithNoun } from '@/domain/wording';
+import { selectListRows } from '@/application/selectors';
 
 import { Button } from '../../components/Button';
 import { CollectionHeader } from '../../components/CollectionHeader';
 import { Frame } from '../../components/Frame';
 import { layout } from '../../components/layout';
-import { useConfirm } from '../../components/sheet/useAsk';
-import { useApp, useAppState } from '../../hooks/useApp';
+import { useAppState } from '../../hooks/useApp';
 import { useGate } from '../../hooks/useGate';
-import { ActiveItems } from './ActiveItems';
+import { useOpen } from '../../navigation/useOpen';
+import { ItemList } from './ItemList';
 import { KeptItems } from './KeptItems';
 
 function WholeListActions(): ReactElement {
-  const { list, memory, attempt } = useApp();
-  const { navigate } = useNavigation();
-  const confirm = useConfirm();
+  const open = useOpen();
   const gate = useGate();
-
-  async function markAll(): Promise<void> {
-    const state = memory.getState();
-    const items = countWithNoun(state.active.length, 'item');
-    const { days } = RETENTIONS[selectRetention(state)];
-    const period = days === Infinity ? 'until you delete them' : `for ${days} days, then deleted`;
-    const confirmed = await confirm({
-      title: 'Mark all confessed?',
-      ...(days === 0
-        ? { message: `This deletes ${items} at once, for good.`, action: `Delete ${items}` }
-        : {
-            message: `${items} will be kept ${period}.`,
-            action: 'Mark confessed',
-            kind: 'filled',
-          }),
-    });
-    if (confirmed) await attempt(list.markAllConfessed());
-  }
-
   return (
     <View style={layout.wrap}>
       <Button
@@ -48,9 +25,14 @@ function WholeListActions(): ReactElement {
         icon={gate.paywalled ? 'lock-closed' : undefined}
         kind="tinted"
         style={layout.grow}
-        onPress={gate.guard(() => navigate('FinalReview', { step: 0, removed: [] }))}
+        onPress={gate.guard(() => open.screen('FinalReview', { step: 0, choices: {} }))}
       />
-      <Button label="Mark all confessed" kind="tinted" style={layout.grow} onPress={markAll} />
+      <Button
+        label="Mark all confessed"
+        kind="tinted"
+        style={layout.grow}
+        onPress={() => open.editor('confession', { origin: 'markAll' })}
+      />
     </View>
   );
 }
@@ -63,15 +45,9 @@ const EMPTY = {
 
 const Header = memo(function Header(): ReactElement {
   const { navigate } = useNavigation();
-  const empty = useAppState((state) => state.active.length === 0);
+  const empty = useAppState((state) => selectListRows(state).length === 0);
   return (
-    <CollectionHeader
-      title="My List"
-      kind="item"
-      addLabel="Add"
-      openEditor={(place) => navigate('ItemEditor', place)}
-      empty={empty && EMPTY}
-    >
+    <CollectionHeader title="My List" kind="item" addLabel="Add" empty={empty && EMPTY}>
       {empty ? (
         <Button
           label="Prepare"
@@ -88,7 +64,7 @@ const Header = memo(function Header(): ReactElement {
 export function ListScreen(): ReactElement {
   return (
     <Frame>
-      <ActiveItems header={Header} footer={KeptItems} />
+      <ItemList rows={useAppState(selectListRows)} header={Header} footer={KeptItems} />
     </Frame>
   );
 }

@@ -1,28 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useAsk, useConfirmDelete, type Option } from '../../components/sheet/useAsk';
 import { useApp } from '../../hooks/useApp';
+import { useOpen } from '../../navigation/useOpen';
 
 interface ItemMenu {
   open(): void;
   confirmDelete(): Promise<void>;
 }
 
-/** `index` is the item's place among the active ones. A kept item has none, and cannot move. */
-export function useItemMenu(id: string, name: string, index?: number): ItemMenu {
+/** For an active item, a kept one or an unfinished one, whichever the id is by then. */
+export function useItemMenu(id: string, name: string): ItemMenu {
   const { list, memory, attempt, showNotice } = useApp();
-  const { navigate } = useNavigation();
+  const open = useOpen();
   const ask = useAsk();
   const confirm = useConfirmDelete();
 
   async function confirmDelete(): Promise<void> {
-    if (await confirm('item')) await attempt(list.remove(id));
+    if (await confirm('Delete this item?')) await attempt(list.remove(id));
   }
 
-  function move(label: string, by: number): Option[] {
-    if (index === undefined || !memory.getState().active[index + by]) return [];
-    const done = (): void => showNotice(`Moved to place ${index + by + 1}`);
-    return [{ label, onChosen: () => attempt(list.move(id, index + by).then(done)) }];
+  function choices(): Option[] {
+    const { active, drafts } = memory.getState();
+    const unfinished = drafts[id];
+    if (unfinished) return [{ label: 'Open the draft', onChosen: () => open.draft(unfinished) }];
+
+    const edit = { label: 'Edit', onChosen: () => open.editor('item', { recordId: id }) };
+    const index = active.findIndex((item) => item.id === id);
+    if (index < 0) {
+      return [edit, { label: 'Put back on my list', onChosen: () => attempt(list.putBack(id)) }];
+    }
+    function move(label: string, to: number): Option[] {
+      const done = (): void => showNotice(`It is now item ${to + 1}.`);
+      return active[to] ? [{ label, onChosen: () => attempt(list.move(id, to).then(done)) }] : [];
+    }
+    return [edit, ...move('Move up', index - 1), ...move('Move down', index + 1)];
   }
 
   return {
@@ -30,12 +40,7 @@ export function useItemMenu(id: string, name: string, index?: number): ItemMenu 
     open: () =>
       ask({
         title: name,
-        options: [
-          { label: 'Edit', onChosen: () => navigate('ItemEditor', { recordId: id }) },
-          ...move('Move up', -1),
-          ...move('Move down', 1),
-          { label: 'Delete', kind: 'danger', onChosen: confirmDelete },
-        ],
+        options: [...choices(), { label: 'Delete', kind: 'danger', onChosen: confirmDelete }],
       }),
   };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { DAILY_RANGE } from '@/domain/penanceForm';
 
@@ -13,20 +13,34 @@ import { space } from '../../theme/scales';
 const COMMON_LENGTHS = [3, 7, 9, 30];
 
 export function DaysField(props: { days: number; onChange(days: number): void }): ReactElement {
-  const { days, onChange } = props;
+  const { days } = props;
+
+  // iOS has no live regions, so the number is announced.
+  function onChange(next: number): void {
+    props.onChange(next);
+    AccessibilityInfo.announceForAccessibility(`For ${next} days`);
+  }
+
   return (
     <View style={styles.field}>
       <View style={layout.row}>
         <IconButton
+          repeatable
           label="Fewer days"
           icon="remove"
           disabled={days <= DAILY_RANGE.min}
           onPress={() => onChange(days - 1)}
         />
-        <Text aria-live="polite" variant="label" centred style={layout.fill}>
+        <Text
+          aria-live={Platform.OS === 'web' ? 'polite' : undefined}
+          variant="label"
+          centred
+          style={layout.fill}
+        >
           {`For ${days} days`}
         </Text>
         <IconButton
+          repeatable
           label="More days"
           icon="add"
           disabled={days >= DAILY_RANGE.max}

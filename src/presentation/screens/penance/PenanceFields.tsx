@@ -2,29 +2,30 @@ import type { ReactElement } from 'react';
 
 import { isDaily, type Penance } from '@/domain/penance';
 import { PENANCE_TEXT, type PenanceForm } from '@/domain/penanceForm';
-import { PRAYER_CHOICES } from '@/domain/prayers';
 
 import { Group } from '../../components/Group';
 import { SwitchRow } from '../../components/Row';
 import { TextField } from '../../components/TextField';
-import type { Editor } from '../../hooks/useEditor';
+import type { DraftForm } from '../../hooks/useEditor';
 import { useGate } from '../../hooks/useGate';
 import { DaysField } from './DaysField';
-import { PrayerCounter } from './PrayerCounter';
+import { PrayerChoices } from './PrayerChoices';
 import { ReminderFields } from './ReminderFields';
 
 const USUAL_DAYS = 7;
 
 interface Props {
-  editor: Editor<PenanceForm>;
+  editor: DraftForm<PenanceForm>;
   caption: string;
   stored?: Penance;
   /** Shows a free user the padlocked reminder. Nothing is for sale on After Confession. */
   offersUnlock?: boolean;
+  atReminder?: boolean;
 }
 
 /** The one penance editor, shared by After Confession, adding and editing. */
-export function PenanceFields({ editor, caption, stored, offersUnlock }: Props): ReactElement {
+export function PenanceFields(props: Props): ReactElement {
+  const { editor, caption, stored, offersUnlock, atReminder } = props;
   const { form, update } = editor;
   const { paywalled } = useGate();
   const daily = isDaily(form);
@@ -32,16 +33,11 @@ export function PenanceFields({ editor, caption, stored, offersUnlock }: Props):
 
   return (
     <>
-      <Group caption={caption}>
-        {PRAYER_CHOICES.map((choice) => (
-          <PrayerCounter
-            key={choice}
-            choice={choice}
-            count={form.prayers[choice]}
-            onChange={(count) => update({ prayers: { ...form.prayers, [choice]: count } })}
-          />
-        ))}
-      </Group>
+      <PrayerChoices
+        caption={caption}
+        counts={form.prayers}
+        onChange={(prayers) => update({ prayers })}
+      />
       <TextField
         label="In your own words"
         height="short"
@@ -57,7 +53,7 @@ export function PenanceFields({ editor, caption, stored, offersUnlock }: Props):
         />
         {daily && <DaysField days={form.days} onChange={(days) => update({ days })} />}
         {(offersUnlock || !paywalled || form.remind) && (
-          <ReminderFields editor={editor} stored={stored} />
+          <ReminderFields editor={editor} stored={stored} atReminder={atReminder} />
         )}
       </Group>
     </>

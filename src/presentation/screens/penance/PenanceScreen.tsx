@@ -1,16 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
-import { selectToday } from '@/application/selectors';
-import type { Penance } from '@/domain/penance';
+import { selectPenanceDay } from '@/application/selectors';
+import { awaitsMark, type Penance } from '@/domain/penance';
 
 import { Button } from '../../components/Button';
 import { CollectionHeader } from '../../components/CollectionHeader';
-import { DraftNotice } from '../../components/DraftNotice';
+import { DraftNotices } from '../../components/form/DraftNotices';
 import { Frame } from '../../components/Frame';
-import { RowList } from '../../components/RowList';
-import { useAppState } from '../../hooks/useApp';
+import { RowList, type RowListHandle } from '../../components/RowList';
+import { useScroller } from '../../components/scroll/useScroller';
+import { useApp, useAppState } from '../../hooks/useApp';
 import { space } from '../../theme/scales';
 import { PenanceCard } from './PenanceCard';
 
@@ -21,29 +22,24 @@ const EMPTY = {
 } as const;
 
 const Header = memo(function Header(): ReactElement {
-  const { navigate } = useNavigation();
   const empty = useAppState((state) => state.penances.length === 0);
-  const today = useAppState(selectToday);
   return (
     <CollectionHeader
       title="Penance"
       kind="penance"
       addLabel="Add penance"
-      openEditor={(place) => navigate('PenanceEditor', place)}
-      notice={
-        <DraftNotice
-          kind="confession"
-          text="You have unsaved notes from After Confession."
-          onOpen={() => navigate('AfterConfession', { openedOn: today })}
-        />
-      }
+      notice={<DraftNotices kind="confession" />}
       empty={empty && EMPTY}
     />
   );
 });
 
-const Footer = memo(function Footer(): ReactElement {
+const Footer = memo(function Footer(): ReactElement | null {
   const { navigate } = useNavigation();
+  const justFinished = useAppState((state) =>
+    state.penances.some((penance) => !awaitsMark(penance, selectPenanceDay(state))),
+  );
+  if (justFinished) return null;
   return (
     <Button
       label="I forgot my penance"
@@ -62,18 +58,37 @@ function renderItem({ item }: ListRenderItemInfo<Penance>): ReactElement {
   );
 }
 
+/** Apart from the screen, so that a change of tab does not redraw the list. */
+function ScrollToJustSaved({ list }: { list: RefObject<RowListHandle | null> }): null {
+  const { penance: actions } = useApp();
+  const focused = useIsFocused();
+  const index = useAppState(({ penances, justSavedPenanceId }) =>
+    penances.findIndex(({ id }) => id === justSavedPenanceId),
+  );
+  useEffect(() => {
+    if (!focused || index < 0) return;
+    list.current?.scrollToRow(index);
+    actions.clearJustSaved();
+  }, [focused, index, list, actions]);
+  return null;
+}
+
 export function PenanceScreen(): ReactElement {
+  const scroller = useScroller('tabs');
+  const list = useRef<RowListHandle>(null);
   const penances = useAppState((state) => state.penances);
   return (
     <Frame>
       <RowList
-        overTabs
+        ref={list}
+        scroller={scroller}
         initialNumToRender={3}
         data={penances}
         renderItem={renderItem}
         ListHeaderComponent={Header}
         ListFooterComponent={Footer}
       />
+      <ScrollToJustSaved list={list} />
     </Frame>
   );
 }

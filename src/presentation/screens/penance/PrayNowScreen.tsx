@@ -1,41 +1,54 @@
-import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 
-import { PRAYER_TEXTS } from '@/content/prayers';
-import { NO_PRAYERS, PRAYER_NAMES, prayerSequence } from '@/domain/prayers';
+import { PRAYERS } from '@/content/penancePrayers';
+import { prayerIndexOn } from '@/domain/penance';
+import { dayBeingPrayed } from '@/domain/penanceDay';
+import { nameWithCount, prayerSteps } from '@/domain/prayers';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Frame, useScrollProps } from '../../components/Frame';
+import { Frame } from '../../components/Frame';
 import { layout } from '../../components/layout';
 import { Problem } from '../../components/Notice';
 import { Title } from '../../components/Page';
+import { useScroller } from '../../components/scroll/useScroller';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useAwake } from '../../hooks/useAwake';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/routes';
+import { Beads } from './Beads';
+
+const THE_END = 'That was the last prayer';
 
 export function PrayNowScreen({ route, navigation }: ScreenProps<'PrayNow'>): ReactElement {
-  const { penance: actions } = useApp();
+  const { penance: actions, device, attempt } = useApp();
   const task = useTask();
-  const { id } = route.params;
+  const scroller = useScroller('footer');
+  const { id, begunOn } = route.params;
   const penance = useAppState((state) => state.penances.find((candidate) => candidate.id === id));
-  const sequence = prayerSequence(penance?.prayers ?? NO_PRAYERS);
-  // Marking resets the place, which must not show while the screen slides away.
-  const place = route.params.finished ? sequence.length : (penance?.place ?? 0);
-  const prayer = sequence[place];
-  const count = `${place + 1} of ${sequence.length}`;
-  const { contentContainerStyle, style } = useScrollProps();
+  const day = useAppState((state) => dayBeingPrayed(begunOn, state.now));
+  const steps = useMemo(() => prayerSteps(PRAYERS, penance?.prayers ?? {}), [penance?.prayers]);
+  // The next prayer does not wait for its place to be written, so a full disk stops nobody praying.
+  const [reached, setReached] = useState<{ day: string; index: number } | null>(null);
+  const index = reached?.day === day ? reached.index : penance ? prayerIndexOn(penance, day) : 0;
+  const step = steps[index];
+  const title = step && nameWithCount(step.name, step.bead, step.beads);
   useAwake();
-  useAnnouncement(prayer ? `${PRAYER_NAMES[prayer]}, ${count}` : 'That was the last prayer');
+  useAnnouncement(title ?? THE_END);
 
-  const stepTo = (next: number) => () => task.run(() => actions.keepPlace(id, next));
+  const goTo = (next: number) => () => {
+    setReached({ day, index: next });
+    scroller.scrollTo(0);
+    device.lightHaptic();
+    void attempt(actions.goToPrayer(id, next, day));
+  };
 
   async function markDone(): Promise<void> {
-    await actions.mark(id);
-    navigation.setParams({ finished: true });
+    await actions.mark(id, day);
     navigation.goBack();
   }
 
@@ -46,11 +59,11 @@ export function PrayNowScreen({ route, navigation }: ScreenProps<'PrayNow'>): Re
         <Button
           label="Previous"
           kind="tinted"
-          disabled={place === 0}
+          disabled={index === 0}
           style={layout.grow}
-          onPress={stepTo(place - 1)}
+          onPress={goTo(index - 1)}
         />
-        {prayer && <Button label="Next" style={layout.grow} onPress={stepTo(place + 1)} />}
+        <Button label="Next" disabled={!step} style={layout.grow} onPress={goTo(index + 1)} />
       </View>
     </>
   );
@@ -58,28 +71,38 @@ export function PrayNowScreen({ route, navigation }: ScreenProps<'PrayNow'>): Re
   return (
     <Frame back footer={footer}>
       <ScrollView
-        key={place}
-        style={style}
-        contentContainerStyle={[contentContainerStyle, layout.grow]}
+        {...scroller.props}
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        contentContainerStyle={[scroller.props.contentContainerStyle, layout.grow]}
       >
-        {prayer ? (
-          <Pressable
+        {step && title ? (
+          <Touchable
+            role={undefined}
             accessible={false}
+            tabIndex={-1}
             style={[layout.grow, layout.stack]}
-            onPress={stepTo(place + 1)}
+            onPress={goTo(index + 1)}
           >
-            <Title title={PRAYER_NAMES[prayer]} intro={count} />
-            <Text variant="large">{PRAYER_TEXTS[prayer]}</Text>
-          </Pressable>
+            <Title title={title} caption={step.within} />
+            {step.beads > 1 && <Beads bead={step.bead} beads={step.beads} />}
+            <Text variant="large">{step.text}</Text>
+          </Touchable>
         ) : (
           <>
             <Title title="Amen" />
             <EmptyState
               icon="leaf-outline"
-              headline="That was the last prayer"
+              headline={THE_END}
               text={penance?.text ? `You also noted: ${penance.text}` : 'Go in peace.'}
             >
-              <Button label="Mark done" onPress={() => task.run(markDone)} />
+              {!!penance?.text && (
+                <Button label="Prayers done, keep the rest" onPress={navigation.goBack} />
+              )}
+              <Button
+                label="Mark done"
+                kind={penance?.text ? 'tinted' : 'filled'}
+                onPress={() => task.run(markDone)}
+              />
             </EmptyState>
           </>
         )}

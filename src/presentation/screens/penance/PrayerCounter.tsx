@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { MAX_PRAYER_COUNT, PRAYER_NAMES, type PrayerChoice } from '@/domain/prayers';
+import { MAX_PRAYER_COUNT } from '@/domain/prayers';
 
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -12,15 +12,13 @@ import { useApp } from '../../hooks/useApp';
 import { space } from '../../theme/scales';
 
 interface Props {
-  choice: PrayerChoice;
+  name: string;
   count: number;
   onChange(count: number): void;
 }
 
-/** "One fewer" appears at the far left, away from the plus that a thumb is tapping. */
-export function PrayerCounter({ choice, count, onChange }: Props): ReactElement {
+export function PrayerCounter({ name, count, onChange }: Props): ReactElement {
   const { showNotice } = useApp();
-  const name = PRAYER_NAMES[choice];
 
   function change(next: number): void {
     if (next > MAX_PRAYER_COUNT) {
@@ -45,6 +43,7 @@ export function PrayerCounter({ choice, count, onChange }: Props): ReactElement 
     <View style={styles.counter}>
       <IconButton
         bare
+        repeatable
         label={`One fewer ${name}`}
         icon="remove-circle-outline"
         disabled={count === 0}
@@ -52,6 +51,7 @@ export function PrayerCounter({ choice, count, onChange }: Props): ReactElement 
       />
       <View style={[layout.fill, styles.adder]}>
         <Row
+          repeatable
           label={name}
           aria-label={count > 0 ? `${name}, ${count}` : name}
           accessibilityHint="Adds one"

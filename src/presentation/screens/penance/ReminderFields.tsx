@@ -1,87 +1,90 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { selectToday } from '@/application/selectors';
-import { isDay } from '@/domain/day';
 import { isDaily, type Penance } from '@/domain/penance';
 import type { PenanceForm } from '@/domain/penanceForm';
-import { reminderMoment } from '@/domain/reminderPlan';
-import { inOneHour, momentOn, reminderPresets } from '@/domain/reminderTime';
+import { momentInForm, turnReminderOn, withClockTime } from '@/domain/reminderForm';
+import { DAILY_PRESETS, momentOn, reminderPresets } from '@/domain/reminderTime';
 
 import { Chips } from '../../components/Chips';
 import { layout } from '../../components/layout';
 import { Footnote, Problem } from '../../components/Notice';
 import { Picker } from '../../components/picker/Picker';
 import { SwitchRow } from '../../components/Row';
+import { InView } from '../../components/scroll/InView';
 import { useApp, useAppState } from '../../hooks/useApp';
-import type { Editor } from '../../hooks/useEditor';
+import type { DraftForm } from '../../hooks/useEditor';
 import { useGate } from '../../hooks/useGate';
 import { useTask } from '../../hooks/useTask';
 import { space } from '../../theme/scales';
 import { NotificationsOff } from './NotificationsOff';
-import { reminderInWords } from './reminderInWords';
+import { useReminderWords } from './useReminderWords';
 
 interface Props {
-  editor: Editor<PenanceForm>;
+  editor: DraftForm<PenanceForm>;
   stored?: Penance;
+  /** The editor was opened to choose another time. */
+  atReminder?: boolean;
 }
 
 function TimeFields({ editor: { form, update }, stored }: Props): ReactElement {
-  const { reminders, clock } = useApp();
+  const { reminders } = useApp();
+  const inWords = useReminderWords();
   const now = useAppState((state) => state.now);
   const today = useAppState(selectToday);
-  const moment = form.newTime ?? (stored && reminderMoment(stored, now)) ?? inOneHour(now);
-  const dayHasPassed = isDay(moment.day) && moment.day < today;
+  const daily = isDaily(form);
+  const moment = momentInForm(form, stored, now);
+  const setTime = (time: string): void => update({ newTime: withClockTime(moment, time, now) });
+
+  const chips = daily
+    ? DAILY_PRESETS.map(({ label, time }) => ({
+        label,
+        chosen: time === moment.time,
+        onPress: () => setTime(time),
+      }))
+    : reminderPresets(now).map((preset) => ({
+        label: preset.label,
+        chosen: preset.moment.at === moment.at,
+        onPress: () => update({ newTime: preset.moment }),
+      }));
 
   return (
     <>
-      <Chips
-        label="When to remind"
-        chips={reminderPresets(now).map((preset) => ({
-          label: preset.label,
-          chosen: preset.moment.at === moment.at,
-          onPress: () => update({ newTime: preset.moment }),
-        }))}
-      />
+      <Chips label="When to remind" chips={chips} />
       <View style={layout.wrap}>
-        <Picker
-          label="Reminder day"
-          mode="date"
-          value={moment.day}
-          earliest={today}
-          onChange={(day) => update({ newTime: momentOn(day, moment.time) })}
-        />
-        <Picker
-          label="Reminder time"
-          mode="time"
-          value={moment.time}
-          onChange={(time) =>
-            update({ newTime: momentOn(dayHasPassed ? today : moment.day, time) })
-          }
-        />
+        {!daily && (
+          <Picker
+            label="Reminder day"
+            mode="date"
+            value={moment.day}
+            earliest={today}
+            onChange={(day) => update({ newTime: momentOn(day, moment.time) })}
+          />
+        )}
+        <Picker label="Reminder time" mode="time" value={moment.time} onChange={setTime} />
       </View>
       {moment.at > now && (
-        <Footnote>
-          {`${reminderInWords(moment, isDaily(form), today, clock.uses24Hours())}. It never shows your penance.`}
-        </Footnote>
+        <Footnote>{`${inWords(moment, daily)}. It never shows your penance.`}</Footnote>
       )}
       {reminders.caveat && <Footnote>{reminders.caveat}</Footnote>}
     </>
   );
 }
 
-export function ReminderFields({ editor, stored }: Props): ReactElement {
+export function ReminderFields({ editor, stored, atReminder }: Props): ReactElement {
   const { reminders, clock } = useApp();
   const gate = useGate();
   const asking = useTask();
   const permitted = useAppState((state) => state.permission === 'granted');
+  // An editor that merely opens with its reminder on stays at its top.
+  const [isWanted, setWanted] = useState(!!atReminder);
   const on = editor.form.remind;
 
-  function toggle(): void {
-    if (on) return editor.update({ remind: false, newTime: null });
-    const now = clock.now();
-    const stillAhead = !!stored && (reminderMoment(stored, now)?.at ?? now) > now;
-    editor.update({ remind: true, newTime: stillAhead ? null : inOneHour(now) });
+  function turnOn(): void {
+    Keyboard.dismiss();
+    setWanted(true);
+    editor.update(turnReminderOn(stored, clock.now()));
     void asking.run(reminders.requestPermission);
   }
 
@@ -91,10 +94,10 @@ export function ReminderFields({ editor, stored }: Props): ReactElement {
         label="Remind me"
         on={on}
         paywalled={gate.paywalled && !on}
-        onPress={on ? toggle : gate.guard(toggle)}
+        onPress={on ? () => editor.update({ remind: false, newTime: null }) : gate.guard(turnOn)}
       />
       {on && (
-        <View style={styles.fields}>
+        <InView active={isWanted} style={styles.fields}>
           <Problem text={asking.problem} />
           {permitted || asking.busy ? (
             <TimeFields editor={editor} stored={stored} />
@@ -104,7 +107,7 @@ export function ReminderFields({ editor, stored }: Props): ReactElement {
               detail="Your penance can still be saved without a reminder."
             />
           )}
-        </View>
+        </InView>
       )}
     </>
   );

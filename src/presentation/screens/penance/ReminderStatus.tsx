@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { selectToday, selectPurchased } from '@/application/selectors';
+import { selectPurchased } from '@/application/selectors';
 import { isDaily, type Penance } from '@/domain/penance';
 import { reminderMoment } from '@/domain/reminderPlan';
 import { reminderPresets } from '@/domain/reminderTime';
@@ -14,12 +13,13 @@ import { Notice } from '../../components/Notice';
 import { useAsk } from '../../components/sheet/useAsk';
 import { Text } from '../../components/Text';
 import { useApp, useAppState } from '../../hooks/useApp';
+import { useOpen } from '../../navigation/useOpen';
 import { NotificationsOff } from './NotificationsOff';
-import { reminderInWords } from './reminderInWords';
+import { useReminderWords } from './useReminderWords';
 
 function RemindAgain({ penance }: { penance: Penance }): ReactElement {
   const { penance: actions, clock, attempt } = useApp();
-  const { navigate } = useNavigation();
+  const open = useOpen();
   const ask = useAsk();
 
   function offer(): void {
@@ -27,7 +27,7 @@ function RemindAgain({ penance }: { penance: Penance }): ReactElement {
       label,
       onChosen: () => attempt(actions.remindAgain(penance, moment)),
     }));
-    const pick = (): void => navigate('PenanceEditor', { recordId: penance.id });
+    const pick = (): void => open.editor('penance', { recordId: penance.id, atReminder: true });
     ask({ title: 'When?', options: [...presets, { label: 'Another time', onChosen: pick }] });
   }
 
@@ -37,15 +37,14 @@ function RemindAgain({ penance }: { penance: Penance }): ReactElement {
 }
 
 export function ReminderStatus({ penance }: { penance: Penance }): ReactElement | null {
-  const { clock } = useApp();
+  const inWords = useReminderWords();
   const now = useAppState((state) => state.now);
-  const today = useAppState(selectToday);
-  const unlocked = useAppState(selectPurchased);
+  const purchased = useAppState(selectPurchased);
   const permitted = useAppState((state) => state.permission === 'granted');
   const failed = useAppState((state) => state.schedulingFailed);
   const moment = reminderMoment(penance, now);
 
-  if (!moment || !unlocked) return null;
+  if (!moment || !purchased) return null;
   if (!permitted) return <NotificationsOff detail="This reminder cannot come until they are on." />;
   if (moment.at <= now) return <RemindAgain penance={penance} />;
   if (failed) {
@@ -56,7 +55,7 @@ export function ReminderStatus({ penance }: { penance: Penance }): ReactElement 
     <View style={layout.row}>
       <Icon name="notifications-outline" size={18} />
       <Text variant="detail" style={layout.fill}>
-        {reminderInWords(moment, isDaily(penance), today, clock.uses24Hours())}
+        {inWords(moment, isDaily(penance))}
       </Text>
     </View>
   );

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { CONFIRMATION_WORD } from '@/domain/erasure';
 
 import { Button } from '../../components/Button';
+import { FieldsPage } from '../../components/form/FieldsPage';
 import { layout } from '../../components/layout';
 import { Problem } from '../../components/Notice';
-import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useTask } from '../../hooks/useTask';
@@ -45,7 +45,7 @@ export function ErasePage({ unlockNote, onErase, onCancel }: Props): ReactElemen
   );
 
   return (
-    <Page title="Delete everything" footer={footer}>
+    <FieldsPage title="Delete everything" footer={footer}>
       <Text>
         This erases your list, penances, journal, dates, drafts, reminders and settings from this
         device. It also turns the app lock off. It cannot be undone.
@@ -57,6 +57,6 @@ export function ErasePage({ unlockNote, onErase, onCancel }: Props): ReactElemen
         value={typed}
         onChange={setTyped}
       />
-    </Page>
+    </FieldsPage>
   );
 }

@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { ESTIMATE_UNITS, type EstimateUnit } from '@/domain/estimate';
+import { selectToday } from '@/application/selectors';
+import { ESTIMATE_UNITS, estimateForm, type EstimateUnit } from '@/domain/estimate';
 
 import { Chips } from '../../components/Chips';
-import { FormPage } from '../../components/FormPage';
+import { FormPage } from '../../components/form/FormPage';
 import { Footnote } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
+import type { ScreenProps } from '../../navigation/routes';
 
-const UNIT_LABELS: Record<EstimateUnit, string> = {
-  weeks: 'Weeks',
-  months: 'Months',
-  years: 'Years',
-};
-
-export function EstimateScreen(): ReactElement {
+export function EstimateScreen({ route }: ScreenProps<'Estimate'>): ReactElement {
   const { settings } = useApp();
-  const editor = useEditor({ kind: 'estimate' }, { value: '', unit: 'months' });
+  const stored = useAppState((state) => state.settings.manualEstimate);
+  const editor = useEditor(
+    'estimate',
+    route.params,
+    estimateForm(stored, useAppState(selectToday)),
+  );
   const hasKeptDate = useAppState((state) => state.settings.lastConfessionMarkedAt !== null);
 
   return (
@@ -37,8 +38,8 @@ export function EstimateScreen(): ReactElement {
       />
       <Chips
         label="Unit"
-        chips={ESTIMATE_UNITS.map((unit) => ({
-          label: UNIT_LABELS[unit],
+        chips={(Object.keys(ESTIMATE_UNITS) as EstimateUnit[]).map((unit) => ({
+          label: ESTIMATE_UNITS[unit].label,
           chosen: unit === editor.form.unit,
           onPress: () => editor.update({ unit }),
         }))}

@@ -8,27 +8,28 @@ import { Row, SwitchRow } from '../../components/Row';
 import { useAsk } from '../../components/sheet/useAsk';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useGate } from '../../hooks/useGate';
+import { whatClearingLeaves } from './whatClearingLeaves';
 
 export function HistoryGroup(): ReactElement {
-  const { settings, history, attempt } = useApp();
+  const { history, memory, attempt } = useApp();
   const { navigate } = useNavigation();
   const ask = useAsk();
   const gate = useGate();
   const on = useAppState(selectHistoryOn);
-  const hasDates = useAppState((state) => state.latestInHistory !== null);
+  const hasDates = useAppState((state) => state.recentDates.length > 0);
 
   function toggle(): void {
-    const flip = (): Promise<void> => settings.setHistoryEnabled(!on);
-    if (!on || !hasDates) return void attempt(flip());
+    if (!on) return void attempt(history.turnOn());
+    if (!hasDates) return void attempt(history.turnOff('keep'));
     ask({
       title: 'Turn history off?',
-      message: 'No more dates will be added. You can also clear the ones it holds.',
+      message: `No more dates will be added. ${whatClearingLeaves(memory.getState())}`,
       options: [
-        { label: 'Turn off and keep the dates', onChosen: () => attempt(flip()) },
+        { label: 'Turn off and keep the dates', onChosen: () => attempt(history.turnOff('keep')) },
         {
           label: 'Turn off and clear the dates',
           kind: 'danger',
-          onChosen: () => attempt(flip().then(history.clear)),
+          onChosen: () => attempt(history.turnOff('clear')),
         },
       ],
     });

@@ -13,12 +13,13 @@ import { Title } from '../../components/Page';
 import { PagedScreen } from '../../components/PagedScreen';
 import { Row } from '../../components/Row';
 import { useConfirm, useConfirmDelete } from '../../components/sheet/useAsk';
-import { dayInFull } from '../../format';
 import { useApp, useAppState } from '../../hooks/useApp';
+import { useDateWords } from '../../hooks/useDateWords';
 import { space } from '../../theme/scales';
+import { whatClearingLeaves } from './whatClearingLeaves';
 
 const Header = memo(function Header(): ReactElement {
-  const { history, attempt } = useApp();
+  const { history, memory, attempt } = useApp();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const on = useAppState(selectHistoryOn);
@@ -28,7 +29,7 @@ const Header = memo(function Header(): ReactElement {
     if (
       await confirm({
         title: 'Clear all dates?',
-        message: 'This cannot be undone.',
+        message: whatClearingLeaves(memory.getState()),
         action: 'Clear all',
       })
     ) {
@@ -65,10 +66,10 @@ function DateRow({ day }: { day: Day }): ReactElement {
   const confirm = useConfirmDelete();
 
   async function remove(): Promise<void> {
-    if (await confirm('date')) await attempt(history.remove(day));
+    if (await confirm('Delete this date?')) await attempt(history.remove(day));
   }
 
-  const label = dayInFull(day);
+  const label = useDateWords().inFull(day);
   const bin = <IconButton bare label={`Delete ${label}`} icon="trash-outline" onPress={remove} />;
   return (
     <View style={styles.date}>

@@ -43,7 +43,7 @@ export function RetentionGroup(): ReactElement {
     <Group
       radio
       caption="Confessed items"
-      note="Items still on your list are never deleted for you."
+      note="Items that you have not yet confessed are never deleted for you."
     >
       {(Object.keys(RETENTIONS) as Retention[]).map((retention) => (
         <RetentionRow key={retention} retention={retention} />

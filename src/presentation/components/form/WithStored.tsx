@@ -1,20 +1,23 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { failureMessage } from '@/application/failure';
 
-import { Spinner } from './Button';
-import { Problem } from './Notice';
-import { Page } from './Page';
+import { Spinner } from '../Button';
+import { Problem } from '../Notice';
+import { Page } from '../Page';
 
 interface Props<Form> {
   title: string;
   id: string;
   read(id: string): Promise<Form | null>;
+  /** What can still be done with a record that cannot be read. */
+  ifUnreadable?: ReactNode;
   children(stored: Form): ReactElement;
 }
 
 /** Shows an editor only once its record has been read, so a blank form can never overwrite it. */
-export function WithStored<Form>({ title, id, read, children }: Props<Form>): ReactElement {
+export function WithStored<Form>(props: Props<Form>): ReactElement {
+  const { title, id, read, ifUnreadable, children } = props;
   const [stored, setStored] = useState<Form | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
 
@@ -29,6 +32,7 @@ export function WithStored<Form>({ title, id, read, children }: Props<Form>): Re
   return (
     <Page back title={title}>
       {problem ? <Problem text={problem} /> : <Spinner />}
+      {problem && ifUnreadable}
     </Page>
   );
 }

@@ -1,0 +1,72 @@
+// Which reminder time applies while a penance is being edited, and which is stored by Save.
+import { dayOf, isDay, type Instant } from './day';
+import { isDaily, type Penance, type Reminder } from './penance';
+import { nextOccurrence, reminderMoment } from './reminderPlan';
+import {
+  acceptClockTime,
+  acceptReminderTime,
+  inOneHour,
+  isClockTime,
+  momentAt,
+  momentOn,
+  type Moment,
+} from './reminderTime';
+
+export interface ReminderForm {
+  days: number;
+  remind: boolean;
+  /**
+   * Null leaves the stored time alone, so editing the words never trips the five-minute rule. A
+   * daily reminder takes only its clock time.
+   */
+  newTime: Moment | null;
+}
+
+export interface ReminderMeans {
+  mayNotify: boolean;
+  newId(): string;
+}
+
+/** What the pickers show, and when the first reminder would come. */
+export function momentInForm(
+  form: ReminderForm,
+  stored: Penance | undefined,
+  now: Instant,
+): Moment {
+  const chosen = form.newTime ?? (stored && reminderMoment(stored, now)) ?? inOneHour(now);
+  const isUnchanged = !form.newTime && !!stored?.reminder && isDaily(stored);
+  if (!isDaily(form) || isUnchanged || !isClockTime(chosen.time)) return chosen;
+  const first = nextOccurrence(chosen.time, stored?.marks ?? [], now);
+  return { ...momentAt(first), time: chosen.time };
+}
+
+/** A stored time is offered again only while it is still ahead. */
+export function turnReminderOn(stored: Penance | undefined, now: Instant): Partial<ReminderForm> {
+  const stillAhead = !!stored && (reminderMoment(stored, now)?.at ?? now) > now;
+  return { remind: true, newTime: stillAhead ? null : inOneHour(now) };
+}
+
+/** A new time for a reminder whose day has gone by means today. */
+export function withClockTime(moment: Moment, time: string, now: Instant): Moment {
+  const today = dayOf(now);
+  return momentOn(isDay(moment.day) && moment.day < today ? today : moment.day, time);
+}
+
+export function setsNewReminder(form: ReminderForm): boolean {
+  return form.remind && form.newTime !== null;
+}
+
+export function reminderFromForm(
+  form: ReminderForm,
+  stored: Penance,
+  now: Instant,
+  { mayNotify, newId }: ReminderMeans,
+): Reminder | null {
+  if (!form.remind) return null;
+  const newTime = mayNotify ? form.newTime : null;
+  if (!newTime && (!stored.reminder || isDaily(form) === isDaily(stored))) return stored.reminder;
+  const moment = momentInForm({ ...form, newTime }, stored, now);
+  const notificationId = newId();
+  if (isDaily(form)) return { notificationId, time: acceptClockTime(moment.time), notBefore: null };
+  return { notificationId, at: (newTime ? acceptReminderTime(moment, now) : moment).at };
+}

@@ -1,0 +1,76 @@
+// What is read back from the file is checked here, since any byte of it may have been damaged.
+import {
+  array,
+  boolean,
+  enums,
+  is,
+  nullable,
+  number,
+  record,
+  refine,
+  string,
+  type,
+  type Struct,
+} from 'superstruct';
+
+import { StorageFailure } from '@/application/ports/storage';
+import { isDay } from '@/domain/day';
+import type { DraftKind, Forms } from '@/domain/draft';
+import { ESTIMATE_UNITS, type EstimateUnit } from '@/domain/estimate';
+import { MAX_PRAYER_COUNT } from '@/domain/prayers';
+
+const day = refine(string(), 'day', isDay);
+const unit = enums(Object.keys(ESTIMATE_UNITS) as EstimateUnit[]);
+const count = refine(number(), 'count', (value) => value >= 0 && value <= MAX_PRAYER_COUNT);
+
+export const PRAYER_COUNTS = record(string(), count);
+export const MARKS = array(nullable(day));
+export const MANUAL_ESTIMATE = type({ value: number(), unit, enteredOn: day });
+
+const PENANCE_FIELDS = {
+  text: string(),
+  prayers: PRAYER_COUNTS,
+  days: number(),
+  remind: boolean(),
+  newTime: nullable(type({ at: number(), day: string(), time: string() })),
+};
+
+export const FORMS = {
+  item: type({ text: string(), promptId: nullable(string()) }),
+  entry: type({ title: string(), body: string() }),
+  estimate: type({ value: string(), unit }),
+  penance: type(PENANCE_FIELDS),
+  confession: type({
+    ...PENANCE_FIELDS,
+    day: string(),
+    cleanup: enums(['delete', 'keep'] as const),
+    coversAllOn: nullable(day),
+    chosenToStay: array(string()),
+    chosenToCover: record(string(), number()),
+  }),
+} satisfies { [K in DraftKind]: Pick<Struct<Forms[K]>, 'TYPE'> };
+
+/** The value in a JSON column, or null if it is not JSON of this shape. */
+export function parseStored<T, S>(json: string | null, shape: Struct<T, S>): T | null {
+  try {
+    const value: unknown = JSON.parse(json ?? '');
+    return is(value, shape) ? value : null;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * SQL that is true when one of these columns holds a NUL. Saving drops NULs, so that is what a
+ * zeroed page leaves. It is asked of SQLite because a phone's binding ends a text at the first.
+ */
+export function holdsNul(...columns: string[]): string {
+  return columns.map((column) => `instr(CAST(${column} AS BLOB), x'00')`).join(' OR ');
+}
+
+export function requireIntact<Row>(found: (Row & { damaged: number }) | null): Row | null {
+  if (!found) return null;
+  const { damaged, ...row } = found;
+  if (damaged) throw new StorageFailure('damaged');
+  return row as Row;
+}

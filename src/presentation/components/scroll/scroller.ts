@@ -1,0 +1,97 @@
+import type { FlatList, HostInstance, ScrollView, ScrollViewProps, View } from 'react-native';
+
+import type { Remembered } from '../../hooks/useScreenMemory';
+import { space } from '../../theme/scales';
+
+/** A list reaches its full height in steps. Once it stops growing, the old offset is given up. */
+const GROWTH_PAUSE_MS = 1000;
+
+export type Scrollable = Pick<ScrollView, 'scrollTo'> | Pick<FlatList, 'scrollToOffset'>;
+
+export interface Scroller {
+  /** For the ScrollView or list. */
+  props: ScrollViewProps & { ref(node: Scrollable | null): void };
+  noteOffset(offset: number): void;
+  scrollTo(offset: number): void;
+  /** Scrolls as little as will show all of a view, or its beginning if it is too tall. */
+  bringIntoView(view: View | null): void;
+}
+
+function contentOf(node: Scrollable | null): HostInstance | undefined {
+  type Responding = { getScrollResponder(): { getInnerViewRef(): HostInstance } | undefined };
+  return (node as Responding | null)?.getScrollResponder()?.getInnerViewRef();
+}
+
+/**
+ * Follows one scrolling view, and takes it back to where it was before the lock.
+ * `covered` is how much of its foot lies under the tab bar or the home bar.
+ */
+export function createScroller(saved: Remembered, covered: number): Scroller {
+  let node: Scrollable | null = null;
+  let offset = 0;
+  let viewport = 0;
+  let contentHeight = 0;
+  let restoring = saved.get() ?? 0;
+  let giveUp: ReturnType<typeof setTimeout> | undefined;
+  let awaitingLayout: View | null = null;
+
+  function move(to: number): void {
+    if (node && 'scrollToOffset' in node) node.scrollToOffset({ offset: to, animated: false });
+    else node?.scrollTo({ y: to, animated: false });
+  }
+
+  function noteOffset(to: number): void {
+    offset = to;
+    if (!restoring) saved.set(to);
+  }
+
+  function scrollTo(to: number): void {
+    restoring = 0;
+    noteOffset(to);
+    move(to);
+  }
+
+  function restore(): void {
+    if (!restoring || viewport === 0 || contentHeight === 0) return;
+    clearTimeout(giveUp);
+    if (contentHeight - viewport >= restoring) return scrollTo(restoring);
+    move(restoring);
+    giveUp = setTimeout(() => (restoring = 0), GROWTH_PAUSE_MS);
+  }
+
+  function bringIntoView(view: View | null): void {
+    const content = contentOf(node);
+    awaitingLayout = viewport === 0 ? view : null;
+    if (!content || viewport === 0) return;
+    view?.measureLayout(content, (_left, top, _width, height) => {
+      const showsTop = top - space.s;
+      const showsFoot = top + height + space.s - (viewport - covered);
+      const to = Math.max(0, Math.min(showsTop, Math.max(offset, showsFoot)));
+      if (to !== offset) scrollTo(to);
+    });
+  }
+
+  return {
+    noteOffset,
+    scrollTo,
+    bringIntoView,
+    props: {
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) => noteOffset(nativeEvent.contentOffset.y),
+      onScrollBeginDrag: () => void (restoring = 0),
+
+      ref: (next) => void (node = next),
+
+      onLayout({ nativeEvent }) {
+        viewport = nativeEvent.layout.height;
+        restore();
+        if (awaitingLayout) bringIntoView(awaitingLayout);
+      },
+
+      onContentSizeChange(_width, height) {
+        contentHeight = height;
+        restore();
+      },
+    },
+  };
+}

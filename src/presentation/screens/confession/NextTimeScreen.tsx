@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+
+import { toggleStaying, type CleanupRow, type ReasonToStay } from '@/domain/cleanup';
+
+import { Button } from '../../components/Button';
+import { Frame } from '../../components/Frame';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { itemRowProps, MaskedRow } from '../../components/MaskedRow';
+import { Title } from '../../components/Page';
+import { RowList } from '../../components/RowList';
+import { useScroller } from '../../components/scroll/useScroller';
+import { Touchable } from '../../components/Touchable';
+import type { ScreenProps } from '../../navigation/routes';
+import { size } from '../../theme/scales';
+import { useConfessionEditor } from './useConfessionEditor';
+
+const CAPTIONS: Partial<Record<ReasonToStay, string>> = {
+  changedAfterTheDay: 'Written or changed after that day',
+  changedSinceTheDraft: 'Written or changed since the draft was begun',
+};
+
+function Header(): ReactElement {
+  return (
+    <Title
+      title="For next time"
+      intro="Choose any that you want to bring to your next confession. They stay on your list."
+    />
+  );
+}
+
+export function NextTimeScreen({ route, navigation }: ScreenProps<'NextTime'>): ReactElement {
+  const { editor, rows } = useConfessionEditor(route.params);
+  const scroller = useScroller('footer');
+
+  function renderItem({ item, index }: ListRenderItemInfo<CleanupRow>): ReactElement {
+    const row = itemRowProps(item, index);
+    const box = (
+      <Touchable
+        role="checkbox"
+        aria-label={`Keep item ${row.number} for next time`}
+        aria-checked={!!item.stays}
+        style={[layout.target, styles.box]}
+        onPress={() => editor.update(toggleStaying(editor.form, item))}
+      >
+        <Icon name={item.stays ? 'checkbox' : 'square-outline'} size={26} />
+      </Touchable>
+    );
+    const caption = (item.stays && CAPTIONS[item.stays]) ?? row.caption;
+    return <MaskedRow screen="nextTime" {...row} caption={caption} trailing={box} />;
+  }
+
+  return (
+    <Frame footer={<Button label="Back to After Confession" onPress={navigation.goBack} />}>
+      <RowList
+        scroller={scroller}
+        data={rows}
+        renderItem={renderItem}
+        ListHeaderComponent={Header}
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({ box: { minWidth: size.row, alignSelf: 'stretch' } });

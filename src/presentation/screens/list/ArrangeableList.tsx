@@ -1,0 +1,101 @@
+// The only module of My List that needs the gesture libraries.
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useAnimatedScrollHandler } from 'react-native-reanimated';
+import ReorderableList, {
+  useReorderableDrag,
+  type ReorderableListRenderItemInfo,
+  type ReorderableListReorderEvent,
+} from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { moved, type ListRow } from '@/domain/list';
+
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { LIST_PROPS } from '../../components/RowList';
+import { ScrollerContext, useScroller } from '../../components/scroll/useScroller';
+import { useApp } from '../../hooks/useApp';
+import { size, space } from '../../theme/scales';
+import { ItemRow } from './ItemRow';
+import type { ItemListProps } from './ItemList';
+import { useItemMenu } from './useItemMenu';
+
+function renderBin(): ReactElement {
+  return (
+    <View style={[layout.target, styles.bin]}>
+      <Icon name="trash-outline" tone="danger" />
+    </View>
+  );
+}
+
+const GestureRow = memo(function GestureRow(props: { row: ListRow; index: number }): ReactElement {
+  const { confirmDelete } = useItemMenu(props.row.id, '');
+  const drag = useReorderableDrag();
+  const swipeable = useRef<SwipeableMethods>(null);
+
+  function onSwiped(): void {
+    swipeable.current?.close();
+    void confirmDelete();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={renderBin}
+      onSwipeableWillOpen={onSwiped}
+    >
+      <ItemRow {...props} onHold={props.row.unfinished ? undefined : drag} />
+    </Swipeable>
+  );
+});
+
+function renderItem({ item, index }: ReorderableListRenderItemInfo<ListRow>): ReactElement {
+  return <GestureRow row={item} index={index} />;
+}
+
+export function ArrangeableList({ rows: stored, header, footer }: ItemListProps): ReactElement {
+  const { list, memory, attempt } = useApp();
+  // A dropped row stays where it fell while the move is written, and goes back if that fails.
+  const [dropped, setDropped] = useState<ListRow[] | null>(null);
+  const rows = dropped ?? stored;
+  // Only an upright drag reorders, which leaves sideways ones to the rows' own swipe.
+  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-10, 10]), []);
+  const scroller = useScroller('tabs');
+  const { noteOffset } = scroller;
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scheduleOnRN(noteOffset, contentOffset.y);
+  });
+
+  async function onReorder({ from, to }: ReorderableListReorderEvent): Promise<void> {
+    const row = rows[from];
+    if (!row) return;
+    setDropped(moved(rows, from, to));
+    // Unfinished items always come last.
+    await attempt(list.move(row.id, Math.min(to, memory.getState().active.length - 1)));
+    setDropped(null);
+  }
+
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <ScrollerContext value={scroller}>
+        <ReorderableList
+          {...scroller.props}
+          {...LIST_PROPS}
+          data={rows}
+          renderItem={renderItem}
+          panGesture={pan}
+          onScroll={onScroll}
+          onReorder={onReorder}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+        />
+      </ScrollerContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ bin: { width: 2 * size.target, marginTop: space.s } });

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+
+import { PRAYERS } from '@/content/penancePrayers';
+import { withPrayerCount, type PrayerCounts } from '@/domain/prayers';
+
+import { Group } from '../../components/Group';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { useScreenMemory } from '../../hooks/useScreenMemory';
+import { PrayerCounter } from './PrayerCounter';
+
+interface Props {
+  caption: string;
+  counts: PrayerCounts;
+  onChange(counts: PrayerCounts): void;
+}
+
+export function PrayerChoices({ caption, counts, onChange }: Props): ReactElement {
+  const remembered = useScreenMemory('morePrayers');
+  const [showsAll, setShowsAll] = useState(
+    () => !!remembered.get() || PRAYERS.some(({ id, quick }) => !quick && counts[id]),
+  );
+
+  function showAll(): void {
+    remembered.set(1);
+    setShowsAll(true);
+  }
+
+  return (
+    <Group caption={caption}>
+      {PRAYERS.filter(({ quick }) => quick || showsAll).map(({ id, name }) => (
+        <PrayerCounter
+          key={id}
+          name={name}
+          count={counts[id] ?? 0}
+          onChange={(count) => onChange(withPrayerCount(counts, id, count))}
+        />
+      ))}
+      {!showsAll && (
+        <Row
+          label="More prayers"
+          tone="primary"
+          trailing={<Icon name="chevron-down" size={18} />}
+          onPress={showAll}
+        />
+      )}
+    </Group>
+  );
+}
