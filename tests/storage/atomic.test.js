@@ -30,6 +30,7 @@ async function fill(app) {
 const OPERATIONS = {
   'After Confession, deleting': (app) => app.confess('2027-01-07', 'delete', reminded('New')),
   'After Confession, keeping': (app) => app.confess('2027-01-07', 'keep', reminded('New')),
+  'turning history off and clearing it': (app) => app.history.turnOff('clear'),
   reorder: (app) => app.list.move(app.state().active[0].id, 2),
   'the sweep'() {
     jest.setSystemTime(Date.now() + 8 * DAY);

@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { selectListRows } from '@/application/selectors';
 import { MIGRATIONS } from '@/infrastructure/sqlite/migrations';
 
 import { at, dump, form, startHeadless } from '../support/headless';
@@ -74,5 +75,87 @@ test('format 1 opens whole', async () => {
     appLock: true,
     lastConfessionMarkedAt: null,
   });
+  expect(entitlement).toMatchObject({ unlocked: true, purchaseToken: 'token-1' });
+});
+
+describe('on the way from format 1', () => {
+  beforeEach(() => fs.copyFileSync(fixture(1), disk.file));
+
+  test('items and entries take the day that the phone’s zone gives their time', async () => {
+    global.setTimeZone('Pacific/Auckland');
+    await startHeadless();
+    const { listItems, journalEntries } = dump();
+    const days = [
+      ...listItems.map((row) => row.updatedOn),
+      ...journalEntries.map((row) => row.writtenOn),
+    ];
+    expect(days).toEqual(Array(5).fill('2027-01-07'));
+  });
+
+  test('no second copy of anyone’s words is left in the file', async () => {
+    const app = await startHeadless();
+    await app.list.remove(app.state().kept[0].id);
+    expect(disk.holds('A kept item')).toBe(false);
+  });
+
+  test('a damaged draft costs only itself, and one that outlived its record is erased', async () => {
+    disk.query(`UPDATE drafts SET draft = '{"slot":' WHERE id = 'entry:'`);
+    disk.query(`UPDATE drafts SET id = 'estima?e:' WHERE id = 'estimate:'`);
+    disk.query(`UPDATE drafts SET recordId = 'gone' WHERE recordId IS NOT NULL`);
+    const { drafts, hasDamagedDraft, active } = (await startHeadless()).state();
+    expect(Object.values(drafts).map(({ kind }) => kind)).toEqual([
+      'penance',
+      'estimate',
+      'confession',
+    ]);
+    expect([hasDamagedDraft, active.length, dump().drafts.length]).toEqual([true, 2, 4]);
+  });
+
+  test('a new item’s draft becomes an unfinished row, with its prompt and its exact words', async () => {
+    const written = { text: ' é\n"🙏\u0000\ud83d', promptId: 'god.mass' };
+    const draft = JSON.stringify({ slot: { kind: 'item', promptId: 'god.mass' }, form: written });
+    disk.query(`INSERT INTO drafts (id, draft) VALUES ('item:god.mass', ?)`, [draft]);
+    const state = (await startHeadless()).state();
+    const { id, unfinished } = selectListRows(state).at(-1);
+    expect([unfinished, state.drafts[id].form]).toEqual([true, written]);
+  });
+});
+
+test('format 2 opens whole', async () => {
+  fs.copyFileSync(fixture(2), disk.file);
+  notifications.permission = 'granted';
+  const app = await startHeadless();
+  await app.journal.load();
+  const { active, kept, penances, journal, recentDates, drafts, settings, entitlement } =
+    app.state();
+
+  expect(await Promise.all([...active, ...kept].map(({ id }) => app.list.read(id)))).toEqual([
+    { text: 'First\nline 🙏', promptId: 'family.words' },
+    { text: 'A kept item', promptId: null },
+  ]);
+  expect(active).toMatchObject([{ changedOn: '2027-01-06' }]);
+  expect(journal.rows).toMatchObject([{ writtenOn: '2027-01-06' }]);
+  expect(await app.journal.read(journal.rows[0].id)).toEqual({ title: 'A title', body: 'A body' });
+  expect(penances).toMatchObject([
+    { text: 'Once', reminder: { at: at('2027-01-09T09:00') } },
+    {
+      text: 'Each day',
+      prayers: { hailMary: 3, psalm51: 1 },
+      days: 9,
+      marks: ['2027-01-06'],
+      prayerIndex: 2,
+      reminder: { time: '22:00' },
+    },
+  ]);
+  expect(Object.values(drafts)).toMatchObject([
+    { kind: 'item', changedOn: '2027-01-06', form: { text: 'Unfinished' } },
+    { kind: 'item', recordId: active[0].id, form: { text: 'Being edited' } },
+    { kind: 'entry', form: { title: 'Unsaved' } },
+    { kind: 'penance', form: { text: 'Half entered' } },
+    { kind: 'estimate', form: { value: '2', unit: 'years' } },
+    { kind: 'confession', form: { day: '2027-01-05', chosenToStay: [active[0].id] } },
+  ]);
+  expect(recentDates).toEqual(['2027-01-06']);
+  expect(settings).toMatchObject({ retention: 'days7', lastConfessionMarkedAt: '2027-01-06' });
   expect(entitlement).toMatchObject({ unlocked: true, purchaseToken: 'token-1' });
 });

@@ -17,7 +17,10 @@ const ID = /^[\w-]+$/;
 
 function readDraft({ rowid: _, recordId, ...row }: Row): Draft | null {
   const isSound =
-    ID.test(row.id) && ID.test(recordId ?? row.id) && row.kind in FORMS && isDay(row.changedOn);
+    ID.test(row.id) &&
+    ID.test(recordId ?? row.id) &&
+    Object.hasOwn(FORMS, row.kind) &&
+    isDay(row.changedOn);
   const form = isSound && parseStored(row.form, FORMS[row.kind] as Struct<Draft['form']>);
   return form ? { ...row, ...(recordId && { recordId }), form } : null;
 }

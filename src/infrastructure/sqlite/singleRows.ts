@@ -20,7 +20,7 @@ export function settingsRow(sql: Sql): SingleRow<Settings> {
         historyEnabled: !!row.historyEnabled,
         manualEstimate: parseStored(row.manualEstimate, MANUAL_ESTIMATE),
         // A damaged setting must not be read as one that deletes sooner.
-        retention: row.retention in RETENTIONS ? row.retention : 'untilDeleted',
+        retention: Object.hasOwn(RETENTIONS, row.retention) ? row.retention : 'untilDeleted',
         appLock: !!row.appLock,
         lastConfessionMarkedAt: row.lastConfessionMarkedAt,
       };

@@ -1,0 +1,206 @@
+import { DAY, HOUR } from '@/domain/day';
+
+import { at, dump, seed } from '../support/headless';
+import {
+  addItem,
+  awayFor,
+  control,
+  holdDone,
+  kill,
+  launch,
+  launchUnlocked,
+  launchWith,
+  pick,
+  restart,
+  revealedList,
+  skip,
+  tap,
+  title,
+  valueOf,
+  visibleText,
+  write,
+} from '../support/phone';
+
+const stored = () => dump().listItems.map(({ text, status }) => `${text}: ${status}`);
+
+async function relaunchAt(local, zone) {
+  await kill();
+  if (zone) global.setTimeZone(zone);
+  jest.setSystemTime(at(local));
+  await launch();
+}
+
+async function recordOn(day, ...answers) {
+  await tap('Home', 'I went to confession');
+  await pick('Date', day);
+  await tap('Save', ...answers, 'Close');
+}
+
+async function edit(words, ...ending) {
+  await tap('My List', 'Actions for Item 1', 'Edit');
+  await write(words);
+  await tap(...ending);
+}
+
+describe('which items stay', () => {
+  async function writtenOnSundayInAucklandNowInLosAngeles() {
+    global.setTimeZone('Pacific/Auckland');
+    jest.setSystemTime(at('2027-01-10T19:00'));
+    await launchWith((app) => app.addItem('Sunday'));
+    await relaunchAt('2027-01-09T23:00', 'America/Los_Angeles');
+  }
+
+  test('one written on Sunday in Auckland outlasts Saturday’s confession, recorded in Los Angeles', async () => {
+    await writtenOnSundayInAucklandNowInLosAngeles();
+    await recordOn('2027-01-09');
+    expect(stored()).toEqual(['Sunday: active']);
+  });
+
+  test.each([
+    [
+      'Confession Mode',
+      () =>
+        tap('Confession Mode')
+          .then(holdDone)
+          .then(() => tap('Yes')),
+    ],
+    ['Mark all confessed', () => tap('My List', 'Mark all confessed')],
+  ])('coming from %s with today’s date, even that one is covered', async (_, arrive) => {
+    await writtenOnSundayInAucklandNowInLosAngeles();
+    await arrive();
+    expect(visibleText()).toContain('Saving deletes 1 item.');
+    await pick('Date', '2027-01-08');
+    expect(visibleText()).toContain('1 item stays, as it was written or changed after that day.');
+    await pick('Date', '2027-01-09');
+    await tap('Save');
+    expect(stored()).toEqual([]);
+  });
+
+  test('the line is drawn at midnight', async () => {
+    jest.setSystemTime(at('2027-01-05T23:59'));
+    await launchWith((app) => app.addItem('Before'));
+    await relaunchAt('2027-01-06T00:00');
+    await tap('My List');
+    await addItem('After');
+    await recordOn('2027-01-05');
+    expect(stored()).toEqual(['After: active']);
+  });
+
+  test.each([
+    ['at once', async () => {}],
+    ['after a restart', restart],
+  ])('an edit moves the item’s day, %s', async (_, between) => {
+    await launchWith((app) => app.addItem('Wednesday'));
+    await awayFor(2 * DAY);
+    await edit('Wednesday and Friday', 'Save');
+    await between();
+    await recordOn('2027-01-06');
+    expect(stored()).toEqual(['Wednesday and Friday: active']);
+  });
+
+  test('Friday’s words, kept as a draft on Wednesday’s item, outlast Wednesday’s confession', async () => {
+    await launchWith((app) => app.addItem('Wednesday'));
+    await awayFor(2 * DAY);
+    await edit('Wednesday and Friday', 'Cancel', 'Keep as a draft');
+    await recordOn('2027-01-06');
+    await restart();
+    await tap('My List', 'Open the draft');
+    expect(valueOf('In your own words')).toBe('Wednesday and Friday');
+  });
+
+  test('one added at 20:00 outlasts a form begun at noon and saved three days later', async () => {
+    await launchWith((app) => app.addItem('Morning'));
+    await tap('I went to confession', 'Hail Mary', 'Cancel', 'Keep as a draft');
+    await awayFor(8 * HOUR);
+    await tap('My List');
+    await addItem('Evening');
+    await awayFor(3 * DAY);
+    await tap('Penance', 'Open the draft');
+    expect(visibleText()).toContain('written or changed since this draft was begun');
+    await tap('Save');
+    expect(stored()).toEqual(['Evening: active']);
+    expect(dump().settings[0].lastConfessionMarkedAt).toBe('2027-01-06');
+  });
+
+  test('the date only presets: an item can be covered all the same, until it changes again', async () => {
+    await launchWith((app) => app.addItem('Alpha'));
+    await tap('I went to confession');
+    await pick('Date', '2027-01-05');
+    await tap('Keep some for next time');
+    expect(control('Keep item 1 for next time')).toBeChecked();
+    await tap('Keep item 1 for next time', 'Back to After Confession');
+    expect(visibleText()).toContain('Saving deletes 1 item.');
+
+    await tap('Cancel', 'Keep as a draft');
+    skip(HOUR);
+    await edit('Alpha, and more', 'Save');
+    await tap('Penance', 'Open the draft', 'Save');
+    expect(stored()).toEqual(['Alpha, and more: active']);
+  });
+
+  test('one dated by a clock that was years ahead is not shielded', async () => {
+    await seed(async (app) => {
+      jest.setSystemTime(at('2031-05-05T12:00'));
+      await app.addItem('Alpha');
+    });
+    await launch();
+    await recordOn('2027-01-06');
+    expect(stored()).toEqual([]);
+  });
+});
+
+test('a kept item can be put back, at the end of the list, and is then never swept', async () => {
+  await launchWith(async (app) => {
+    await app.addItem('Kept');
+    await app.confess('2027-01-06', 'keep');
+    await app.addItem('Active');
+  });
+  await tap('My List', 'Actions for Confessed item 1', 'Put back on my list');
+  await awayFor(30 * DAY);
+  await restart();
+  await tap('My List');
+  expect(await revealedList()).toEqual(['Active', 'Kept']);
+});
+
+describe('the date', () => {
+  const withHistory = (app) => app.history.turnOn();
+
+  test('after one recorded with the clock at 2031, the count runs from the next', async () => {
+    jest.setSystemTime(at('2031-05-05T12:00'));
+    await launchUnlocked(withHistory);
+    await recordOn('2031-05-05');
+    await relaunchAt('2027-01-06T12:00');
+    expect(visibleText()).toContain('Not set');
+    await recordOn('2027-01-03');
+    await restart();
+    expect(visibleText()).toContain('Days since last confession\n3 days');
+    expect(dump().confessionDates).toHaveLength(2);
+  });
+
+  test.each([
+    ['Yes, correct it', '3 days', ['2026-12-01', '2027-01-03']],
+    ['No, this was an earlier one', '1 day', ['2026-12-01', '2027-01-03', '2027-01-05']],
+  ])('an earlier one asks whether it corrects the kept one: %s', async (answer, count, dates) => {
+    await launchUnlocked(async (app) => {
+      await withHistory(app);
+      await app.confess('2026-12-01');
+      await app.confess('2027-01-05');
+    });
+    await recordOn('2027-01-03', answer);
+    expect(visibleText()).toContain(`Days since last confession\n${count}\n`);
+    expect(
+      dump()
+        .confessionDates.map(({ date }) => date)
+        .sort(),
+    ).toEqual(dates);
+  });
+
+  test('cancelling that question saves nothing', async () => {
+    await launchWith((app) => app.confess('2027-01-05'));
+    await tap('I went to confession');
+    await pick('Date', '2027-01-03');
+    await tap('Save', 'Cancel');
+    expect(title()).toBe('After Confession');
+    expect(dump().settings[0].lastConfessionMarkedAt).toBe('2027-01-05');
+  });
+});

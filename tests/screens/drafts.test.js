@@ -1,0 +1,195 @@
+import fs from 'node:fs';
+
+import { DAY, MINUTE } from '@/domain/day';
+
+import { at, dump, seed, slot } from '../support/headless';
+import {
+  awayFor,
+  controls,
+  happen,
+  holdDone,
+  launch,
+  launchUnlocked,
+  launchWith,
+  restart,
+  revealedList,
+  settle,
+  tap,
+  title,
+  type,
+  valueOf,
+  visibleText,
+  wholeTree,
+  write,
+} from '../support/phone';
+import { authentication } from '../support/standIns/authentication';
+import { disk } from '../support/standIns/sqlite';
+
+const WORDS = 'In your own words';
+
+describe.each([
+  ['penance', ['Penance', 'Add penance'], WORDS, ''],
+  ['After Confession', ['I went to confession'], WORDS, ''],
+  ['entry', ['Journal', 'New entry'], 'Entry', ''],
+  ['estimate', ['Not set'], 'How many', ''],
+  ['edit to an item', ['My List', 'Actions for Item 1', 'Edit'], WORDS, 'Alpha'],
+])('a draft of an %s, left for a month', (_, taps, field, fresh) => {
+  beforeEach(async () => {
+    await launchUnlocked((app) => app.addItem('Alpha'));
+    await tap(...taps);
+    await type(field, '4321');
+    jest.setSystemTime(at('2027-02-06T12:00'));
+    await restart();
+    await tap(...taps);
+  });
+
+  test('is shown only when chosen, and then says what it is and from which day', async () => {
+    expect(valueOf(field)).toBe(fresh);
+    expect(wholeTree()).not.toContain('4321');
+    await tap('Open the draft');
+    expect(valueOf(field)).toBe('4321');
+    expect(visibleText()).toContain('This is a draft from January 6, 2027.');
+  });
+
+  test.each([[[]], [['Open the draft']]])('can be discarded after %j', async (first) => {
+    await tap(...first, 'Discard the draft', 'Discard');
+    expect(valueOf(field)).toBe(fresh);
+    expect(visibleText()).not.toContain('draft');
+    expect(disk.holds('4321"')).toBe(false);
+  });
+});
+
+test('February’s draft neither dates March’s confession nor gives it a penance, and is not lost', async () => {
+  jest.setSystemTime(at('2027-02-06T12:00'));
+  await launchWith();
+  await tap('I went to confession', 'Hail Mary', 'Cancel', 'Keep as a draft');
+  await awayFor(28 * DAY);
+  await tap('I went to confession', 'Save', 'Close', 'Penance');
+  expect(dump()).toMatchObject({
+    settings: [{ lastConfessionMarkedAt: '2027-03-06' }],
+    penances: [],
+  });
+  expect(visibleText()).toContain('unsaved notes from After Confession on February 6, 2027');
+});
+
+describe('an unfinished item', () => {
+  beforeEach(async () => {
+    await launchWith((app) => app.addItem('Alpha'));
+    await tap('Add to my list');
+    await write('Half a thought');
+    await restart();
+  });
+
+  test('is a masked row that is counted, and does not open at the next Add', async () => {
+    expect(visibleText()).toContain('My List\n2 items');
+    await tap('Add to my list');
+    expect(wholeTree()).not.toContain('Half a thought');
+    await write('Another');
+    await tap('Cancel', 'Keep as a draft', 'My List');
+    expect(controls('Item 2, Unfinished')).toHaveLength(1);
+    await tap('Confession Mode');
+    expect(controls('Item 3, Unfinished')).toHaveLength(1);
+    expect(await revealedList()).toEqual(['Alpha', 'Half a thought', 'Another']);
+  });
+
+  test('is finished from its row, once', async () => {
+    await tap('My List', 'Actions for Item 2', 'Open the draft', 'Save');
+    expect(visibleText()).not.toContain('Unfinished');
+    expect(await revealedList()).toEqual(['Alpha', 'Half a thought']);
+  });
+
+  test.each([
+    [['Delete list now'], [], 0],
+    [['Keep for 7 days'], ['confessed', 'confessed'], 0],
+    [['Keep some for next time', 'Keep item 2 for next time', 'Back to After Confession'], [], 1],
+  ])('is treated like any other by %j', async (choice, statuses, drafts) => {
+    await tap('Confession Mode');
+    await holdDone();
+    await tap('Yes', ...choice, 'Save');
+    expect(dump().listItems.map(({ status }) => status)).toEqual(statuses);
+    expect(dump().drafts).toHaveLength(drafts);
+    expect(disk.holds('Half a thought')).toBe(statuses.length + drafts > 0);
+  });
+});
+
+test('a refused blank edit reopens on the original', async () => {
+  await launchWith((app) => app.addItem('Alpha'));
+  await tap('My List', 'Actions for Item 1', 'Edit');
+  await write('');
+  await tap('Save', 'Cancel', 'Keep as a draft', 'Actions for Item 1', 'Edit');
+  expect(valueOf(WORDS)).toBe('Alpha');
+});
+
+test('an item swept while its editor is open is not written back', async () => {
+  await launchWith(async (app) => {
+    await app.addItem('Erased words');
+    await app.confess('2027-01-06', 'keep');
+  });
+  await tap('My List', 'Actions for Confessed item 1', 'Edit');
+  await write('Erased words, and');
+  // A keystroke can already be on its way as the sweep runs.
+  const { onChangeText } = controls(WORDS)[0].props;
+  await awayFor(8 * DAY);
+  await happen(() => onChangeText('Erased words, and x'));
+  expect(visibleText()).toContain('This was deleted while it was open');
+  expect(wholeTree()).not.toContain('Erased words');
+  expect(disk.holds('Erased words')).toBe(false);
+  await tap('Back');
+  expect(title()).toBe('My List');
+});
+
+describe.each([
+  ['item', ['Add to my list'], 'listItems', 'Peace be with you'],
+  ['After Confession', ['I went to confession'], 'penances', 'Go in peace'],
+])('the lock comes while the %s is being saved', (_, taps, table, next) => {
+  let finish;
+
+  beforeEach(async () => {
+    await launchWith((app) => app.lock.setEnabled(true));
+    await tap(...taps);
+    await write('Once');
+    disk.beforeStatement = (source) => source === 'COMMIT' && new Promise((go) => (finish = go));
+    await tap('Save');
+    disk.beforeStatement = null;
+    authentication.answer = 'cancel';
+    await awayFor(3 * MINUTE);
+    authentication.answer = 'pass';
+  });
+
+  test.each([
+    ['behind the lock', () => happen(finish).then(() => tap('Open'))],
+    ['after it, and a second Save', () => tap('Open', 'Save').then(() => happen(finish))],
+  ])('finishing %s, it is stored once and the screen moves on', async (_when, events) => {
+    await events();
+    await settle(10);
+    expect(title()).toBe(next);
+    expect(dump()).toMatchObject({ [table]: [{ text: 'Once' }], drafts: [] });
+  });
+});
+
+test.each([
+  ['its JSON', '"text":"Lost', '"text"!"Lost'],
+  ['its shape', '"text":"Lost', '"texx":"Lost'],
+  ['its kind', 'harmeditem', 'harmeditex'],
+  ['its key', 'harmeditem', 'har\xffeditem'],
+])(
+  'a draft with one bad byte in %s costs only that draft, and the person is told',
+  async (_, from, to) => {
+    await seed(async (app) => {
+      await app.addItem('Alpha');
+      app.drafts.write({ id: 'harmed', kind: 'item' }, { text: 'Lost words', promptId: null });
+      app.drafts.write(slot('item'), { text: 'Intact', promptId: null });
+    });
+    fs.writeFileSync(disk.file, fs.readFileSync(disk.file, 'latin1').replace(from, to), 'latin1');
+    await launch();
+    expect(visibleText()).toContain('An unsaved draft is damaged');
+    await tap('Discard the draft', 'Discard', 'Add to my list');
+    await write('Beta');
+    await tap('Save');
+    await restart();
+    expect(visibleText()).not.toContain('damaged');
+    await tap('My List');
+    expect(await revealedList()).toEqual(['Alpha', 'Beta', 'Intact']);
+    expect(disk.holds('Lost words')).toBe(false);
+  },
+);
