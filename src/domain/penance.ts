@@ -78,8 +78,11 @@ export function withMark(penance: Penance, day: Day, now: Instant): Penance {
   return { ...penance, marks: [...penance.marks, day], lastMarkedAt: now };
 }
 
-export function withoutLastMark(penance: Penance): Penance {
-  return { ...penance, marks: penance.marks.slice(0, -1), lastMarkedAt: null };
+/** Takes back the last mark. Beside "Done for today" it is this day's, which travel can make another. */
+export function withMarkUndone(penance: Penance, day: Day): Penance {
+  const { marks } = penance;
+  const undone = isOpen(penance) && marks.includes(day) ? marks.indexOf(day) : marks.length - 1;
+  return { ...penance, marks: marks.filter((_, index) => index !== undone), lastMarkedAt: null };
 }
 
 /** A mark dated by a clock that was far ahead would otherwise keep the words for years. */

@@ -7,6 +7,7 @@ import {
   acceptReminderTime,
   inOneHour,
   isClockTime,
+  isComplete,
   momentAt,
   momentOn,
   type Moment,
@@ -34,8 +35,10 @@ export function momentInForm(
   now: Instant,
 ): Moment {
   const chosen = form.newTime ?? (stored && reminderMoment(stored, now)) ?? inOneHour(now);
+  // A single reminder is its instant, which reads differently in a draft that has travelled.
+  if (!isDaily(form)) return isComplete(chosen) ? momentAt(chosen.at) : chosen;
   const isUnchanged = !form.newTime && !!stored?.reminder && isDaily(stored);
-  if (!isDaily(form) || isUnchanged || !isClockTime(chosen.time)) return chosen;
+  if (isUnchanged || !isClockTime(chosen.time)) return chosen;
   const first = nextOccurrence(chosen.time, stored?.marks ?? [], now);
   return { ...momentAt(first), time: chosen.time };
 }
@@ -64,9 +67,16 @@ export function reminderFromForm(
 ): Reminder | null {
   if (!form.remind) return null;
   const newTime = mayNotify ? form.newTime : null;
-  if (!newTime && (!stored.reminder || isDaily(form) === isDaily(stored))) return stored.reminder;
+  const { reminder } = stored;
+  if (!reminder && !mayNotify) return null;
+  if (reminder && !newTime && isDaily(form) === isDaily(stored)) return reminder;
+  // With no time in the form or in store, this is the one that the editor showed.
   const moment = momentInForm({ ...form, newTime }, stored, now);
-  const notificationId = newId();
-  if (isDaily(form)) return { notificationId, time: acceptClockTime(moment.time), notBefore: null };
-  return { notificationId, at: (newTime ? acceptReminderTime(moment, now) : moment).at };
+  if (!isDaily(form)) {
+    return { notificationId: newId(), at: (newTime ? acceptReminderTime(moment, now) : moment).at };
+  }
+  const time = acceptClockTime(moment.time);
+  // Choosing the same time again keeps the id, and so an alarm that is late on its way.
+  const isSameTime = reminder && 'time' in reminder && reminder.time === time;
+  return { notificationId: isSameTime ? reminder.notificationId : newId(), time, notBefore: null };
 }

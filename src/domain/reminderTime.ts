@@ -29,7 +29,7 @@ export function isClockTime(time: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(time);
 }
 
-function isComplete({ day, time }: Omit<Moment, 'at'>): boolean {
+export function isComplete({ day, time }: Omit<Moment, 'at'>): boolean {
   return isDay(day) && isClockTime(time);
 }
 

@@ -5,7 +5,7 @@ import {
   isOpen,
   requireRoomForPenance,
   withMark,
-  withoutLastMark,
+  withMarkUndone,
   type Penance,
 } from '@/domain/penance';
 import { penanceDay } from '@/domain/penanceDay';
@@ -102,7 +102,7 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
     },
 
     async undoMark(id) {
-      await update(id, withoutLastMark);
+      await update(id, (penance) => withMarkUndone(penance, penanceDay(clock.now())));
       reminders.followChange();
     },
 

@@ -51,7 +51,9 @@ async function copyPenances(sql: Sql): Promise<void> {
   for (const { id, status, days, marks, lastMarkedOn } of rows) {
     // An edit could leave a done penance with no mark. Only the last mark's day was recorded.
     const length = status === 'done' ? Math.max(1, marks) : Math.min(marks, days - 1);
-    const markDays = Array.from({ length }, (_, n) => (n === length - 1 ? lastMarkedOn : null));
+    // Format 1 turned its day at midnight, so a mark made since then belongs to the day now running.
+    const lastDay = lastMarkedOn === dayOf(now) ? penanceDay(now) : lastMarkedOn;
+    const markDays = Array.from({ length }, (_, n) => (n === length - 1 ? lastDay : null));
     // A daily reminder could be set to begin up to a week ahead. Any later is a wrong clock's.
     await sql.run(
       `INSERT INTO penances
@@ -59,12 +61,13 @@ async function copyPenances(sql: Sql): Promise<void> {
           notificationId, reminderAt, reminderTime, reminderNotBefore, prayers, text)
        SELECT id, assignedOn, days, ?2, ?3, place, ?4,
               notificationId, iif(days = 1, reminderAt, NULL), iif(days > 1, reminderTime, NULL),
-              iif(days > 1 AND reminderDay <= ?5, reminderDay, NULL), prayers, text
+              iif(days > 1 AND reminderDay BETWEEN ?5 AND ?6, reminderDay, NULL), prayers, text
        FROM old_penances WHERE id = ?1`,
       id,
       JSON.stringify(markDays),
       length > 0 ? now : null,
       penanceDay(now),
+      shiftDay(dayOf(now), 1),
       shiftDay(dayOf(now), 8),
     );
   }
