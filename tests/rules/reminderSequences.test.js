@@ -1,197 +1,220 @@
 import * as fc from 'fast-check';
 
-import { HOUR, MINUTE } from '@/domain/day';
-import { penanceForm } from '@/domain/penanceForm';
+import { MINUTE } from '@/domain/day';
+import { Refusal } from '@/domain/refusal';
 import { momentAt } from '@/domain/reminderTime';
 import { createDeviceReminders } from '@/infrastructure/reminders/deviceReminders';
 
-import { at, idle, startHeadless, slot } from '../support/headless';
+import { at, form, idle, slot, startHeadless } from '../support/headless';
 import { notifications, resetNotifications } from '../support/standIns/notifications';
 import { disk } from '../support/standIns/sqlite';
 import { setAppState } from '../support/standIns/system';
+import { clockAt, Model } from './penanceModel';
 
 const MARKER = 'MARKER';
-const ZONES = ['America/New_York', 'Europe/Rome', 'Asia/Kathmandu', 'Pacific/Auckland'];
+const ZONES = ['America/New_York', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'];
 
 const step = (kind, fields, weight = 1) => ({
   weight,
   arbitrary: fc.record({ kind: fc.constant(kind), ...fields }, { noNullPrototype: true }),
 });
-const which = { which: fc.nat(), killed: fc.boolean() };
-const minutesAhead = fc.option(fc.integer({ min: 5, max: 6 * 24 * 60 }));
-const steps = fc.array(
-  fc.oneof(
-    step(
-      'add',
-      {
-        ...which,
-        days: fc.constantFrom(1, 2, 9),
-        copies: fc.constantFrom(1, 1, 1, 9),
-        minutesAhead,
-      },
-      4,
-    ),
-    step('edit', { ...which, minutesAhead, remind: fc.boolean() }, 2),
-    step('mark', which, 3),
-    step('undo', which),
-    step('delete', which),
-    step('permission', { to: fc.constantFrom('granted', 'granted', 'denied') }),
-    step('wait', { hours: fc.integer({ min: 1, max: 100 }) }, 2),
-    step('travel', { zone: fc.constantFrom(...ZONES) }),
-    step('failing', { on: fc.boolean() }),
-    step('foreground', {}),
-  ),
-  { minLength: 3, maxLength: 14, size: 'max' },
+const which = { which: fc.nat(), killed: fc.constantFrom(false, false, false, true) };
+const typed = {
+  days: fc.constantFrom(1, 1, 1, 2, 2, 9, 9, 9, 9, 40),
+  remind: fc.constantFrom(true, true, true, false),
+  minutesAhead: fc.option(fc.integer({ min: 3, max: 3 * 24 * 60 }), { freq: 3 }),
+};
+const add = step(
+  'add',
+  { ...which, ...typed, copies: fc.constantFrom(...Array(11).fill(1), 11) },
+  2,
+);
+const later = fc.oneof(
+  add,
+  step('edit', { ...which, ...typed }, 2),
+  step('keepDraft', { ...which, ...typed }, 3),
+  step('saveDraft', which, 3),
+  step('mark', which, 6),
+  step('undo', which, 2),
+  step('remove', which),
+  step('wait', { minutes: fc.constantFrom(9, 10, 24 * 60, 5000) }, 2),
+  step('waitUntil', { time: fc.constantFrom([23, 59], [0, 0], [0, 5], [2, 59], [3, 0]) }, 3),
+  step('alarmDue', { minutesPast: fc.constantFrom(0, 2, 50) }, 3),
+  step('travel', { zone: fc.constantFrom(...ZONES) }, 3),
+  step('crossDateLine', { which: fc.nat() }, 2),
+  step('permission', { allowed: fc.constantFrom(true, true, false) }),
+  step('failing', { on: fc.boolean() }),
+  step('foreground', {}, 2),
+);
+const sequences = fc.tuple(
+  fc.constantFrom(...ZONES),
+  fc.constantFrom(0, 45 * MINUTE),
+  add.arbitrary,
+  fc.array(later, { minLength: 10, maxLength: 30, size: 'max' }),
 );
 
-// The test's own account of what should be, worked out with plain dates and none of the app's rules.
-const dayNumber = (date) => Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
-
-function wish(ahead) {
-  const date = new Date(Math.ceil(Date.now() / MINUTE + ahead) * MINUTE);
-  return { at: +date, from: dayNumber(date), clock: [date.getHours(), date.getMinutes(), 0, 0] };
-}
-
-function expectedTimes(model) {
-  if (notifications.permission !== 'granted') return [];
-  const open = model.filter(({ marks, days, reminder }) => reminder && marks < days);
-  const single = open.filter(({ days }) => days === 1).map(({ reminder }) => reminder.at);
-  const daily = [];
-  for (const { reminder, markedOn } of open.filter(({ days }) => days > 1)) {
-    for (let offset = 0; offset < 10; offset++) {
-      const now = new Date();
-      const date = new Date(
-        now.getFullYear(),
-        now.getMonth(),
-        now.getDate() + offset,
-        ...reminder.clock,
-      );
-      const wanted = dayNumber(date) >= reminder.from && dayNumber(date) !== markedOn;
-      if (wanted && date - now <= 7 * 24 * HOUR) daily.push(+date);
-    }
-  }
-  return [...single, ...daily.sort()]
-    .filter((time) => time > Date.now())
-    .slice(0, 60)
-    .sort();
-}
-
-async function play(sequence, seen) {
-  global.setTimeZone(ZONES[0]);
-  jest.setSystemTime(at('2027-03-09T12:00'));
+async function play([firstZone, lateBy, first, rest], seen) {
+  global.setTimeZone(firstZone);
+  // New York's clocks go forward two nights later.
+  jest.setSystemTime(at('2027-03-12T12:00'));
   disk.format();
   resetNotifications();
-  notifications.permission = 'granted';
+  Object.assign(notifications, { permission: 'granted', lateBy });
 
   let dying = false;
   const real = createDeviceReminders();
   const reminders = { ...real, list: () => (dying ? new Promise(() => {}) : real.list()) };
   let app = await startHeadless({ reminders });
   await app.unlock();
-  let model = [];
+  const model = new Model();
   let count = 0;
-  const isOpen = ({ marks, days }) => marks < days;
-  const stored = ({ text }) => app.state().penances.find((penance) => penance.text === text);
-  const allowed = () => notifications.permission === 'granted';
+
+  /** Runs a change that the model has accepted or refused. */
+  async function change(accepted, work) {
+    if (accepted) await work;
+    else await expect(work).rejects.toThrow(Refusal);
+    await idle();
+    if (accepted && !dying) model.sync();
+    if (!accepted) seen.add('a refusal');
+    return accepted;
+  }
+
+  function fillIn({ days, remind, minutesAhead }, penance) {
+    // The editor always gives a time to a reminder that it turns on.
+    const ahead = remind && (minutesAhead ?? (penance.reminder ? null : 60));
+    const instant = Date.now() + ahead * MINUTE;
+    const shared = { text: `${MARKER}${count++}`, days, remind };
+    return {
+      forModel: { ...shared, wish: ahead ? { at: instant, clock: clockAt(instant) } : null },
+      forApp: form({ ...shared, newTime: ahead ? momentAt(instant) : null }),
+    };
+  }
 
   async function foreground() {
     setAppState('background');
     setAppState('active');
-    await idle();
-    model = model.filter(isOpen);
-    expect(
-      app
-        .state()
-        .penances.map(({ text }) => text)
-        .sort(),
-    ).toEqual(model.map(({ text }) => text).sort());
-    if (!notifications.failing) expect(notifications.times()).toEqual(expectedTimes(model));
+    model.sweep();
+    await change(true);
+  }
+
+  async function moveClockTo(instant) {
+    jest.setSystemTime(Math.max(Date.now(), instant));
+    await notifications.deliverDue();
+    model.deliver(lateBy);
   }
 
   const ACTIONS = {
-    async add({ days, copies, minutesAhead: ahead }) {
-      for (let copy = 0; copy < copies && model.length < 20; copy++) {
-        const text = `${MARKER}${count++}`;
-        const reminder = ahead && wish(ahead);
-        await app.addPenance({
-          text,
-          days,
-          remind: !!ahead,
-          newTime: ahead && momentAt(reminder.at),
-        });
-        model.push({ text, days, marks: 0, reminder: allowed() ? reminder : null });
+    async add(action) {
+      for (let copy = 0; copy < action.copies; copy++) {
+        const place = slot('penance');
+        const penance = { id: place.id, days: 1, marks: [], reminder: null };
+        const { forModel, forApp } = fillIn(action, penance);
+        await change(model.save(penance, forModel), app.penance.save(place, forApp));
       }
     },
-    async edit({ minutesAhead: ahead, remind }, target) {
-      if (!target || !isOpen(target)) return;
-      const penance = stored(target);
-      const reminder = remind && ahead && wish(ahead);
-      target.text = `${MARKER}${count++}`;
-      const newTime = reminder ? momentAt(reminder.at) : null;
-      await app.penance.save(slot('penance', penance.id), {
-        ...penanceForm(penance),
-        text: target.text,
-        remind,
-        newTime,
-      });
-      if (!remind) target.reminder = null;
-      else if (reminder && allowed()) target.reminder = reminder;
+    async edit(action, penance) {
+      const { forModel, forApp } = fillIn(action, penance);
+      const saving = app.penance.save(slot('penance', penance.id), forApp);
+      await change(model.save(penance, forModel), saving);
     },
-    async mark(_, target) {
-      if (!target) return;
-      await app.penance.mark(stored(target).id);
-      if (!isOpen(target) || target.markedOn === dayNumber(new Date())) return;
-      Object.assign(target, { marks: target.marks + 1, markedOn: dayNumber(new Date()) });
+    keepDraft(action, penance) {
+      const { forModel, forApp } = fillIn(action, penance);
+      penance.draft = { place: slot('penance', penance.id), forModel, marks: penance.marks };
+      app.drafts.write(penance.draft.place, forApp);
     },
-    async undo(_, target) {
-      if (!target) return;
-      await app.penance.undoMark(stored(target).id);
-      if (target.markedOn) Object.assign(target, { marks: target.marks - 1, markedOn: null });
+    async saveDraft() {
+      const penance = model.penances.find(({ draft }) => draft);
+      if (!penance) return;
+      const { place, forModel, marks } = penance.draft;
+      if (marks !== penance.marks) seen.add('a draft saved after a mark');
+      penance.draft = null;
+      const saving = app.penance.save(place, app.state().drafts[place.id].form);
+      await change(model.save(penance, forModel), saving);
     },
-    async delete(_, target) {
-      if (!target) return;
-      await app.penance.remove(stored(target).id);
-      model = model.filter((other) => other !== target);
+    mark(_, penance) {
+      const before = penance.marks;
+      model.mark(penance);
+      if (penance.marks !== before && new Date().getHours() < 3) seen.add('a mark after midnight');
+      if (penance.marks.at(-1) < penance.marks.at(-2)) seen.add('marks out of order');
+      return change(true, app.penance.mark(penance.id));
     },
-    permission: ({ to }) => (notifications.permission = to),
-    async wait({ hours }) {
-      jest.setSystemTime(Date.now() + hours * HOUR);
-      await notifications.deliverDue();
+    undo: (_, penance) => change(model.undo(penance), app.penance.undoMark(penance.id)),
+    remove(_, penance) {
+      model.remove(penance);
+      return change(true, app.penance.remove(penance.id));
     },
-    travel: ({ zone }) => global.setTimeZone(zone),
-    failing: ({ on }) => (notifications.failing = on),
+    wait: ({ minutes }) => moveClockTo(Date.now() + minutes * MINUTE),
+    waitUntil({ time }) {
+      const next = new Date();
+      if (next.setHours(...time) <= Date.now()) next.setDate(next.getDate() + 1);
+      return moveClockTo(+next);
+    },
+    async alarmDue({ minutesPast }) {
+      await moveClockTo((model.summary().pending[0] ?? 0) + minutesPast * MINUTE);
+      await foreground();
+      if (model.alarms.some((alarm) => alarm.at <= Date.now() && !alarm.lost))
+        seen.add('a late alarm');
+    },
+    travel({ zone }) {
+      global.setTimeZone(zone);
+      return foreground();
+    },
+    async crossDateLine(_, penance) {
+      for (const zone of ZONES.slice(-2)) {
+        await ACTIONS.travel({ zone });
+        if (model.penances.includes(penance)) await ACTIONS.mark(null, penance);
+      }
+    },
+    permission({ allowed }) {
+      model.allowed = allowed;
+      notifications.permission = allowed ? 'granted' : 'denied';
+      return foreground();
+    },
+    failing: ({ on }) => (notifications.failing = model.failing = on),
     foreground,
   };
 
-  for (const action of sequence) {
+  for (const action of [first, ...rest]) {
+    const penance = model.penances[action.which % model.penances.length];
+    if ('which' in action && action.kind !== 'add' && !penance) continue;
     dying = !!action.killed;
-    await ACTIONS[action.kind](action, model[action.which % model.length]);
+    await ACTIONS[action.kind](action, penance);
     await idle();
     if (dying) {
       await app.kill();
       notifications.forceStop();
+      model.forceStop();
       dying = false;
       app = await startHeadless({ reminders });
-      model = model.filter(isOpen);
+      model.sweep();
+      model.sync();
     }
-    expect(notifications.pending.size).toBeLessThanOrEqual(60);
+    expect({
+      penances: app.state().penances.map(({ text, days, marks }) => [text, days, marks]),
+      pending: notifications.times(),
+      armed: notifications.alarms.size,
+    }).toEqual(model.summary());
+    seen.add(notifications.pending.size);
   }
 
-  notifications.failing = false;
-  await foreground();
-  expect([...notifications.pending.keys()].filter((id) => !notifications.alarms.has(id))).toEqual(
-    [],
-  );
   expect(JSON.stringify(notifications.everScheduled)).not.toContain(MARKER);
-  seen.add(notifications.pending.size);
   await app.kill();
 }
 
-test('after any 1,000 sequences of events, the pending reminders are exactly the right ones', async () => {
+test('after every event of any sequence, the penances and pending reminders are the right ones', async () => {
   const seen = new Set();
   await fc.assert(
-    fc.asyncProperty(steps, (sequence) => play(sequence, seen)),
-    { seed: 20270106, numRuns: 1000 },
+    fc.asyncProperty(sequences, (sequence) => play(sequence, seen)),
+    { seed: 20270106, numRuns: 100, endOnFailure: true },
   );
-  expect([...seen]).toEqual(expect.arrayContaining([0, 1, 7, 60]));
+  expect([...seen]).toEqual(
+    expect.arrayContaining([
+      ...[0, 1, 7, 9, 40, 60],
+      'a refusal',
+      'a late alarm',
+      'a mark after midnight',
+      'a draft saved after a mark',
+      'marks out of order',
+    ]),
+  );
 });

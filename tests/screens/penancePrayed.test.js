@@ -1,0 +1,209 @@
+// The penance as people pray it: at bedtime, over days, and on their travels.
+import { screen } from '@testing-library/react-native';
+
+import { DAY, HOUR, MINUTE } from '@/domain/day';
+import { momentOn } from '@/domain/reminderTime';
+import { Beads } from '@/presentation/screens/penance/Beads';
+
+import { at, dump } from '../support/headless';
+import {
+  awayFor,
+  control,
+  controls,
+  launchUnlocked,
+  restart,
+  settle,
+  tap,
+  title,
+  visibleText,
+} from '../support/phone';
+import { notifications } from '../support/standIns/notifications';
+import { disk } from '../support/standIns/sqlite';
+import { system } from '../support/standIns/system';
+import { flyTo } from '../support/travel';
+
+const atTen = { days: 9, remind: true, newTime: momentOn('2027-01-06', '22:00') };
+const next = (times) => tap(...Array(times).fill('Next'));
+const returnAt = (local) => awayFor(at(local) - Date.now());
+const marks = () => JSON.parse(dump().penances[0].marks);
+
+async function openWith(change) {
+  notifications.permission = 'granted';
+  await launchUnlocked((app) => app.addPenance(change));
+  await tap('Penance');
+}
+
+describe('counting', () => {
+  test('each decade counts its own ten, with beads and a light haptic', async () => {
+    await openWith({ prayers: { decade: 2 } });
+    await tap('Pray now');
+    await next(15);
+    expect(visibleText()).toMatch(/^Decade of the Rosary, 2 of 2\nHail Mary, 3 of 10\n/);
+    expect(screen.UNSAFE_getByType(Beads).props).toEqual({ bead: 3, beads: 10 });
+    expect(system.haptics).toEqual(Array(15).fill('light'));
+  });
+
+  test('Previous and Next keep their places from the first prayer to the end', async () => {
+    await openWith({ prayers: { hailMary: 2 } });
+    await tap('Pray now');
+    expect(control('Previous')).toBeDisabled();
+    for (const heading of ['Hail Mary, 1 of 2', 'Hail Mary, 2 of 2', 'Amen']) {
+      expect(title()).toBe(heading);
+      expect(visibleText()).toMatch(/\nPrevious\nNext$/);
+      await tap('Next');
+    }
+    expect(control('Next')).toBeDisabled();
+  });
+});
+
+describe('the day from 03:00 to 03:00', () => {
+  test('begun at 23:55 and marked at 00:05, it can be prayed the next evening, and reminds', async () => {
+    await openWith({ ...atTen, prayers: { hailMary: 2 } });
+    await returnAt('2027-01-06T23:55');
+    await tap('Pray now', 'Next');
+    await settle(10 * MINUTE);
+    await tap('Next', 'Mark done');
+    expect(visibleText()).toContain('Done for Wednesday.');
+    await returnAt('2027-01-07T21:00');
+    expect(notifications.times()[0]).toBe(at('2027-01-07T22:00'));
+    await tap('Pray now');
+    expect(title()).toBe('Hail Mary, 1 of 2');
+  });
+
+  test('after midnight the card says which day is counted, until it turns', async () => {
+    await openWith({ text: 'A psalm', days: 9 });
+    await returnAt('2027-01-07T02:59');
+    expect(visibleText()).toContain('Until 3:00 AM, this counts for Wednesday.');
+    await tap('Mark done');
+    await settle(MINUTE);
+    expect(visibleText()).not.toContain('Wednesday');
+    await tap('Mark done');
+    expect(marks()).toEqual(['2027-01-06', '2027-01-07']);
+  });
+
+  test('prayers under way at 03:00 go on, and count for the day that they began in', async () => {
+    await openWith({ ...atTen, prayers: { hailMary: 2 } });
+    await returnAt('2027-01-07T02:58');
+    await tap('Pray now', 'Next');
+    await settle(5 * MINUTE);
+    expect(title()).toBe('Hail Mary, 2 of 2');
+    await tap('Next', 'Mark done');
+    expect(marks()).toEqual(['2027-01-06']);
+    expect(notifications.times()[0]).toBe(at('2027-01-07T22:00'));
+    await tap('Pray now');
+    expect(title()).toBe('Hail Mary, 1 of 2');
+  });
+
+  test('Pray now left open overnight starts the new day at the first prayer', async () => {
+    await openWith({ days: 9, prayers: { hailMary: 2 } });
+    await tap('Pray now', 'Next', 'Next');
+    await returnAt('2027-01-07T07:00');
+    expect(title()).toBe('Hail Mary, 1 of 2');
+    await tap('Next', 'Next', 'Mark done');
+    expect(marks()).toEqual(['2027-01-07']);
+  });
+
+  test('a single penance keeps its place from one day to the next', async () => {
+    await openWith({ prayers: { hailMary: 2 } });
+    await tap('Pray now', 'Next', 'Back');
+    await awayFor(DAY);
+    await tap('Pray now');
+    expect(title()).toBe('Hail Mary, 2 of 2');
+  });
+});
+
+describe('Undo', () => {
+  test.each([1, 9])('of %i days, it resumes at the sixth Hail Mary, and reminds', async (days) => {
+    await openWith({ ...atTen, days, prayers: { decade: 1 } });
+    await tap('Pray now');
+    await next(6);
+    await tap('Back', 'Mark done');
+    expect(notifications.times()).not.toContain(at('2027-01-06T22:00'));
+    await tap('Undo', 'Pray now');
+    expect(title()).toBe('Hail Mary, 6 of 10');
+    expect(notifications.times()).toContain(at('2027-01-06T22:00'));
+  });
+
+  test('the last mark can be taken back on a later day', async () => {
+    await openWith({ text: 'A psalm', days: 9 });
+    await tap('Mark done');
+    await awayFor(DAY);
+    await tap('Mark done');
+    await awayFor(3 * DAY);
+    await tap('Undo the last mark');
+    expect(visibleText()).toContain('It was made for January 7, 2027.');
+    await tap('Take it back');
+    expect(marks()).toEqual(['2027-01-06']);
+  });
+
+  test('it outlasts another app and a restart for ten minutes, and then the words are gone', async () => {
+    await openWith({ text: 'A kindness' });
+    await tap('Mark done');
+    expect(controls('I forgot my penance')).toEqual([]);
+    await awayFor(10 * MINUTE - 1);
+    await restart();
+    await tap('Penance');
+    expect(controls('Undo')).toHaveLength(1);
+    await awayFor(1);
+    expect(disk.holds('A kindness')).toBe(false);
+    expect(controls('I forgot my penance')).toHaveLength(1);
+  });
+});
+
+describe('east over the date line', () => {
+  async function fly() {
+    const flight = flyTo('Pacific/Honolulu');
+    await awayFor(9 * HOUR);
+    await flight.finishReload();
+    await tap('Penance');
+  }
+
+  beforeEach(() => {
+    global.setTimeZone((system.zone = 'Pacific/Auckland'));
+    jest.setSystemTime(at('2027-01-07T08:00'));
+  });
+
+  test('a date takes no second mark, and nothing was "Given tomorrow"', async () => {
+    await openWith({ text: 'A psalm', days: 9 });
+    await tap('Mark done');
+    await fly();
+    expect(visibleText()).toContain('Given on January 7, 2027');
+    await tap('Mark done');
+    await returnAt('2027-01-07T12:00');
+    expect(visibleText()).toContain('2 done\nDone for today.');
+    expect(controls('Mark done')).toEqual([]);
+  });
+
+  test('Undo beside "Done for today" takes back today’s mark, and not the later one', async () => {
+    jest.setSystemTime(at('2027-01-06T08:00'));
+    await openWith({ text: 'A psalm', days: 9 });
+    await tap('Mark done');
+    await awayFor(DAY);
+    await tap('Mark done');
+    await fly();
+    expect(visibleText()).toContain('2 done\nDone for today.');
+    await tap('Undo');
+    expect(marks()).toEqual(['2027-01-07']);
+    expect(controls('Mark done')).toHaveLength(1);
+  });
+});
+
+describe('a clock that was years ahead', () => {
+  beforeEach(() => jest.setSystemTime(at('2031-01-06T12:00')));
+
+  test('a daily penance set and marked by it reminds, and can be marked, once it is right', async () => {
+    await openWith({ ...atTen, text: 'A psalm', newTime: momentOn('2031-01-06', '22:00') });
+    await tap('Mark done');
+    await returnAt('2027-01-06T12:00');
+    expect(notifications.times()[0]).toBe(at('2027-01-06T22:00'));
+    await tap('Mark done');
+    expect(visibleText()).toContain('2 done\nReminder each day around 10:00 PM, next one tomorrow');
+  });
+
+  test('a penance finished by it is not kept for those years', async () => {
+    await openWith({ text: 'A kindness' });
+    await tap('Mark done');
+    await returnAt('2027-01-06T12:00');
+    expect(disk.holds('A kindness')).toBe(false);
+  });
+});

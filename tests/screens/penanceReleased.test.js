@@ -1,0 +1,99 @@
+// Format 1's penances and their drafts, as a person finds them after the update.
+import { DAY } from '@/domain/day';
+
+import { installFormat1 } from '../support/format1';
+import { at, dump } from '../support/headless';
+import {
+  awayFor,
+  controls,
+  launch,
+  press,
+  tap,
+  title,
+  valueOf,
+  visibleText,
+  write,
+} from '../support/phone';
+import { notifications } from '../support/standIns/notifications';
+import { disk } from '../support/standIns/sqlite';
+
+const NOVENA =
+  '1 Our Father, 3 Hail Marys, 1 decade of the Rosary\nEach day, 祈り 🙏\nEach day for 9 days';
+
+async function openPenance() {
+  await launch();
+  await tap('Penance');
+}
+
+test('the prayers, marks, place and reminders are the same, and an edit keeps them', async () => {
+  installFormat1();
+  await openPenance();
+  const card = `${NOVENA}, 1 done\nReminder each day around 8:00 PM, next one tomorrow\nDone for today.`;
+  expect(visibleText()).toContain(card);
+  expect(visibleText()).toContain('Once\nReminder on January 9, 2027 around 9:00 AM\nMark done');
+  await tap('Edit penance');
+  await write('Changed');
+  await tap('Save', 'Undo', 'Pray now');
+  expect(title()).toBe('Hail Mary, 2 of 3');
+  expect(notifications.times()[0]).toBe(at('2027-01-06T20:00'));
+});
+
+test.each([
+  ['penance', 0, 'Half entered', '2027-01-06', []],
+  ['After Confession', 1, 'Just given', '2027-01-05', ['No, this was an earlier one']],
+])('the %s draft opens and saves', async (_, nth, text, assignedOn, answers) => {
+  installFormat1();
+  await openPenance();
+  await press(controls('Open the draft')[nth]);
+  expect(valueOf('In your own words')).toBe(text);
+  await tap('Hail Mary', 'Save', ...answers);
+  expect(dump().penances.at(-1)).toMatchObject({ text, assignedOn, prayers: '{"hailMary":1}' });
+});
+
+test('a draft of an edit opens on its penance, with its reminder', async () => {
+  installFormat1();
+  const [{ id, prayers }] = disk.query('SELECT id, prayers FROM penances WHERE days = 9');
+  const newTime = { at: at('2027-01-06T21:00'), day: '2027-01-06', time: '21:00' };
+  const form = { text: 'Edited', prayers: JSON.parse(prayers), days: 30, remind: true, newTime };
+  const draft = JSON.stringify({ slot: { kind: 'penance', recordId: id }, form });
+  disk.query('DELETE FROM drafts');
+  disk.query('INSERT INTO drafts (id, recordId, draft) VALUES (?, ?, ?)', [
+    `penance:${id}`,
+    id,
+    draft,
+  ]);
+  await openPenance();
+  await tap('Open the draft', 'Save');
+  expect(visibleText()).toContain(
+    'Edited\nEach day for 30 days, 1 done\nReminder each day around 9:00 PM',
+  );
+  await tap('Undo', 'Pray now');
+  expect(title()).toBe('Hail Mary, 2 of 3');
+});
+
+test('one that was stored as done with 8 of its 9 days left is open', async () => {
+  installFormat1({ status: 'done' });
+  await openPenance();
+  await awayFor(DAY);
+  expect(visibleText()).toContain(
+    `${NOVENA}, 1 done\nReminder each day around 8:00 PM, next one today\nPray now`,
+  );
+});
+
+test('one that was done with no mark is done, and can be undone', async () => {
+  installFormat1({ status: 'done', days: 1, marks: 0, lastMarkedOn: null });
+  await openPenance();
+  expect(visibleText()).toContain('🙏\nDone.');
+  await tap('Undo');
+  await awayFor(DAY);
+  expect(visibleText()).toContain('🙏\nRemind me again\nPray now');
+});
+
+test('a reminder that was to begin in five days says so, until a new time is chosen', async () => {
+  installFormat1({ reminderDay: '2027-01-11' });
+  await openPenance();
+  await tap('Edit penance', 'Hail Mary', 'Save');
+  expect(visibleText()).toContain('around 8:00 PM, next one on January 11, 2027');
+  await tap('Edit penance', 'Bedtime', 'Save');
+  expect(visibleText()).toContain('around 10:00 PM, next one tomorrow');
+});

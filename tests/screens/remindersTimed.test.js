@@ -1,0 +1,178 @@
+// When reminders come: late alarms, daily ones, and times that waited in a draft.
+import { screen } from '@testing-library/react-native';
+
+import { HOUR, MINUTE } from '@/domain/day';
+import { momentOn } from '@/domain/reminderTime';
+import { InView } from '@/presentation/components/scroll/InView';
+
+import { at } from '../support/headless';
+import {
+  awayFor,
+  controls,
+  happen,
+  launchUnlocked,
+  pick,
+  restart,
+  tap,
+  visibleText,
+  write,
+} from '../support/phone';
+import { notifications } from '../support/standIns/notifications';
+import { flyTo } from '../support/travel';
+
+const returnAt = (local) => awayFor(at(local) - Date.now());
+
+async function openWith(time, days) {
+  notifications.permission = 'granted';
+  const newTime = momentOn('2027-01-06', time);
+  await launchUnlocked((app) => app.addPenance({ text: 'A psalm', days, remind: true, newTime }));
+  await tap('Penance');
+}
+
+async function beginPenance() {
+  await launchUnlocked();
+  await tap('Penance', 'Add penance', 'Hail Mary');
+}
+
+describe('an alarm that is half an hour late', () => {
+  async function atTwoPastOne(days) {
+    notifications.lateBy = 30 * MINUTE;
+    await openWith('13:00', days);
+    await returnAt('2027-01-06T13:02');
+  }
+
+  async function arrivalsByThree() {
+    for (const time of ['13:30', '14:00', '15:00']) {
+      await returnAt(`2027-01-06T${time}`);
+      await happen(notifications.deliverDue);
+    }
+    return notifications.sounds;
+  }
+
+  test.each([1, 9])(
+    'of %i days, it comes once, after a return, a restart and an edit',
+    async (days) => {
+      await atTwoPastOne(days);
+      await restart();
+      await tap('Penance', 'Edit penance');
+      await write('Two psalms');
+      await tap('Save');
+      expect(await arrivalsByThree()).toBe(1);
+    },
+  );
+
+  test('it comes although its daily time was chosen again', async () => {
+    await atTwoPastOne(9);
+    await tap('Edit penance', 'Evening');
+    await pick('Reminder time', '13:00');
+    await tap('Save');
+    expect(await arrivalsByThree()).toBe(1);
+  });
+
+  test.each([
+    [1, ['Mark done']],
+    [9, ['Mark done']],
+    [9, ['Edit penance', 'Bedtime', 'Save']],
+    [1, ['Remind me again', 'This evening']],
+  ])('of %i days, it is no longer wanted after %j', async (days, taps) => {
+    await atTwoPastOne(days);
+    await tap(...taps);
+    expect(await arrivalsByThree()).toBe(0);
+  });
+});
+
+describe('a daily reminder', () => {
+  test('moved from 9:00 to 20:00 at 9:30, with today unmarked, it comes tonight', async () => {
+    jest.setSystemTime(at('2027-01-06T08:00'));
+    await openWith('09:00', 9);
+    await returnAt('2027-01-06T09:30');
+    await tap('Edit penance');
+    await pick('Reminder time', '20:00');
+    await tap('Save');
+    expect(visibleText()).toContain('each day around 8:00 PM, next one today');
+    expect(notifications.times().slice(0, 2)).toEqual(
+      ['2027-01-06T20:00', '2027-01-07T20:00'].map(at),
+    );
+  });
+
+  test('it asks for no day, and set for 8:00 at 15:00 it begins tomorrow', async () => {
+    jest.setSystemTime(at('2027-01-06T15:00'));
+    await beginPenance();
+    await tap('Each day', 'Remind me');
+    expect(controls('Reminder day')).toEqual([]);
+    await pick('Reminder time', '08:00');
+    expect(visibleText()).toContain('each day around 8:00 AM, next one tomorrow');
+    await tap('Save');
+    expect(notifications.times()[0]).toBe(at('2027-01-07T08:00'));
+  });
+
+  test.each([
+    ['3 days', 7, '2027-01-12T22:00'],
+    ['9 days', 9, '2027-01-14T22:00'],
+    ['30 days', 30, '2027-02-04T22:00'],
+  ])('for %s it is set %i times', async (length, count, last) => {
+    await beginPenance();
+    await tap('Each day', length, 'Remind me', 'Bedtime', 'Save');
+    expect([notifications.pending.size, notifications.times().at(-1)]).toEqual([count, at(last)]);
+  });
+
+  test('one at 01:00 belongs to the day before, and is settled by that day’s mark', async () => {
+    await openWith('01:00', 9);
+    expect(notifications.times()[0]).toBe(at('2027-01-07T01:00'));
+    await tap('Mark done');
+    expect(notifications.times()[0]).toBe(at('2027-01-08T01:00'));
+  });
+});
+
+describe('a draft saves the reminder that it shows', () => {
+  test('after a flight', async () => {
+    await beginPenance();
+    await tap('Remind me', 'Tomorrow morning');
+    const flight = flyTo('Europe/Rome');
+    await awayFor(8 * HOUR);
+    await flight.finishReload();
+    await tap('Penance', 'Open the draft');
+    expect(visibleText()).toContain('Reminder today around 3:00 PM');
+    await tap('Save');
+    expect(notifications.times()).toEqual([at('2027-01-07T15:00+01:00')]);
+  });
+
+  test('after the stored one was turned off', async () => {
+    await openWith('19:00', 1);
+    await tap('Edit penance', 'Hail Mary', 'Cancel', 'Keep as a draft');
+    await tap('Edit penance', 'Remind me', 'Save', 'Open the draft');
+    expect(visibleText()).toContain('Reminder today around 1:00 PM');
+    await tap('Save');
+    expect(notifications.times()).toEqual([at('2027-01-06T13:00')]);
+  });
+});
+
+// There is no layout here, so these say only that the page is asked to show the fields.
+describe('coming into view', () => {
+  const asksToBeSeen = (words) =>
+    screen
+      .UNSAFE_queryAllByType(InView)
+      .some(
+        (view) => view.props.active && view.findAll(({ props }) => props.children === words).length,
+      );
+
+  test.each([
+    [['Penance', 'Add penance'], 'denied', 'Notifications are off'],
+    [['I went to confession'], 'denied', 'Notifications are off'],
+    [['I went to confession'], 'granted', 'This evening'],
+  ])('in %j, with permission %s: "%s"', async (taps, answer, words) => {
+    notifications.answer = answer;
+    await launchUnlocked();
+    await tap(...taps, 'Remind me');
+    expect(asksToBeSeen(words)).toBe(true);
+  });
+
+  test('after "Another time", but not in a plain edit', async () => {
+    await openWith('13:00', 1);
+    await awayFor(2 * HOUR);
+    await tap('Edit penance');
+    expect(asksToBeSeen('This evening')).toBe(false);
+    await tap('Cancel', 'Remind me again', 'Another time');
+    expect(asksToBeSeen('This evening')).toBe(true);
+  });
+});
