@@ -1,5 +1,5 @@
 // Bundled by scripts/test-hermes.mjs, which names the zone. Prints a line of JSON for each case.
-/* global ZONE_NAME, print */
+/* global ZONE_NAME */
 import { casesIn } from './cases';
 import { ZONES } from './zones';
 

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { PRAYERS } from '@/content/penancePrayers';
 import { DAY, MINUTE } from '@/domain/day';
 
-import { at, dump, seed } from '../support/headless';
+import { at, dump, form, seed, slot } from '../support/headless';
 import {
   awayFor,
   controls,
@@ -151,15 +151,14 @@ test('turning "Each day" off asks before it drops marks, and only then', async (
   expect(visibleText()).toContain('A psalm\nMark done');
 });
 
-test('a penance just saved is scrolled into view, once', async () => {
+test('a penance just saved is scrolled to, once, even if its card was not drawn', async () => {
   const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex').mockImplementation();
   await launchWith(async (app) => {
-    for (const text of ['First', 'Second', 'Third']) await app.addPenance({ text });
+    for (let count = 0; count < 9; count++) await app.addPenance({ text: 'One' });
+    app.drafts.write(slot('penance', app.state().penances[8].id), form({ text: 'Changed' }));
   });
-  await tap('Penance', 'Edit penance');
-  await write('First, changed');
-  await tap('Save', 'Home', 'Penance');
-  expect(scrollToIndex.mock.calls).toEqual([[{ index: 2, animated: false }]]);
+  await tap('Penance', 'Open the draft', 'Save', 'Home', 'Penance');
+  expect(scrollToIndex.mock.calls).toEqual([[{ index: 8, animated: false }]]);
   scrollToIndex.mockRestore();
 });
 

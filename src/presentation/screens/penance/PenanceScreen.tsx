@@ -1,5 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { selectPenanceDay } from '@/application/selectors';
@@ -10,6 +18,7 @@ import { CollectionHeader } from '../../components/CollectionHeader';
 import { DraftNotices } from '../../components/form/DraftNotices';
 import { Frame } from '../../components/Frame';
 import { RowList, type RowListHandle } from '../../components/RowList';
+import type { Scroller } from '../../components/scroll/scroller';
 import { useScroller } from '../../components/scroll/useScroller';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { space } from '../../theme/scales';
@@ -50,26 +59,27 @@ const Footer = memo(function Footer(): ReactElement | null {
   );
 });
 
-function renderItem({ item }: ListRenderItemInfo<Penance>): ReactElement {
-  return (
-    <View style={styles.spaced}>
-      <PenanceCard penance={item} />
-    </View>
-  );
+interface ScrollProps {
+  scroller: Scroller;
+  list: RefObject<RowListHandle | null>;
+  /** The cards that are drawn, by their penance's id. */
+  cards: Map<string, View | null>;
 }
 
 /** Apart from the screen, so that a change of tab does not redraw the list. */
-function ScrollToJustSaved({ list }: { list: RefObject<RowListHandle | null> }): null {
+function ScrollToJustSaved({ scroller, list, cards }: ScrollProps): null {
   const { penance: actions } = useApp();
   const focused = useIsFocused();
-  const index = useAppState(({ penances, justSavedPenanceId }) =>
-    penances.findIndex(({ id }) => id === justSavedPenanceId),
-  );
+  const id = useAppState((state) => state.justSavedPenanceId);
+  const index = useAppState(({ penances }) => penances.findIndex((penance) => penance.id === id));
   useEffect(() => {
-    if (!focused || index < 0) return;
-    list.current?.scrollToRow(index);
+    if (!focused || id === null || index < 0) return;
+    // A drawn card is measured afresh: what the list noted while it was hidden can be all zeros.
+    const card = cards.get(id);
+    if (card && index > 0) scroller.bringIntoView(card);
+    else list.current?.scrollToRow(index);
     actions.clearJustSaved();
-  }, [focused, index, list, actions]);
+  }, [focused, id, index, scroller, list, cards, actions]);
   return null;
 }
 
@@ -77,6 +87,15 @@ export function PenanceScreen(): ReactElement {
   const scroller = useScroller('tabs');
   const list = useRef<RowListHandle>(null);
   const penances = useAppState((state) => state.penances);
+  const [cards] = useState(() => new Map<string, View | null>());
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<Penance>) => (
+      <View ref={(card) => void cards.set(item.id, card)} collapsable={false} style={styles.spaced}>
+        <PenanceCard penance={item} />
+      </View>
+    ),
+    [cards],
+  );
   return (
     <Frame>
       <RowList
@@ -88,7 +107,7 @@ export function PenanceScreen(): ReactElement {
         ListHeaderComponent={Header}
         ListFooterComponent={Footer}
       />
-      <ScrollToJustSaved list={list} />
+      <ScrollToJustSaved scroller={scroller} list={list} cards={cards} />
     </Frame>
   );
 }
