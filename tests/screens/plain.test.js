@@ -1,11 +1,14 @@
-import { AccessibilityInfo } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { DAY, MINUTE } from '@/domain/day';
 
 import { at, dump, seed } from '../support/headless';
 import {
+  ANDROID,
   awayFor,
   control,
+  happen,
   kill,
   launch,
   launchUnlocked,
@@ -233,4 +236,13 @@ test('a screen reader is told the number of days', async () => {
   await launchWith();
   await tap('Penance', 'Add penance', 'Each day', 'More days');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('For 8 days');
+});
+
+test('dragging a form dismisses the keyboard, and the caret is kept clear of the whole footer', async () => {
+  await launchWith();
+  await tap('Add to my list');
+  const [form, footer] = screen.UNSAFE_getAllByType(ScrollView).slice(-2);
+  await happen(() => footer.props.onLayout({ nativeEvent: { layout: { height: 130 } } }));
+  expect(form.props.keyboardDismissMode).toBe(ANDROID ? 'on-drag' : 'interactive');
+  expect(form.props.bottomOffset).toBeGreaterThan(130);
 });

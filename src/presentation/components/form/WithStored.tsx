@@ -6,6 +6,8 @@ import { Spinner } from '../Button';
 import { Problem } from '../Notice';
 import { Page } from '../Page';
 
+const DELETED = 'This has been deleted.';
+
 interface Props<Form> {
   title: string;
   id: string;
@@ -23,7 +25,7 @@ export function WithStored<Form>(props: Props<Form>): ReactElement {
 
   useEffect(() => {
     read(id).then(
-      (found) => (found ? setStored(found) : setProblem('This has been deleted.')),
+      (found) => (found ? setStored(found) : setProblem(DELETED)),
       (error: unknown) => setProblem(failureMessage(error)),
     );
   }, [read, id]);
@@ -32,7 +34,7 @@ export function WithStored<Form>(props: Props<Form>): ReactElement {
   return (
     <Page back title={title}>
       {problem ? <Problem text={problem} /> : <Spinner />}
-      {problem && ifUnreadable}
+      {problem && problem !== DELETED && ifUnreadable}
     </Page>
   );
 }
