@@ -37,3 +37,12 @@ test('writes begun together are done in order, and one that is refused spoils no
   expect(results.map(({ status }) => status === 'fulfilled')).toEqual([true, false, true, true]);
   expect(dump().listItems.map(({ text, position }) => text + position)).toEqual(['a1', 'b2', 'c3']);
 });
+
+test('a Save is run once while at work and once done, and again only after a refusal', async () => {
+  const app = await startHeadless();
+  const work = jest.fn().mockRejectedValueOnce(new Error('Refused'));
+  await app.drafts.submit('id', work);
+  await Promise.all([app.drafts.submit('id', work), app.drafts.submit('id', work)]);
+  await app.drafts.submit('id', work);
+  expect(work).toHaveBeenCalledTimes(2);
+});

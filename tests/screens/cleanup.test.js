@@ -117,7 +117,7 @@ describe('which items stay', () => {
     await awayFor(3 * DAY);
     await tap('Penance', 'Open the draft');
     expect(visibleText()).toContain('written or changed since this draft was begun');
-    await tap('Save');
+    await tap('Glory Be', 'Save');
     expect(stored()).toEqual(['Evening: active']);
     expect(dump().settings[0].lastConfessionMarkedAt).toBe('2027-01-06');
   });
@@ -160,6 +160,17 @@ test('a kept item can be put back, at the end of the list, and is then never swe
   await restart();
   await tap('My List');
   expect(await revealedList()).toEqual(['Active', 'Kept']);
+});
+
+test('one put back on Friday was not part of a confession on Thursday', async () => {
+  await launchWith(async (app) => {
+    await app.addItem('Kept');
+    await app.confess('2027-01-06', 'keep');
+  });
+  await awayFor(2 * DAY);
+  await tap('My List', 'Actions for Confessed item 1', 'Put back on my list');
+  await recordOn('2027-01-07');
+  expect(stored()).toEqual(['Kept: active']);
 });
 
 describe('the date', () => {

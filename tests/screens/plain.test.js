@@ -135,6 +135,15 @@ describe('history', () => {
     expect(visibleText()).toContain('Days since last confession\n45 days');
   });
 
+  test('deleting the kept date’s own puts the latest one left in its place', async () => {
+    await launchUnlocked(async (app) => {
+      await app.history.turnOn();
+      for (const day of ['2026-11-22', '2026-12-27']) await app.confess(day);
+    });
+    await tap('Settings', 'History', 'Delete December 27, 2026', 'Delete', 'Back');
+    expect(visibleText()).toContain('Kept date\nNovember 22, 2026');
+  });
+
   test('turning it on takes in the date that Home counts from', async () => {
     await launchUnlocked((app) => app.confess('2027-01-01'));
     await tap('Settings', 'Date-only history', 'History');
@@ -187,6 +196,25 @@ test('the estimate reopens as it has aged, and saving it so changes nothing', as
   expect(control('Weeks')).toBeChecked();
   await tap('Save');
   expect(dump().settings).toEqual(settings);
+});
+
+test('an estimate entered while the clock was years ahead never reads as today', async () => {
+  await launchWith(async (app) => {
+    jest.setSystemTime(at('2031-05-05T12:00'));
+    await app.setEstimate('3', 'weeks');
+  });
+  expect(visibleText()).toContain('About 3 weeks');
+});
+
+test('a damaged retention setting or estimate deletes nothing, and the app opens', async () => {
+  await seed(async (app) => {
+    await app.addItem('Kept');
+    await app.confess('2027-01-06', 'keep');
+  });
+  disk.query(`UPDATE settings SET retention = 'dayz7', manualEstimate = '{'`);
+  await launch();
+  expect(title()).toBe('Peace be with you');
+  expect(dump().listItems).toHaveLength(1);
 });
 
 test('a kept row never says that it will be deleted yesterday', async () => {
