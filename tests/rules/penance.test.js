@@ -47,6 +47,15 @@ test('changing the prayers starts Pray now again, and changing the words does no
   expect(edit({ prayers: { hailMary: 2 } }, stored).prayerIndex).toBe(0);
 });
 
+test('an edit does not bring back yesterday’s place, nor keep the place of a dropped mark', () => {
+  const prayers = { hailMary: 5 };
+  const stored = { prayers, days: 9, prayerIndex: 5, prayedOn: '2027-01-05' };
+  expect(edit({ prayers, days: 9 }, stored).prayerIndex).toBe(0);
+  const markedToday = { ...stored, prayedOn: '2027-01-06', marks: ['2027-01-06'] };
+  expect(edit({ prayers, days: 9 }, markedToday).prayerIndex).toBe(5);
+  expect(edit({ prayers, days: 1 }, markedToday).prayerIndex).toBe(0);
+});
+
 test('"In 1 hour" is an hour even while the clocks go back', () => {
   const now = at('2027-11-07T01:30-04:00');
   expect(inOneHour(now).at).toBe(now + HOUR);

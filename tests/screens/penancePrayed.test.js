@@ -22,7 +22,7 @@ import { disk } from '../support/standIns/sqlite';
 import { system } from '../support/standIns/system';
 import { flyTo } from '../support/travel';
 
-const atTen = { days: 9, remind: true, newTime: momentOn('2027-01-06', '22:00') };
+const atTen = (day = '2027-01-06') => ({ days: 9, remind: true, newTime: momentOn(day, '22:00') });
 const next = (times) => tap(...Array(times).fill('Next'));
 const returnAt = (local) => awayFor(at(local) - Date.now());
 const marks = () => JSON.parse(dump().penances[0].marks);
@@ -58,7 +58,7 @@ describe('counting', () => {
 
 describe('the day from 03:00 to 03:00', () => {
   test('begun at 23:55 and marked at 00:05, it can be prayed the next evening, and reminds', async () => {
-    await openWith({ ...atTen, prayers: { hailMary: 2 } });
+    await openWith({ ...atTen(), prayers: { hailMary: 2 } });
     await returnAt('2027-01-06T23:55');
     await tap('Pray now', 'Next');
     await settle(10 * MINUTE);
@@ -82,7 +82,7 @@ describe('the day from 03:00 to 03:00', () => {
   });
 
   test('prayers under way at 03:00 go on, and count for the day that they began in', async () => {
-    await openWith({ ...atTen, prayers: { hailMary: 2 } });
+    await openWith({ ...atTen(), prayers: { hailMary: 2 } });
     await returnAt('2027-01-07T02:58');
     await tap('Pray now', 'Next');
     await settle(5 * MINUTE);
@@ -114,7 +114,7 @@ describe('the day from 03:00 to 03:00', () => {
 
 describe('Undo', () => {
   test.each([1, 9])('of %i days, it resumes at the sixth Hail Mary, and reminds', async (days) => {
-    await openWith({ ...atTen, days, prayers: { decade: 1 } });
+    await openWith({ ...atTen(), days, prayers: { decade: 1 } });
     await tap('Pray now');
     await next(6);
     await tap('Back', 'Mark done');
@@ -192,7 +192,7 @@ describe('a clock that was years ahead', () => {
   beforeEach(() => jest.setSystemTime(at('2031-01-06T12:00')));
 
   test('a daily penance set and marked by it reminds, and can be marked, once it is right', async () => {
-    await openWith({ ...atTen, text: 'A psalm', newTime: momentOn('2031-01-06', '22:00') });
+    await openWith({ ...atTen('2031-01-06'), text: 'A psalm' });
     await tap('Mark done');
     await returnAt('2027-01-06T12:00');
     expect(notifications.times()[0]).toBe(at('2027-01-06T22:00'));
