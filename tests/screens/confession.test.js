@@ -35,7 +35,7 @@ describe('Confession Mode', () => {
     await tap(tab, 'Confession Mode');
     expect(title()).toBe(MODE);
     expect(visibleText()).toMatch(/Not set\nA rough guess is enough.\nYour list is empty/);
-    expect(screen.queryAllByRole('tab')).toEqual([]);
+    expect(controls('Penance')).toEqual([]);
   });
 
   test('is dark on a light phone, and awake until it is left', async () => {

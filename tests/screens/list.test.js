@@ -288,6 +288,19 @@ describe('arranging', () => {
     expect(await revealedList()).toEqual(['Alpha', 'Beta', 'Gamma']);
   });
 
+  test('the rows show before any gesture is set up, which waits for the finger to lift', async () => {
+    const handles = () => screen.queryAllByTestId('drag-handle', { includeHiddenElements: true });
+    await launchWith(fill);
+    await tap('My List');
+    expect(maskedRows()).toBe(3);
+    await happen(() => fireEvent(control('Item 1'), 'touchStart'));
+    await settle(5000);
+    expect(handles()).toEqual([]);
+    await happen(() => fireEvent(control('Item 1'), 'touchEnd'));
+    await settle(2000);
+    expect(handles()).toHaveLength(3);
+  });
+
   test('deleting is confirmed first', async () => {
     await launchWith(fill);
     await tap('My List', 'Actions for Item 2', 'Delete', 'Cancel');

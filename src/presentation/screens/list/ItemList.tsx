@@ -1,17 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import type { ListRenderItemInfo } from 'react-native';
+import { useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { View, type ListRenderItemInfo } from 'react-native';
 
 import type { ListRow } from '@/domain/list';
 
+import { layout } from '../../components/layout';
 import { RowList } from '../../components/RowList';
 import { useScroller } from '../../components/scroll/useScroller';
+import { useScreenReader } from '../../hooks/useAccessibilitySetting';
 import { useApp } from '../../hooks/useApp';
 import { ItemRow } from './ItemRow';
 import { loadGestures } from './loadGestures';
-
-/** How long the list must lie untouched before its gestures are set up. */
-const AT_REST_MS = 600;
+import { useRest } from './useRest';
 
 export interface ItemListProps {
   rows: ListRow[];
@@ -19,58 +18,46 @@ export interface ItemListProps {
   footer: ComponentType;
 }
 
+type GestureList = ComponentType<ItemListProps>;
+
 function renderItem({ item, index }: ListRenderItemInfo<ListRow>): ReactElement {
   return <ItemRow row={item} index={index} />;
 }
 
-function PlainList({
-  rows,
-  header,
-  footer,
-  onStir,
-}: ItemListProps & { onStir(down: boolean): void }): ReactElement {
+function PlainList(props: ItemListProps & { onGestures(List: GestureList): void }): ReactElement {
+  const { rows, header, footer, onGestures } = props;
+  const { attempt } = useApp();
   const scroller = useScroller('tabs');
+  const loaded = useRef<GestureList | null>(null);
+  // A screen reader has the menu, and would lose its place as the rows were drawn again.
+  const wanted = !useScreenReader() && rows.length > 0;
+
+  // Loading and drawing each take a rest of their own, so a tap never waits for both.
+  const { touchProps, noteScroll } = useRest(wanted, () => {
+    if (loaded.current) return onGestures(loaded.current);
+    void attempt(loadGestures().then((List) => (loaded.current = List)));
+  });
+
   return (
-    <RowList
-      scroller={scroller}
-      data={rows}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      onTouchStart={() => onStir(true)}
-      onTouchEnd={() => onStir(false)}
-      onTouchCancel={() => onStir(false)}
-      onScroll={(event) => {
-        scroller.props.onScroll?.(event);
-        onStir(false);
-      }}
-    />
+    <View style={layout.fill} {...touchProps}>
+      <RowList
+        scroller={scroller}
+        data={rows}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onScroll={(event) => {
+          scroller.props.onScroll?.(event);
+          noteScroll();
+        }}
+      />
+    </View>
   );
 }
 
 /** The rows show at once. Dragging and swiping, whose libraries are slow to load, follow at rest. */
 export function ItemList(props: ItemListProps): ReactElement {
-  const { attempt } = useApp();
-  const wanted = useIsFocused() && props.rows.length > 0;
-  const [gestures, setGestures] = useState<{ List: ComponentType<ItemListProps> } | null>(null);
-  const stirred = useRef({ fingerDown: false, lately: false });
-
-  useEffect(() => {
-    if (!wanted || gestures) return;
-    const timer = setInterval(() => {
-      const { fingerDown, lately } = stirred.current;
-      stirred.current.lately = false;
-      if (!fingerDown && !lately)
-        void attempt(loadGestures().then((List) => setGestures({ List })));
-    }, AT_REST_MS);
-    return () => clearInterval(timer);
-  }, [wanted, gestures, attempt]);
-
+  const [gestures, setGestures] = useState<{ List: GestureList } | null>(null);
   if (gestures) return <gestures.List {...props} />;
-  return (
-    <PlainList
-      {...props}
-      onStir={(fingerDown) => (stirred.current = { fingerDown, lately: true })}
-    />
-  );
+  return <PlainList {...props} onGestures={(List) => setGestures({ List })} />;
 }
