@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -29,16 +28,22 @@ export function instantOf(day: Day, time: ClockTime = '00:00'): Instant {
   return parseISO(`${day}T${time}`).getTime();
 }
 
+/** Days are counted from noon: where the clocks skip a midnight, Hermes reads it as the day before. */
+export function noonOf(day: Day): Instant {
+  return instantOf(day, '12:00');
+}
+
 export function isDay(day: string): boolean {
   return /^(19|[2-9]\d)\d\d-\d\d-\d\d$/.test(day) && isValid(instantOf(day));
 }
 
 export function shiftDay(day: Day, days: number): Day {
-  return dayOf(addDays(instantOf(day), days));
+  return dayOf(addDays(noonOf(day), days));
 }
 
+/** `Date.parse` reads a bare date as UTC, where every day is as long as the next. */
 export function daysBetween(earlier: Day, later: Day): number {
-  return differenceInCalendarDays(instantOf(later), instantOf(earlier));
+  return (Date.parse(later) - Date.parse(earlier)) / DAY;
 }
 
 function laterDay(a: Day | null, b: Day | null): Day | null {

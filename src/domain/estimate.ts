@@ -1,6 +1,6 @@
 import { sub } from 'date-fns/sub';
 
-import { dayOf, daysBetween, instantOf, isFromWrongClock, type Day } from './day';
+import { dayOf, daysBetween, isFromWrongClock, noonOf, type Day } from './day';
 import { Refusal } from './refusal';
 import { visibleCharacters } from './text';
 
@@ -55,7 +55,7 @@ export function acceptEstimate({ value: typed, unit }: EstimateForm, today: Day)
 /** The day that an estimate points to, which is what lets it age. */
 export function estimatedDay({ value, unit, enteredOn }: ManualEstimate, today: Day): Day {
   const from = isFromWrongClock(enteredOn, today) ? today : enteredOn;
-  return dayOf(sub(instantOf(from), { [unit]: value }));
+  return dayOf(sub(noonOf(from), { [unit]: value }));
 }
 
 /** The editor opens on the estimate as it has aged, in the unit that it was given in. */
