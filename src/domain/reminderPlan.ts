@@ -30,7 +30,9 @@ function dailyInstants(
 ): Instant[] {
   const instants: Instant[] = [];
   let ahead = 0;
-  for (let day: Day = penanceDay(now); ahead < count; day = shiftDay(day, 1)) {
+  const today = penanceDay(now);
+  const first = daily.notBefore && daily.notBefore > today ? shiftDay(daily.notBefore, -1) : today;
+  for (let day: Day = first; ahead < count; day = shiftDay(day, 1)) {
     const at = instantInPenanceDay(day, daily.time);
     if (marks.includes(day) || (daily.notBefore && dayOf(at) < daily.notBefore)) continue;
     instants.push(at);

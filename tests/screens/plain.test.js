@@ -217,6 +217,25 @@ test('a damaged retention setting or estimate deletes nothing, and the app opens
   expect(dump().listItems).toHaveLength(1);
 });
 
+test.each([
+  `reminderTime = '2?:00'`,
+  `reminderNotBefore = 'z027-01-09'`,
+  'days = 900000000',
+  `prayers = '{'`,
+])('a penance with %s says that it is damaged, hangs nothing, and can be deleted', async (harm) => {
+  await seed(async (app) => {
+    await app.unlock();
+    await app.addPenance({ text: 'Words', days: 9 });
+  });
+  disk.query(`UPDATE penances SET notificationId = 'n', reminderTime = '20:00'`);
+  disk.query(`UPDATE penances SET ${harm}`);
+  await launch();
+  await tap('Penance');
+  expect(visibleText()).toContain('This penance is damaged');
+  await tap('Delete penance', 'Delete');
+  expect(dump().penances).toEqual([]);
+});
+
 test('a kept row never says that it will be deleted yesterday', async () => {
   await launchWith(async (app) => {
     await app.addItem('Alpha');

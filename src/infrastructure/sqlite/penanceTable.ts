@@ -1,6 +1,8 @@
 import type { PenanceTable } from '@/application/ports/storage';
-import type { ClockTime, Day, Instant } from '@/domain/day';
+import { isDay, type ClockTime, type Day, type Instant } from '@/domain/day';
 import { blankPenance, type Penance, type Reminder } from '@/domain/penance';
+import { DAILY_RANGE } from '@/domain/penanceForm';
+import { isClockTime } from '@/domain/reminderTime';
 
 import { EACH_ID, upsert, type Sql } from './sql';
 import { holdsNul, MARKS, parseStored, PRAYER_COUNTS } from './stored';
@@ -36,11 +38,21 @@ function columnsOf(reminder: Reminder | null): ReminderColumns {
   };
 }
 
+/** The reminder plan counts through days, and would never finish on some damaged values. */
+function isPlausible({ days, reminderTime, reminderNotBefore }: Row): boolean {
+  return (
+    days <= DAILY_RANGE.max &&
+    (reminderTime === null || isClockTime(reminderTime)) &&
+    (reminderNotBefore === null || isDay(reminderNotBefore))
+  );
+}
+
 function fromRow(row: Row): Penance {
   const { id, text, assignedOn, days, lastMarkedAt, prayerIndex, prayedOn } = row;
   const prayers = parseStored(row.prayers, PRAYER_COUNTS);
   const marks = parseStored(row.marks, MARKS);
-  if (row.damaged || !prayers || !marks) return { ...blankPenance(id, assignedOn), damaged: true };
+  if (row.damaged || !prayers || !marks || !isPlausible(row))
+    return { ...blankPenance(id, assignedOn), damaged: true };
   const progress = { days, marks, lastMarkedAt, prayerIndex, prayedOn };
   return { id, text, prayers, assignedOn, ...progress, reminder: reminderIn(row) };
 }
