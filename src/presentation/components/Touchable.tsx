@@ -6,7 +6,10 @@ import { EasedPressable } from './press/EasedPressable';
 import type { EasedPressableProps } from './press/pressLook';
 import { isSlip, notePress, spotOf } from './press/tapRule';
 
-export interface TouchableProps extends Omit<EasedPressableProps, 'still' | 'onPressIn'> {
+export interface TouchableProps extends Omit<
+  EasedPressableProps,
+  'still' | 'onPressIn' | 'onPressOut'
+> {
   /** A counter: quick taps on it all count. */
   repeatable?: boolean;
 }
@@ -20,6 +23,7 @@ export function Touchable(props: TouchableProps): ReactElement {
   const label = rest['aria-label'];
   /** The name that this control had when a finger landed on it, unless that was a slip. */
   const landed = useRef<{ label?: string } | null>(null);
+  const held = useRef(false);
 
   function onPressIn(event: GestureResponderEvent): void {
     const spot = spotOf(event);
@@ -34,6 +38,18 @@ export function Touchable(props: TouchableProps): ReactElement {
     if (counts) handler?.(event);
   }
 
+  function onHeld(event: GestureResponderEvent): void {
+    held.current = true;
+    complete(event, onLongPress);
+  }
+
+  /** A hold acts before it ends, and the finger can still bounce when it lifts. */
+  function onPressOut(event: GestureResponderEvent): void {
+    const spot = held.current && spotOf(event);
+    held.current = false;
+    if (spot) notePress(spot, null);
+  }
+
   return (
     <EasedPressable
       role="button"
@@ -41,8 +57,9 @@ export function Touchable(props: TouchableProps): ReactElement {
       still={still}
       style={[style, rest.disabled && styles.disabled]}
       onPressIn={onPressIn}
+      onPressOut={onPressOut}
       onPress={(event) => complete(event, onPress)}
-      onLongPress={onLongPress && ((event) => complete(event, onLongPress))}
+      onLongPress={onLongPress && onHeld}
     />
   );
 }

@@ -15,6 +15,8 @@ let last: (Spot & { repeatable: object | null }) | null = null;
 
 /** Null for a press made by a keyboard, a switch or a screen reader, which cannot slip. */
 export function spotOf({ nativeEvent, timeStamp }: GestureResponderEvent): Spot | null {
+  // react-native-web hands over a key's release as the bare DOM event.
+  if (!nativeEvent) return null;
   // A browser gives a click from the keyboard a position, and a `detail` of 0.
   const { pageX, pageY, timestamp, detail } = nativeEvent as typeof nativeEvent & {
     detail?: number;
