@@ -1,10 +1,23 @@
-import type { FlatList, HostInstance, ScrollView, ScrollViewProps, View } from 'react-native';
+import {
+  Platform,
+  type FlatList,
+  type HostInstance,
+  type ScrollView,
+  type ScrollViewProps,
+  type View,
+} from 'react-native';
 
 import type { Remembered } from '../../hooks/useScreenMemory';
 import { space } from '../../theme/scales';
 
 /** A list reaches its full height in steps. Once it stops growing, the old offset is given up. */
 const GROWTH_PAUSE_MS = 1000;
+
+/**
+ * Android carries out a scroll before the changes of the same frame, so it stops at the content's
+ * old end. One that has not arrived by this time is asked for again.
+ */
+const MOUNTED_MS = 50;
 
 export type Scrollable = Pick<ScrollView, 'scrollTo'> | Pick<FlatList, 'scrollToOffset'>;
 
@@ -34,6 +47,7 @@ export function createScroller(saved: Remembered, covered: number): Scroller {
   let restoring = saved.get() ?? 0;
   let giveUp: ReturnType<typeof setTimeout> | undefined;
   let awaitingLayout: View | null = null;
+  let unconfirmed: { to: number; again: ReturnType<typeof setTimeout> } | undefined;
 
   function move(to: number): void {
     if (node && 'scrollToOffset' in node) node.scrollToOffset({ offset: to, animated: false });
@@ -43,12 +57,16 @@ export function createScroller(saved: Remembered, covered: number): Scroller {
   function noteOffset(to: number): void {
     offset = to;
     if (!restoring) saved.set(to);
+    if (unconfirmed && Math.abs(unconfirmed.to - to) < 1) clearTimeout(unconfirmed.again);
   }
 
   function scrollTo(to: number): void {
     restoring = 0;
     noteOffset(to);
     move(to);
+    if (Platform.OS !== 'android') return;
+    clearTimeout(unconfirmed?.again);
+    unconfirmed = { to, again: setTimeout(() => move(to), MOUNTED_MS) };
   }
 
   function restore(): void {
@@ -78,7 +96,11 @@ export function createScroller(saved: Remembered, covered: number): Scroller {
     props: {
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) => noteOffset(nativeEvent.contentOffset.y),
-      onScrollBeginDrag: () => void (restoring = 0),
+
+      onScrollBeginDrag() {
+        restoring = 0;
+        clearTimeout(unconfirmed?.again);
+      },
 
       ref: (next) => void (node = next),
 
