@@ -15,16 +15,17 @@ interface Open {
 
 /** Draws sheets in the app's own tree. A `Modal` or `Alert` would sit above the privacy cover. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const { reveal } = useApp();
+  const { reveal, dismissNotice } = useApp();
   const [open, setOpen] = useState<Open | null>(null);
 
   const show = useCallback(
     (question: ThemedQuestion) => {
       setOpen({ question, restoreFocus: rememberFocus() });
       reveal.mask();
+      dismissNotice();
       Keyboard.dismiss();
     },
-    [reveal],
+    [reveal, dismissNotice],
   );
 
   const close = useCallback(() => {

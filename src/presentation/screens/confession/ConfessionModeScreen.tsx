@@ -66,7 +66,7 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
           ListEmptyComponent={NoItems}
           ListFooterComponent={ModeEnding}
         />
-        {hint > 0 && <HoldHint key={hint} onLeave={leave} onTimeUp={hideHint} />}
+        {hint > 0 && <HoldHint key={hint} onLeave={leave} onOver={hideHint} />}
       </View>
     </Frame>
   );

@@ -57,7 +57,7 @@ export const ModeEnding = memo(function ModeEnding(): ReactElement {
     <View style={styles.ending}>
       <Button label="Add" icon="add" kind="text" onPress={() => open.editor('item', {})} />
       <View ref={closing} collapsable={false} style={layout.stack}>
-        <Text variant="heading" level={2}>
+        <Text variant="heading" level={2} tone={reached ? 'primary' : 'text'}>
           {CLOSING_WORDS}
         </Text>
         <Text tone="dim">
