@@ -12,7 +12,8 @@ export const PROVOKED_ERROR = 'Invalid time value';
  * @param {(name: string) => Promise<unknown>} look Called at each stop.
  */
 export async function detours(page, url, look) {
-  const { begin, buyUnlock, tap, field, text, heading, dialog, control, addItem } = personAt(page);
+  const { begin, buyUnlock, tap, press, field, text, heading, dialog, control, addItem } =
+    personAt(page);
   const stop = stopsAt(page, look);
   const context = page.context();
 
@@ -36,6 +37,14 @@ export async function detours(page, url, look) {
 
   await begin(url);
   await buyUnlock();
+  await tap('Prepare', 'Work and Money', 'Next section');
+  await heading('That is enough').scrollIntoViewIfNeeded();
+  await stop('last-section', 'That is enough');
+  await tap('Back', 'Home', 'Journal', 'New entry');
+  await field('Entry').fill('One entry');
+  await tap('Save');
+  await control('Entry').waitFor();
+  await tap('Back');
   await tap('Settings', 'Date-only history', 'Back', 'My List');
   await addItem('One item');
   await tap('Home', 'I went to confession', 'Glory Be', 'Remind me', 'Keep for 7 days');
@@ -68,6 +77,13 @@ export async function detours(page, url, look) {
   await tap('Penance');
   await stop('notifications-off', text('Notifications are off'));
 
+  await reopenAfter(`UPDATE penances SET notificationId = NULL, prayers = '{"decade":1}'`);
+  await tap('Penance', 'Pray now', 'Next', 'Next', 'Next');
+  await stop('decade', 'Hail Mary, 3 of 10');
+  await reopenAfter(`UPDATE penances SET prayerIndex = 0, prayers = '{"psalm51":1}', days = 9`);
+  await tap('Penance', 'Pray now');
+  await stop('psalm', heading(/^Psalm 51/));
+
   await page.goto('about:blank');
   await browserDatabase({ context, url });
   const other = await context.newPage();
@@ -87,7 +103,18 @@ export async function detours(page, url, look) {
   await tap('Penance');
   await stop('damaged-penance', text(/penance is damaged/));
 
-  await reopenAfter(`UPDATE penances SET prayers = '{}', reminderAt = 'never'`);
+  await reopenAfter(`UPDATE journalEntries SET body = char(0); UPDATE penances SET prayers = '{}'`);
+  await tap('Journal');
+  await press(page.getByRole('button', { name: /^Open the entry/ }));
+  await stop('damaged-entry', control('Delete entry'));
+
+  const lateTonight = await page.evaluate(() => new Date().setHours(24, 5, 0, 0));
+  await page.clock.setSystemTime(lateTonight);
+  await page.reload();
+  await tap('Penance');
+  await stop('after-midnight', text(/^Until .*, this counts for/));
+
+  await reopenAfter(`UPDATE penances SET days = 1, notificationId = 'a', reminderAt = 'never'`);
   await tap('Penance');
   await stop('screen-failed', 'Something went wrong');
 

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 /** @typedef {import('@playwright/test').Page} Page */
 
 /** The app drops a second press that comes sooner than this, near the first. */
-export const BETWEEN_TAPS_MS = 450;
+const BETWEEN_TAPS_MS = 450;
 const NEAR = 60;
 
 /** @type {WeakMap<Page, { x: number, y: number, at: number }>} */
@@ -31,11 +31,10 @@ export function personAt(page) {
   }
 
   /**
-   * Clicks as someone who means it: never twice in one spot at once.
+   * Waits as someone does who means it, and never presses twice in one spot at once.
    * @param {import('@playwright/test').Locator} target
-   * @param {number} [delay] How long the finger stays down.
    */
-  async function press(target, delay = 0) {
+  async function restBefore(target) {
     await target.click({ trial: true });
     const box = await target.boundingBox();
     const spot = { x: box ? box.x + box.width / 2 : 0, y: box ? box.y + box.height / 2 : 0 };
@@ -43,7 +42,13 @@ export function personAt(page) {
     if (last && Math.hypot(spot.x - last.x, spot.y - last.y) < NEAR) {
       await sleep(Math.max(0, last.at + BETWEEN_TAPS_MS - Date.now()));
     }
-    await target.click({ delay });
+    return spot;
+  }
+
+  /** @param {import('@playwright/test').Locator} target */
+  async function press(target) {
+    const spot = await restBefore(target);
+    await target.click();
     lastTaps.set(page, { ...spot, at: Date.now() });
   }
 
@@ -58,10 +63,14 @@ export function personAt(page) {
   /** @param {string | RegExp} words */
   const text = (words) => page.getByText(words, { exact: true }).filter({ visible: true }).first();
 
-  /** @param {string} title */
+  /** @param {string | RegExp} title */
   const heading = (title) => page.getByRole('heading', { name: title, exact: true }).first();
 
+  /** My List is drawn again, with its gestures, once it has been left alone. */
+  const listAtRest = () => page.getByTestId('drag-handle').first().waitFor();
+
   return {
+    listAtRest,
     dialog,
     control,
     press,
@@ -83,6 +92,7 @@ export function personAt(page) {
       await field('In your own words').fill(words);
       await tap('Save');
       await heading('My List').waitFor();
+      await listAtRest();
     },
 
     /** From Home, and back to it. */
@@ -92,8 +102,12 @@ export function personAt(page) {
     },
 
     async holdDone() {
-      await press(control('Done'), 900);
+      const spot = await restBefore(control('Done'));
+      await control('Done').hover();
+      await page.mouse.down();
       await dialog.waitFor();
+      await page.mouse.up();
+      lastTaps.set(page, { ...spot, at: Date.now() });
     },
   };
 }

@@ -58,7 +58,7 @@ test('4. With history on, 45 days reads "About 6 weeks"', async ({ page, person 
   await withHistoryOn(person);
   await person.tap('I went to confession');
   await page.getByLabel('Date', { exact: true }).fill('2026-11-22');
-  await person.tap('Save', 'Confession Mode');
+  await person.tap('Save', 'Close', 'Confession Mode');
   await expect(person.text('About 6 weeks since your last confession')).toBeVisible();
 });
 
@@ -75,7 +75,7 @@ test('6. After confession the list is empty, and history has one date', async ({
   await addItems(person, 'a', 'b', 'c');
   await person.tap('Confession Mode');
   await person.holdDone();
-  await person.tap('Yes', 'Save');
+  await person.tap('Yes', 'Save', 'Close');
   await expect(person.control('My List, No items')).toBeVisible();
   await person.tap('Settings', 'History');
   await expect(person.text('1 in the last 12 months')).toBeVisible();
@@ -121,7 +121,7 @@ test('8. Denied, "Notifications are off" shows and the penance is saved', async 
 
 test('9. Delete everything leaves nothing but the unlock', async ({ page, person }) => {
   await withHistoryOn(person);
-  await person.tap('I went to confession', 'Save', 'Journal', 'New entry');
+  await person.tap('I went to confession', 'Save', 'Close', 'Journal', 'New entry');
   await person.field('Entry').fill('Words');
   await person.tap('Save');
   await person.heading('Journal').waitFor();
@@ -158,7 +158,7 @@ test('10. With the store unreachable, Restore says so and stays free', async ({
 
 test('11. An item confessed 8 days ago is deleted on opening', async ({ page, person }) => {
   await addItems(person, BROTHER);
-  await person.tap('Home', 'I went to confession', 'Keep for 7 days', 'Save', 'My List');
+  await person.tap('Home', 'I went to confession', 'Keep for 7 days', 'Save', 'Close', 'My List');
   await expect(person.control('Confessed item 1')).toBeVisible();
   await page.clock.setSystemTime(new Date('2027-01-14T12:00-05:00'));
   await page.reload();
@@ -174,18 +174,16 @@ test('12. With the network off, every free feature works', async ({ page, person
   await person.tap('Save', 'Prepare', 'Feeling anxious?', 'Back', 'Family');
   await person.tap('Have I neglected someone who depends on me?', 'Add to my list');
   await person.field('In your own words').fill(BROTHER);
-  await person.tap(
-    'Save',
-    'Back',
-    'My List',
-    'Item 1',
-    'Confession Mode',
-    'Act of Contrition',
-    'Back',
-  );
+  await person.tap('Save', 'Back', 'My List');
+  await person.listAtRest();
+  await person.tap('Item 1', 'Confession Mode', 'Act of Contrition', 'Back');
   await person.holdDone();
   await person.tap('Yes', 'Glory Be', 'Save', 'Pray now', 'Next', 'Mark done');
   await person.control('Undo').waitFor();
+  await person.tap('Close', 'Penance');
+  await awayAndBack(page);
+  await expect(person.control('Undo')).toBeVisible();
+  await page.clock.fastForward('10:01');
   await awayAndBack(page);
   await expect(person.text('No penance recorded')).toBeVisible();
   await person.tap('Home', 'Settings');

@@ -11,7 +11,7 @@ function layoutFaults() {
     element.checkVisibility() && !element.closest('[inert],[aria-hidden=true]');
   const name = (element) => element.ariaLabel ?? element.textContent.slice(0, 30);
   const positions = [...document.querySelectorAll('div')].map((div) => [div, div.scrollTop]);
-  const CONTROLS = 'button,input,textarea,[role=tab],[role=radio],[role=switch]';
+  const CONTROLS = 'button,input,textarea,[role=tab],[role=radio],[role=switch],[role=checkbox]';
 
   for (const control of [...document.querySelectorAll(CONTROLS)].filter(live)) {
     control.scrollIntoView({ block: 'center' });
@@ -19,9 +19,12 @@ function layoutFaults() {
     if (Math.min(width, height) < 43.5) faults.push(`too small: ${name(control)}`);
     if (left < -0.5 || right > innerWidth + 0.5) faults.push(`off the side: ${name(control)}`);
     const middle = (Math.max(top, 0) + Math.min(bottom, innerHeight)) / 2;
-    const reachable = [middle, top + 8, bottom - 8].some((y) =>
-      control.contains(document.elementFromPoint((left + right) / 2, y)),
-    );
+    const reachable = [middle, top + 8, bottom - 8].some((y) => {
+      const layers = document.elementsFromPoint((left + right) / 2, y);
+      // The hint floats over the list, and goes by itself.
+      const lasting = layers.find((layer) => !layer.closest('[data-testid=hold-hint]'));
+      return control.contains(layers[0]) || control.contains(lasting);
+    });
     if (!reachable && control.ariaDisabled !== 'true') faults.push(`covered: ${name(control)}`);
   }
 
@@ -61,7 +64,7 @@ for (const [screens, route] of Object.entries(ROUTES)) {
     const faults = [];
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await route(page, url, async (name) =>
-      faults.push(...(await find()).map((fault) => `${name}: ${fault}`)),
+      faults.push(...(await find(name)).map((fault) => `${name}: ${fault}`)),
     );
     if (route === detours) {
       activity.errors = activity.errors.filter((error) => !error.includes(PROVOKED_ERROR));
@@ -102,10 +105,9 @@ for (const [screens, route] of Object.entries(ROUTES)) {
     const session = await page.context().newCDPSession(page);
     await session.send('Page.enable');
     await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-    let stops = 0;
-    const find = async () => {
+    const find = async (name) => {
       await expect(page.locator('html')).toHaveCSS('font-size', '32px');
-      await page.screenshot({ path: info.outputPath(`${String(++stops).padStart(2, '0')}.png`) });
+      await page.screenshot({ path: info.outputPath(`${name}.png`) });
       return page.evaluate(layoutFaults);
     };
     expect(await faultsOnRoute({ page, url, activity }, find)).toEqual([]);
@@ -120,7 +122,7 @@ test('a keyboard alone gets out of Confession Mode, and a sheet takes the focus'
 }) => {
   async function choose(name) {
     await person.control(name).waitFor();
-    for (let presses = 0; presses < 30; presses++) {
+    for (let presses = 0; presses < 60; presses++) {
       if (await person.control(name).evaluate((element) => element === document.activeElement))
         break;
       await page.keyboard.press('Tab');
@@ -134,9 +136,13 @@ test('a keyboard alone gets out of Confession Mode, and a sheet takes the focus'
     await page.keyboard.press('Tab');
     await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
   }
-  for (const name of ['Confession Mode', 'Done', 'Leave Confession Mode']) await choose(name);
+  for (const name of ['Confession Mode', 'Done']) await choose(name);
   await expect(person.heading('Did you make your confession?')).toBeFocused();
   await choose('Yes');
+  await choose('Each day');
+  await expect(person.control('Each day')).toBeChecked();
+  await choose('Glory Be');
   await choose('Save');
+  await choose('Close');
   await expect(person.text('Today')).toBeVisible();
 });

@@ -88,7 +88,9 @@ test('a save that found no room works once there is', async ({
   const site = { page, context, url, person };
   // With no free pages, a save must lengthen the file, and so it fails in the middle of its commit.
   await reopenedAfter(site, (bytes) => changedDatabase(bytes, (db) => db.exec('VACUUM')));
-  await person.tap('My List', 'Add');
+  await person.tap('My List');
+  await person.listAtRest();
+  await person.tap('Add');
   const giveRoom = await fillTheDisk(site);
   await person.field('In your own words').fill('Not to be lost');
   await person.tap('Save');
@@ -97,7 +99,9 @@ test('a save that found no room works once there is', async ({
   await person.tap('Save');
   await expect(person.control('Item 3')).toBeVisible();
   await page.reload();
-  await person.tap('My List', 'Item 3');
+  await person.tap('My List');
+  await person.listAtRest();
+  await person.tap('Item 3');
   await expect(person.text('Not to be lost')).toBeVisible();
   await page.goto('about:blank');
   expectSoundAndUnlocked(await browserDatabase({ context, url }));
@@ -124,7 +128,7 @@ test('items whose page is lost are rebuilt and can go', async ({ page, context, 
     sizeBefore = bytes.length;
     return zeroed(bytes, (root - 1) * PAGE);
   });
-  await person.tap('I went to confession', 'Save');
+  await person.tap('I went to confession', 'Save', 'Close');
   await expect(person.heading(HOME)).toBeVisible();
   expect((await stored(page)).files).not.toMatch(/Secret|Intact/);
 

@@ -16,7 +16,7 @@ async function expectOrder(page, items) {
   await expect(rows).toHaveCount(items.length);
   for (const [index, item] of items.entries()) {
     await personAt(page).tap(`Item ${index + 1}`);
-    await expect(page.getByRole('button', { expanded: true })).toHaveText(item);
+    await expect(page.getByRole('button', { expanded: true })).toHaveAccessibleName(item);
   }
 }
 
@@ -44,14 +44,15 @@ test('from first launch, through confession, to an empty list', async ({ page, p
   await withItems({ person, url });
   await page.reload();
   await person.tap('My List');
+  await person.listAtRest();
   await expectOrder(page, ITEMS);
 
-  await drag(page, page.getByTestId('drag-handle').first(), 0, 150, 600);
+  await drag(page, page.getByTestId('drag-handle').first(), 0, 150, 1200);
   // The revealed item was third. Only once the drop has landed is a hidden one third.
   await person.control('Item 3').waitFor();
   // A read waits its turn behind the move, so when this shows, the move is stored.
   await person.tap('Item 1');
-  await expect(page.getByRole('button', { expanded: true })).toHaveText(ITEMS[1]);
+  await expect(page.getByRole('button', { expanded: true })).toHaveAccessibleName(ITEMS[1]);
   await person.tap('Confession Mode', 'Act of Contrition');
   await expect(person.text(/heartily sorry/)).toBeVisible();
   await person.tap('Back');
@@ -117,11 +118,11 @@ test('a half-entered penance, and the place in a prayer, outlast a reload', asyn
   await draftIsStored(page, '"hailMary":3');
   await page.reload();
   await person.tap('Penance', 'Open the draft', 'Save', 'Pray now');
-  await person.text(/^Hail Mary, full of grace/).click();
-  await person.text('2 of 3').waitFor();
+  await person.press(person.text(/^Hail Mary, full of grace/));
+  await person.heading('Hail Mary, 2 of 3').waitFor();
   await page.reload();
   await person.tap('Penance', 'Pray now');
-  await expect(person.text('2 of 3')).toBeVisible();
+  await expect(person.heading('Hail Mary, 2 of 3')).toBeVisible();
 });
 
 test('a date that is half typed or in the future is refused by name', async ({

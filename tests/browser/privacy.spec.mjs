@@ -54,7 +54,7 @@ test('erased words are in no byte of the browser’s storage', async ({ page, pe
     () => person.tap('Add').then(() => words.fill(MARKER)),
     () => person.tap('Cancel', 'Discard'),
   );
-  await erases(addItem, () => person.tap('Home', 'I went to confession', 'Save'));
+  await erases(addItem, () => person.tap('Home', 'I went to confession', 'Save', 'Close'));
   await erases(addItem, async () => {
     await person.tap('Home', 'I went to confession', 'Keep for 7 days');
     await words.fill(MARKER);
@@ -62,6 +62,7 @@ test('erased words are in no byte of the browser’s storage', async ({ page, pe
     await person.control('Undo').waitFor();
     await page.clock.fastForward(8 * 86_400_000);
     await awayAndBack(page);
+    await person.tap('Close');
   });
   await erases(addItem, async () => {
     await person.tap('Home', 'Settings', 'Delete everything');

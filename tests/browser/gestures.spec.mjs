@@ -1,0 +1,55 @@
+import { expect, listOf, test } from './phone.mjs';
+
+const revealed = (page) => page.getByRole('button', { expanded: true });
+const topOf = async (target) => (await target.boundingBox()).y;
+
+for (const screen of ['Confession Mode', 'My List']) {
+  test(`a finger that scrolls ${screen} reveals nothing`, async ({
+    page,
+    person,
+    thumb,
+    openWith,
+  }) => {
+    await openWith({ items: listOf(30) });
+    await thumb.tap(screen);
+    if (screen === 'My List') await person.listAtRest();
+    const spot = await thumb.spotOf('Item 6');
+    await thumb.down(spot);
+    await thumb.slide(spot, 6, -200);
+    await thumb.up(300);
+    await expect.poll(() => topOf(person.control('Item 6'))).toBeLessThan(spot.y - 150);
+    await expect(revealed(page)).toHaveCount(0);
+    await expect(person.dialog).toBeHidden();
+  });
+}
+
+test('a finger’s swipe asks before it deletes', async ({ person, thumb, openWith }) => {
+  await openWith({ items: listOf(3) });
+  await thumb.tap('My List');
+  await person.listAtRest();
+  const spot = await thumb.spotOf('Item 2');
+  await thumb.down(spot);
+  await thumb.slide(spot, -160, 0);
+  await thumb.up();
+  await expect(person.heading('Delete this item?')).toBeVisible();
+  await thumb.tap('Delete');
+  await expect(person.control('Item 3')).toBeHidden();
+});
+
+test('a finger that holds the handle moves the row', async ({ page, person, thumb, openWith }) => {
+  const items = listOf(4);
+  await openWith({ items });
+  await thumb.tap('My List');
+  await person.listAtRest();
+  await thumb.tap('Item 1');
+  const { width } = await revealed(page).boundingBox();
+  const spot = await thumb.spotOf(page.getByTestId('drag-handle').first());
+  await thumb.down(spot);
+  // A row that has been picked up is drawn a little larger.
+  await expect
+    .poll(async () => (await revealed(page).boundingBox()).width)
+    .toBeGreaterThan(width + 2);
+  await thumb.slide(spot, 0, 140);
+  await thumb.up(300);
+  await expect(revealed(page)).toHaveText(`3${items[0]}`);
+});

@@ -1,0 +1,208 @@
+import { awayAndBack } from './fixtures.mjs';
+import {
+  expect,
+  expectFromFirstLine,
+  expectWhole,
+  listOf,
+  smallWithLargeText,
+  test,
+  wheelTo,
+} from './phone.mjs';
+
+const EIGHTEEN = listOf(18, { 2: 500, 5: 180, 6: 500, 7: 500, 11: 320, 14: 90, 18: 500 });
+const DARK_PAGE = 'rgb(21, 17, 29)';
+const DARK_PRIMARY = 'rgb(187, 165, 230)';
+
+const revealed = (page) => page.getByRole('button', { expanded: true });
+
+/** The colour of the page behind a heading. */
+const groundOf = (heading) =>
+  heading.evaluate((element) => {
+    const colourOf = (one) => getComputedStyle(one).backgroundColor;
+    while (colourOf(element) === 'rgba(0, 0, 0, 0)') element = element.parentElement;
+    return colourOf(element);
+  });
+
+for (const [phone, prepare] of [
+  ['a usual phone', () => {}],
+  ['a small phone with large text', smallWithLargeText],
+]) {
+  test(`on ${phone}, 18 taps on one spot read 18 items, and the two kept remain`, async ({
+    page,
+    person,
+    thumb,
+    openWith,
+  }) => {
+    await openWith({ items: EIGHTEEN });
+    await prepare(page);
+    await thumb.tap('Confession Mode');
+    const spot = await thumb.spotOf('Next item');
+
+    for (const [index, words] of EIGHTEEN.entries()) {
+      await thumb.tapAt(spot);
+      await expect(revealed(page)).toHaveAccessibleName(words);
+      await expectFromFirstLine(revealed(page));
+      if (index + 1 === 11) {
+        await awayAndBack(page);
+        await expect(revealed(page)).toHaveCount(0);
+        await expectWhole(person.control('Item 11, your place'));
+      }
+    }
+    await thumb.tapAt(spot);
+    await expect(revealed(page)).toHaveCount(0);
+    await expectWhole(person.heading(/^For these and all my sins/));
+    await thumb.tapAt(spot);
+    await expect(person.text(/heartily sorry/)).toBeVisible();
+
+    await thumb.tap('Back');
+    await thumb.holdDone();
+    await thumb.tap('Yes', 'Keep some for next time');
+    await thumb.tap('Keep item 6 for next time', 'Keep item 13 for next time');
+    await thumb.tap('Back to After Confession');
+    await expect(person.text('Saving deletes 16 items.')).toBeVisible();
+    await thumb.tap('Save');
+    await person.heading('Go in peace').waitFor();
+    expect(await groundOf(person.heading('Go in peace'))).toBe(DARK_PAGE);
+
+    await page.reload();
+    await expect(person.control('My List, 2 items')).toBeVisible();
+    await thumb.tap('Confession Mode');
+    for (const words of [EIGHTEEN[5], EIGHTEEN[12]]) {
+      await thumb.tap('Next item');
+      await expect(revealed(page)).toHaveAccessibleName(words);
+    }
+  });
+}
+
+test('Add stays dark, and comes back to the same place', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: EIGHTEEN });
+  await thumb.tap('Confession Mode', 'Item 16');
+  await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[15]);
+  await thumb.spotOf('Add');
+  const before = await revealed(page).boundingBox();
+  await thumb.tap('Add');
+  expect(await groundOf(person.heading('New item'))).toBe(DARK_PAGE);
+  await person.field('In your own words').fill('Remembered in the queue');
+  await thumb.tap('Save');
+
+  await expect(person.control('Item 19')).toBeVisible();
+  await expect(page.locator('#toasts')).toBeHidden();
+  expect((await person.control('Item 16, your place').boundingBox()).y).toBe(before.y);
+  await thumb.tap('Next item');
+  await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[16]);
+});
+
+test('with large text the foot takes at most a third, and the hint moves nothing', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(3) });
+  await smallWithLargeText(page);
+  await thumb.tap('Confession Mode', 'Next item');
+  await expectFromFirstLine(revealed(page));
+  const controls = ['Act of Contrition', 'Done', 'Next item'].map(person.control);
+  for (const control of controls) await expectWhole(control);
+  const listEnd = await revealed(page).evaluate((element) => {
+    while (getComputedStyle(element).overflowY !== 'auto') element = element.parentElement;
+    return element.getBoundingClientRect().bottom;
+  });
+  expect(568 - listEnd).toBeLessThanOrEqual(568 / 3);
+
+  const places = () => Promise.all([revealed(page), ...controls].map((one) => one.boundingBox()));
+  await expect(revealed(page)).toHaveCSS('transform', 'none');
+  const before = await places();
+  await thumb.tap('Done');
+  await expectWhole(person.text('Press and hold'));
+  await expect.poll(places).toEqual(before);
+  await expect(person.text('Press and hold')).toBeHidden();
+  expect(await places()).toEqual(before);
+});
+
+test('the hint gives way to the next item', async ({ page, person, thumb, openWith }) => {
+  await openWith({ items: EIGHTEEN });
+  await thumb.tap('Confession Mode', 'Item 12');
+  await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[11]);
+  await thumb.tap('Done');
+  await person.text('Press and hold').waitFor();
+  await thumb.tap('Next item');
+  await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[12]);
+  // Asked once, since the hint would also go if it were waited for.
+  expect(await person.text('Press and hold').count()).toBe(0);
+});
+
+test('deep in a list of 300, the place outlasts the prayer', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  const items = listOf(300, { 151: 470 });
+  await openWith({ items });
+  await thumb.tap('Confession Mode');
+  await wheelTo(page, person.control('Item 150'));
+  await thumb.tap('Item 150');
+  await expect(revealed(page)).toHaveAccessibleName(items[149]);
+  await expectWhole(revealed(page));
+  await thumb.tap('Act of Contrition', 'Back');
+  await expectWhole(person.control('Item 150, your place'));
+  await thumb.tap('Next item');
+  await expect(revealed(page)).toHaveAccessibleName(items[150]);
+  await expectFromFirstLine(revealed(page));
+});
+
+test('Next finds its place again after a long scroll in a list of 300', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  const items = listOf(300, { 3: 470, 151: 470 });
+  await openWith({ items });
+  await thumb.tap('Confession Mode');
+  const spot = await thumb.spotOf('Next item');
+
+  const scrollTo = (name, step) => wheelTo(page, person.control(name), step);
+  async function nextShows(number) {
+    await thumb.tapAt(spot);
+    await expect(revealed(page)).toHaveAccessibleName(items[number - 1]);
+    await expectFromFirstLine(revealed(page));
+  }
+
+  for (const number of [1, 2, 3]) await nextShows(number);
+  await scrollTo('Item 150');
+  await nextShows(4);
+  await scrollTo('Item 150');
+  await thumb.tap('Item 150');
+  await expect(revealed(page)).toHaveAccessibleName(items[149]);
+  await scrollTo('Item 300');
+  await nextShows(151);
+  await scrollTo('Item 20', -1200);
+  await nextShows(152);
+  await nextShows(153);
+});
+
+test('the closing words are found after a scroll back to the top', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(60, { 60: 500 }) });
+  await thumb.tap('Confession Mode');
+  await thumb.spotOf('Next item');
+  await wheelTo(page, person.control('Item 60'));
+  await thumb.tap('Item 60');
+  await expectFromFirstLine(revealed(page));
+  await person.heading(/^Bless me/).scrollIntoViewIfNeeded();
+  await expect(revealed(page)).toHaveCount(0);
+  await thumb.tap('Closing words');
+  await expect(person.heading(/^For these and all my sins/)).toHaveCSS('color', DARK_PRIMARY);
+  await expectWhole(person.heading(/^For these and all my sins/));
+});

@@ -1,0 +1,118 @@
+// On every screen that masks words, a revealed row comes into view from its first line.
+import { expect, expectFromFirstLine, listOf, smallWithLargeText, test } from './phone.mjs';
+
+const WORDS = listOf(14, { 9: 470, 11: 470, 14: 470 });
+const revealed = (page) => page.getByRole('button', { expanded: true });
+
+/** Taps the top of a row that has only just come up from the foot, as far as it must to be hit. */
+async function tapAtTheFoot(thumb, row) {
+  const spot = await row.evaluate(async (element) => {
+    let scroller = element.parentElement;
+    while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
+    const box = () => element.getBoundingClientRect();
+    const topSpot = () => ({ x: box().left + box().width / 2, y: box().top + 24 });
+    const isHit = ({ x, y }) =>
+      [y, y + 20].every((down) => element.contains(document.elementFromPoint(x, down)));
+    scroller.scrollTop += box().top - innerHeight;
+    for (let steps = 0; steps < 200 && !isHit(topSpot()); steps++) scroller.scrollTop += 4;
+    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+    return topSpot();
+  });
+  await thumb.tapAt(spot);
+}
+
+/** Holds back the code for dragging and swiping, and resolves to the way to let it through. */
+async function withholdGestures(page) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(/ArrangeableList/, (request) => released.then(() => request.continue()));
+  return release;
+}
+
+const SCREENS = {
+  'Confession Mode': ({ thumb }) => thumb.tap('Confession Mode'),
+  'My List, before its gestures load': ({ thumb }) => thumb.tap('My List'),
+  async 'My List, with its gestures'({ person, thumb }) {
+    await thumb.tap('My List');
+    await person.listAtRest();
+  },
+  'For next time': ({ thumb }) => thumb.tap('I went to confession', 'Keep some for next time'),
+  Journal: ({ thumb }) => thumb.tap('Journal'),
+};
+
+for (const [screen, open] of Object.entries(SCREENS)) {
+  test(`${screen}: near the foot, and after a long one`, async ({
+    page,
+    person,
+    thumb,
+    openWith,
+  }) => {
+    const plain = screen.includes('before its gestures');
+    if (plain) await withholdGestures(page);
+    await openWith({ items: WORDS, entries: WORDS });
+    await open({ page, person, thumb });
+    const rows = page.getByRole('button', { name: /^(Number \d+ |.*hidden, tap to reveal$)/ });
+    await expect(rows).toHaveCount(WORDS.length);
+
+    async function expectShown(number) {
+      await expect(revealed(page)).toContainText(`Number ${number} `);
+      await expectFromFirstLine(revealed(page));
+    }
+    for (const number of [9, 10, 11, 14]) {
+      await tapAtTheFoot(thumb, rows.nth(number - 1));
+      await expectShown(number);
+    }
+    // With the long one scrolled off the top, closing it pulls the rest up and out of sight.
+    await thumb.tap(rows.nth(8));
+    await expectShown(9);
+    await rows.nth(9).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await thumb.tap(rows.nth(9));
+    await expectShown(10);
+    if (plain) await expect(page.getByTestId('drag-handle')).toHaveCount(0);
+  });
+}
+
+test('My List keeps a revealed row in view as its gestures arrive', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  const release = await withholdGestures(page);
+  await openWith({ items: WORDS });
+  await thumb.tap('My List');
+  await tapAtTheFoot(thumb, person.control('Item 14'));
+  await expectFromFirstLine(revealed(page));
+  release();
+  await person.listAtRest();
+  await expect(revealed(page)).toHaveAccessibleName(WORDS[13]);
+  await expectFromFirstLine(revealed(page));
+});
+
+for (const [phone, prepare] of [
+  ['a usual phone', () => {}],
+  ['a small phone with large text', smallWithLargeText],
+]) {
+  test(`Final Review, on ${phone}: a long item, and the one after it`, async ({
+    page,
+    person,
+    thumb,
+    openWith,
+  }) => {
+    const items = listOf(3, { 1: 470, 2: 470 });
+    await openWith({ items });
+    await prepare(page);
+    await thumb.tap('My List');
+    await person.listAtRest();
+    await thumb.tap('Final Review');
+    for (const [index, words] of items.entries()) {
+      await expect(person.text(`Item ${index + 1} of 3`)).toBeInViewport();
+      await thumb.tap(`Item ${index + 1}`);
+      await expect(revealed(page)).toHaveAccessibleName(words);
+      await expectFromFirstLine(revealed(page));
+      await person.text('Nothing is removed until the end.').scrollIntoViewIfNeeded();
+      await thumb.tap('Keep');
+    }
+    await expect(person.text('3 items kept')).toBeInViewport();
+  });
+}

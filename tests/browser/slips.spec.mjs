@@ -1,0 +1,190 @@
+// The rule on taps. A slip is aimed at the control that it would do harm on, wherever that lies.
+import { expect, listOf, test } from './phone.mjs';
+
+const SLIP_MS = 200;
+const DATES = Array.from({ length: 12 }, (_, month) => `2024-${`${month + 1}`.padStart(2, 0)}-10`);
+
+const revealed = (page) => page.getByRole('button', { expanded: true });
+
+/** Taps, lets `victim` arrive, and taps again. It fails unless that second tap reached `victim`. */
+async function slip(thumb, spot, victim, gap = SLIP_MS) {
+  await thumb.tapAt(spot);
+  await victim.tap({ trial: true });
+  const clicks = await victim.evaluateHandle((element) => {
+    const seen = [];
+    element.addEventListener('click', () => seen.push(1));
+    return seen;
+  });
+  await thumb.tapAt(spot, gap);
+  await expect.poll(() => clicks.jsonValue(), 'the second tap lands on it').toHaveLength(1);
+}
+
+/** Scrolls a control to the height of a spot. */
+const bringTo = (target, { y }) =>
+  target.evaluate((element, wanted) => {
+    let scroller = element.parentElement;
+    while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
+    const { top, height } = element.getBoundingClientRect();
+    scroller.scrollTop += top + height / 2 - wanted;
+  }, y);
+
+for (const gap of [150, 250]) {
+  test(`Remove, twice in ${gap} ms, removes one item`, async ({ person, thumb, openWith }) => {
+    await openWith({ items: listOf(3) });
+    await thumb.tap('My List');
+    await person.listAtRest();
+    await thumb.tap('Final Review');
+    await slip(thumb, await thumb.spotOf('Remove'), person.control('Remove'), gap);
+    await thumb.tap('Keep', 'Keep');
+    await expect(person.text('2 items kept')).toBeVisible();
+  });
+}
+
+test('"Keep editing" does not press Save beneath it', async ({ person, thumb, openWith }) => {
+  await openWith({ items: listOf(3) });
+  await thumb.tap('I went to confession', 'Glory Be');
+  const save = await thumb.spotOf('Save');
+  await thumb.tap('Cancel');
+  await thumb.spotOf('Keep editing');
+  await slip(thumb, save, person.control('Save'));
+  await thumb.tap('Cancel', 'Discard');
+  await expect(person.control('My List, 3 items')).toBeVisible();
+});
+
+test('the history switch does not clear the dates', async ({ page, person, thumb, openWith }) => {
+  await page.setViewportSize({ width: 390, height: 667 });
+  await openWith({ dates: DATES });
+  await thumb.tap('Settings', 'Date-only history');
+  const spot = await thumb.spotOf('Turn off and clear the dates');
+  await thumb.tap('Cancel');
+  await bringTo(person.control('Date-only history'), spot);
+  await slip(thumb, spot, person.control('Turn off and clear the dates'));
+  await thumb.tap('Cancel', 'History');
+  await expect(person.text('December 10, 2024')).toBeVisible();
+});
+
+test('a History bin does not press the sheet’s Delete', async ({ person, thumb, openWith }) => {
+  await openWith({ dates: DATES });
+  const bin = person.control('Delete February 10');
+  await thumb.tap('Settings', 'History', bin);
+  const { y } = await thumb.spotOf('Delete');
+  await thumb.tap('Cancel');
+  await bringTo(bin, { y });
+  await slip(thumb, await thumb.spotOf(bin), person.dialog.getByLabel('Delete', { exact: true }));
+  await thumb.tap('Cancel');
+  await expect(bin).toBeVisible();
+});
+
+test('Home’s card opens the mode with nothing showing', async ({ page, thumb, openWith }) => {
+  await openWith({ items: listOf(8) });
+  const card = await thumb.spotOf('Confession Mode, Dark and quiet');
+  await thumb.tapAt(card);
+  await thumb.spotOf('Next item');
+  const under = () =>
+    page.evaluate(({ x, y }) => document.elementFromPoint(x, y).closest('button')?.ariaLabel, card);
+  await expect.poll(under).toMatch(/^Item [2-7], hidden/);
+  await thumb.tapAt(card, SLIP_MS);
+  // Had a row been revealed, Next would go on from there.
+  await thumb.tap('Next item');
+  await expect(revealed(page)).toContainText('Number 1 ');
+});
+
+test('a row that is tapped three times stays revealed', async ({ page, thumb, openWith }) => {
+  await openWith({ items: listOf(3) });
+  await thumb.tap('Confession Mode');
+  const spot = await thumb.spotOf('Item 2');
+  await slip(thumb, spot, revealed(page), 250);
+  await expect(revealed(page)).toBeVisible();
+  await thumb.tapAt({ x: spot.x + 20, y: spot.y }, 250);
+  await thumb.tap('Done');
+  await expect(page.getByText('Press and hold', { exact: true })).toBeVisible();
+  await expect(revealed(page)).toContainText('Number 2 ');
+});
+
+test('the last prayer does not press "Mark done"', async ({ person, thumb, openWith }) => {
+  await openWith({ penances: [{ prayers: { gloryBe: 1 } }] });
+  await thumb.tap('Penance', 'Pray now', 'Next');
+  await person.heading('Amen').waitFor();
+  const spot = await thumb.spotOf('Mark done');
+  await thumb.tap('Previous');
+  await person.heading('Glory Be').waitFor();
+  await slip(thumb, spot, person.control('Mark done'));
+  await thumb.tap('Back');
+  await expect(person.text('The prayers are done.')).toBeVisible();
+});
+
+test('letting go of Done answers nothing', async ({ page, person, thumb, openWith }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWith({ items: listOf(3) });
+  await thumb.tap('Confession Mode');
+  await thumb.holdDone();
+  await thumb.tap('Stay here');
+  await thumb.holdDone();
+  await thumb.tap('Yes');
+  await expect(person.heading('After Confession')).toBeVisible();
+});
+
+test('a thumb that bounces after holding Done answers nothing', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWith({ items: listOf(3) });
+  await thumb.tap('Confession Mode');
+  const spot = await thumb.spotOf('Done');
+  await thumb.down(spot);
+  await person.dialog.waitFor();
+  // A phone sends nothing to the sheet when the finger lifts. A browser can send it a click.
+  await page.evaluate(() =>
+    addEventListener('touchend', (event) => event.preventDefault(), { once: true, passive: false }),
+  );
+  await thumb.up(700);
+  await thumb.tapAt(spot, SLIP_MS);
+  await thumb.tap('Yes');
+  await expect(person.heading('After Confession')).toBeVisible();
+});
+
+test('three quick taps make three Hail Marys, and the next control does not wait', async ({
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith();
+  await thumb.tap('I went to confession');
+  const [hailMary, gloryBe] = [await thumb.spotOf('Hail Mary'), await thumb.spotOf('Glory Be')];
+  const save = await thumb.spotOf('Save');
+  await thumb.tapAt(hailMary);
+  for (const spot of [hailMary, hailMary, gloryBe, save]) await thumb.tapAt(spot, 150);
+  await expect(person.text(/^3 Hail Marys.* 1 Glory Be$/)).toBeVisible();
+});
+
+test('a tap that comes just after the 400 ms counts', async ({ page, thumb, openWith }) => {
+  await openWith({ items: listOf(3) });
+  await thumb.tap('Confession Mode');
+  const spot = await thumb.spotOf('Next item');
+  for (const number of [1, 2, 3]) {
+    await thumb.tapAt(spot, number === 1 ? undefined : 410);
+    await expect(revealed(page)).toContainText(`Number ${number} `);
+  }
+});
+
+test('a press counts only if its control is still the same', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(1) });
+  await thumb.tap('Confession Mode');
+  const spot = await thumb.spotOf('Next item');
+  await thumb.down(spot);
+  await expect(person.control('Next item')).toHaveCSS('opacity', '0.7');
+  await person.control('Item 1').dispatchEvent('click');
+  await person.control('Closing words').waitFor();
+  await thumb.up();
+  await thumb.tap('Done');
+  await person.text('Press and hold').waitFor();
+  await expect(revealed(page)).toBeVisible();
+});
