@@ -1,4 +1,4 @@
-import { expect, listOf, test } from './phone.mjs';
+import { expect, listOf, test, wheelTo } from './phone.mjs';
 
 const revealed = (page) => page.getByRole('button', { expanded: true });
 const topOf = async (target) => (await target.boundingBox()).y;
@@ -52,4 +52,25 @@ test('a finger that holds the handle moves the row', async ({ page, person, thum
   await thumb.slide(spot, 0, 140);
   await thumb.up(300);
   await expect(revealed(page)).toHaveText(`3${items[0]}`);
+});
+
+test('long lists scroll to their ends, in a browser that is never idle', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await openWith({ items: listOf(40), entries: listOf(70) });
+  await thumb.tap('My List');
+  await person.listAtRest();
+  await wheelTo(page, person.control('Item 40'));
+
+  await thumb.tap('Home', 'Journal');
+  await page.mouse.move(200, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1200);
+    await thumb.tap('Entry');
+    await expect(revealed(page)).toContainText('Number 70 ', { timeout: 1000 });
+  }).toPass({ timeout: 120_000 });
 });

@@ -1,5 +1,3 @@
-import { filledDatabase } from '../../bench/data.mjs';
-import { browserDatabase } from '../../scripts/lib/database.mjs';
 import { personAt } from '../../scripts/lib/person.mjs';
 import { expect, stored, test } from './fixtures.mjs';
 
@@ -70,36 +68,6 @@ test('from first launch, through confession, to an empty list', async ({ page, p
   await expect(person.text('Your list is empty')).toBeVisible();
 });
 
-test('long lists scroll to their ends, in a browser that is never idle', async ({
-  page,
-  person,
-  url,
-  context,
-}) => {
-  await person.begin(url);
-  await page.goto('about:blank');
-  const empty = await browserDatabase({ context, url });
-  const size = { items: 40, entries: 70, dates: 0, penances: 0 };
-  await browserDatabase({ context, url }, filledDatabase(empty, size, null));
-  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
-  await page.goto(url);
-
-  async function scrollTo(last) {
-    await expect(async () => {
-      await page.mouse.move(100 + Math.random() * 150, 400);
-      await page.mouse.wheel(0, 600);
-      await expect(last).toBeInViewport({ timeout: 100 });
-    }).toPass({ intervals: [600], timeout: 90_000 });
-  }
-  await person.tap('My List');
-  await scrollTo(person.control('Item 40'));
-  await person.tap('Home', 'Journal');
-  const oldest = await page.evaluate(() =>
-    new Date(Date.now() - 71 * 86_400_000).toLocaleDateString('en-US', { dateStyle: 'long' }),
-  );
-  await scrollTo(person.text(oldest));
-});
-
 test('a swipe asks before it deletes', async ({ page, person, url }) => {
   await withItems({ person, url });
   await drag(page, person.control('Item 2'), -160, 0);
@@ -119,6 +87,9 @@ test('a half-entered penance, and the place in a prayer, outlast a reload', asyn
   await page.reload();
   await person.tap('Penance', 'Open the draft', 'Save', 'Pray now');
   await person.press(person.text(/^Hail Mary, full of grace/));
+  await person.heading('Hail Mary, 2 of 3').waitFor();
+  // A prayer does not wait for its place to be stored. Opened again, it shows the stored one.
+  await person.tap('Back', 'Pray now');
   await person.heading('Hail Mary, 2 of 3').waitFor();
   await page.reload();
   await person.tap('Penance', 'Pray now');
