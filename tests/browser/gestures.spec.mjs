@@ -1,6 +1,5 @@
-import { expect, listOf, test, wheelTo } from './phone.mjs';
+import { expect, listOf, revealed, test, wheelTo } from './phone.mjs';
 
-const revealed = (page) => page.getByRole('button', { expanded: true });
 const topOf = async (target) => (await target.boundingBox()).y;
 
 for (const screen of ['Confession Mode', 'My List']) {

@@ -65,6 +65,8 @@ export const wordsOf = (number, length = 24) =>
 export const listOf = (count, lengths = {}) =>
   Array.from({ length: count }, (_, index) => wordsOf(index + 1, lengths[index + 1]));
 
+export const revealed = (page) => page.getByRole('button', { expanded: true });
+
 export async function smallWithLargeText(page) {
   await page.setViewportSize({ width: 320, height: 568 });
   const session = await page.context().newCDPSession(page);

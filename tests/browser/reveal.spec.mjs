@@ -1,8 +1,14 @@
 // On every screen that masks words, a revealed row comes into view from its first line.
-import { expect, expectFromFirstLine, listOf, smallWithLargeText, test } from './phone.mjs';
+import {
+  expect,
+  expectFromFirstLine,
+  listOf,
+  revealed,
+  smallWithLargeText,
+  test,
+} from './phone.mjs';
 
-const WORDS = listOf(14, { 9: 470, 11: 470, 14: 470 });
-const revealed = (page) => page.getByRole('button', { expanded: true });
+const WORDS = listOf(14, { 2: 470, 9: 470, 11: 470, 14: 470 });
 
 /** Taps the top of a row that has only just come up from the foot, as far as it must to be hit. */
 async function tapAtTheFoot(thumb, row) {
@@ -63,11 +69,11 @@ for (const [screen, open] of Object.entries(SCREENS)) {
       await expectShown(number);
     }
     // With the long one scrolled off the top, closing it pulls the rest up and out of sight.
-    await thumb.tap(rows.nth(8));
-    await expectShown(9);
-    await rows.nth(9).evaluate((row) => row.scrollIntoView({ block: 'center' }));
-    await thumb.tap(rows.nth(9));
-    await expectShown(10);
+    await thumb.tap(rows.nth(1));
+    await expectShown(2);
+    await rows.nth(2).evaluate((row) => row.scrollIntoView({ block: 'start' }));
+    await thumb.tap(rows.nth(2));
+    await expectShown(3);
     if (plain) await expect(page.getByTestId('drag-handle')).toHaveCount(0);
   });
 }

@@ -1,0 +1,75 @@
+// What lies under a finger can change while it is down.
+import { expect, listOf, revealed, test } from './phone.mjs';
+
+test('letting go of Done answers nothing', async ({ page, person, thumb, openWith }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWith({ items: listOf(3) });
+  await thumb.tap('Confession Mode');
+  await thumb.holdDone();
+  await thumb.tap('Stay here');
+  await thumb.holdDone();
+  await thumb.tap('Yes');
+  await expect(person.heading('After Confession')).toBeVisible();
+});
+
+test('a thumb that bounces after holding Done answers nothing', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWith({ items: listOf(3) });
+  await thumb.tap('Confession Mode');
+  const spot = await thumb.spotOf('Done');
+  await thumb.down(spot);
+  await person.dialog.waitFor();
+  // A phone sends nothing to the sheet when the finger lifts. A browser can send it a click.
+  await page.evaluate(() =>
+    addEventListener('touchend', (event) => event.preventDefault(), { once: true, passive: false }),
+  );
+  await thumb.up(700);
+  await thumb.tapAt(spot, 200);
+  await thumb.tap('Yes');
+  await expect(person.heading('After Confession')).toBeVisible();
+});
+
+test('a control that arrives under a finger is not pressed when it lifts', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWith();
+  await thumb.tap('Confession Mode');
+  await thumb.holdDone();
+  const spot = await thumb.spotOf('Yes');
+  await thumb.tap('Stay here');
+  // As a key would, this opens the question the moment that the finger lands.
+  await person.control('Done').evaluate((done) => {
+    addEventListener('touchstart', () => done.click(), { once: true });
+  });
+  await thumb.tapAt(spot);
+  await thumb.tap('Not now');
+  await expect(person.heading('Peace be with you')).toBeVisible();
+});
+
+test('a press counts only if its control is still the same', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(1) });
+  await thumb.tap('Confession Mode');
+  const spot = await thumb.spotOf('Next item');
+  await thumb.down(spot);
+  await expect(person.control('Next item')).toHaveCSS('opacity', '0.7');
+  await person.control('Item 1').dispatchEvent('click');
+  await person.control('Closing words').waitFor();
+  await thumb.up();
+  await thumb.tap('Done');
+  await person.text('Press and hold').waitFor();
+  await expect(revealed(page)).toBeVisible();
+});

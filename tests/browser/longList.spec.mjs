@@ -1,0 +1,82 @@
+// Confession Mode with more rows than are drawn at once.
+import {
+  expect,
+  expectFromFirstLine,
+  expectWhole,
+  listOf,
+  revealed,
+  test,
+  wheelTo,
+} from './phone.mjs';
+
+const DARK_PRIMARY = 'rgb(187, 165, 230)';
+
+test('deep in a list of 300, the place outlasts the prayer', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  const items = listOf(300, { 151: 470 });
+  await openWith({ items });
+  await thumb.tap('Confession Mode');
+  await wheelTo(page, person.control('Item 150'));
+  await thumb.tap('Item 150');
+  await expect(revealed(page)).toHaveAccessibleName(items[149]);
+  await expectWhole(revealed(page));
+  await thumb.tap('Act of Contrition', 'Back');
+  await expectWhole(person.control('Item 150, your place'));
+  await thumb.tap('Next item');
+  await expect(revealed(page)).toHaveAccessibleName(items[150]);
+  await expectFromFirstLine(revealed(page));
+});
+
+test('Next finds its place again after a long scroll in a list of 300', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  const items = listOf(300, { 3: 470, 151: 470 });
+  await openWith({ items });
+  await thumb.tap('Confession Mode');
+  const spot = await thumb.spotOf('Next item');
+
+  const scrollTo = (name, step) => wheelTo(page, person.control(name), step);
+  async function nextShows(number) {
+    await thumb.tapAt(spot);
+    await expect(revealed(page)).toHaveAccessibleName(items[number - 1]);
+    await expectFromFirstLine(revealed(page));
+  }
+
+  for (const number of [1, 2, 3]) await nextShows(number);
+  await scrollTo('Item 150');
+  await nextShows(4);
+  await scrollTo('Item 150');
+  await thumb.tap('Item 150');
+  await expect(revealed(page)).toHaveAccessibleName(items[149]);
+  await scrollTo('Item 300');
+  await nextShows(151);
+  await scrollTo('Item 20', -1200);
+  await nextShows(152);
+  await nextShows(153);
+});
+
+test('the closing words are found after a scroll back to the top', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(60, { 60: 500 }) });
+  await thumb.tap('Confession Mode');
+  await thumb.spotOf('Next item');
+  await wheelTo(page, person.control('Item 60'));
+  await thumb.tap('Item 60');
+  await expectFromFirstLine(revealed(page));
+  await person.heading(/^Bless me/).scrollIntoViewIfNeeded();
+  await expect(revealed(page)).toHaveCount(0);
+  await thumb.tap('Closing words');
+  await expect(person.heading(/^For these and all my sins/)).toHaveCSS('color', DARK_PRIMARY);
+  await expectWhole(person.heading(/^For these and all my sins/));
+});
