@@ -43,7 +43,7 @@ test('a control that arrives under a finger is not pressed when it lifts', async
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWith();
   await thumb.tap('Confession Mode');
-  await thumb.holdDone();
+  await person.control('Done').dispatchEvent('click');
   const spot = await thumb.spotOf('Yes');
   await thumb.tap('Stay here');
   // As a key would, this opens the question the moment that the finger lands.

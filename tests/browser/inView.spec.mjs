@@ -1,5 +1,5 @@
 // What has just appeared, or just been saved, is on the screen without scrolling by hand.
-import { expect, expectWhole, listOf, test, wheelTo, wordsOf } from './phone.mjs';
+import { expect, expectWhole, listOf, test, scrollToRow, wordsOf } from './phone.mjs';
 
 const PENANCES = Array.from({ length: 15 }, (_, index) => ({
   prayers: { hailMary: 3 },
@@ -71,7 +71,7 @@ test('a penance just edited is in view among many', async ({ page, person, thumb
   await openWith({ penances: PENANCES });
   await thumb.tap('Penance');
   const twelfth = person.text(PENANCES[11].text);
-  await wheelTo(page, twelfth);
+  await scrollToRow(page, twelfth);
   const edit = twelfth.locator('..').getByLabel('Edit penance');
   await edit.evaluate((button) => button.scrollIntoView({ block: 'center' }));
   await thumb.tap(edit);
@@ -84,7 +84,7 @@ test('a penance just edited is in view among many', async ({ page, person, thumb
 test('a new penance is in view among many', async ({ page, person, thumb, openWith }) => {
   await openWith({ penances: PENANCES });
   await thumb.tap('Penance');
-  await wheelTo(page, person.text(PENANCES[14].text));
+  await scrollToRow(page, person.text(PENANCES[14].text));
   await thumb.tap('Home', 'I went to confession');
   await person.field('In your own words').fill('Given just now');
   await thumb.tap('Save');

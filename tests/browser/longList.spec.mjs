@@ -6,7 +6,7 @@ import {
   listOf,
   revealed,
   test,
-  wheelTo,
+  scrollToRow,
 } from './phone.mjs';
 
 const DARK_PRIMARY = 'rgb(187, 165, 230)';
@@ -20,7 +20,7 @@ test('deep in a list of 300, the place outlasts the prayer', async ({
   const items = listOf(300, { 151: 470 });
   await openWith({ items });
   await thumb.tap('Confession Mode');
-  await wheelTo(page, person.control('Item 150'));
+  await scrollToRow(page, person.control('Item 150'));
   await thumb.tap('Item 150');
   await expect(revealed(page)).toHaveAccessibleName(items[149]);
   await expectWhole(revealed(page));
@@ -42,7 +42,7 @@ test('Next finds its place again after a long scroll in a list of 300', async ({
   await thumb.tap('Confession Mode');
   const spot = await thumb.spotOf('Next item');
 
-  const scrollTo = (name, step) => wheelTo(page, person.control(name), step);
+  const scrollTo = (name, step) => scrollToRow(page, person.control(name), step);
   async function nextShows(number) {
     await thumb.tapAt(spot);
     await expect(revealed(page)).toHaveAccessibleName(items[number - 1]);
@@ -71,7 +71,7 @@ test('the closing words are found after a scroll back to the top', async ({
   await openWith({ items: listOf(60, { 60: 500 }) });
   await thumb.tap('Confession Mode');
   await thumb.spotOf('Next item');
-  await wheelTo(page, person.control('Item 60'));
+  await scrollToRow(page, person.control('Item 60'));
   await thumb.tap('Item 60');
   await expectFromFirstLine(revealed(page));
   await person.heading(/^Bless me/).scrollIntoViewIfNeeded();

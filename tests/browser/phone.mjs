@@ -76,11 +76,17 @@ export async function smallWithLargeText(page) {
 }
 
 /** Scrolls a long list until it has drawn a row. */
-export async function wheelTo(page, row, step = 1200) {
-  await page.mouse.move(200, 300);
+export async function scrollToRow(page, row, step = 1200) {
   await expect(async () => {
-    await page.mouse.wheel(0, step);
-    await expect(row).toBeAttached({ timeout: 200 });
+    await page.evaluate((by) => {
+      let list = document.elementFromPoint(200, 300);
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      list.scrollTop += by;
+    }, step);
+    await row.evaluate((drawn) => drawn.scrollIntoView({ block: 'center' }), null, {
+      timeout: 300,
+    });
+    await expect(row).toBeInViewport({ timeout: 1000 });
   }).toPass({ intervals: [0], timeout: 120_000 });
 }
 

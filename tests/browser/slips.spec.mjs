@@ -7,7 +7,7 @@ const DATES = Array.from({ length: 12 }, (_, month) => `2024-${`${month + 1}`.pa
 /** Taps, lets `victim` arrive, and taps again. It fails unless that second tap reached `victim`. */
 async function slip(thumb, spot, victim, gap = SLIP_MS) {
   await thumb.tapAt(spot);
-  await victim.tap({ trial: true });
+  await thumb.spotOf(victim);
   const clicks = await victim.evaluateHandle((element) => {
     const seen = [];
     element.addEventListener('click', () => seen.push(1));

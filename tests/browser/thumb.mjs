@@ -1,8 +1,26 @@
+import { expect } from '@playwright/test';
+
 import { personAt } from '../../scripts/lib/person.mjs';
 
 const UNHURRIED_MS = 1500;
 const CONTACT_MS = 70;
 const STEPS = 20;
+
+/** Runs in the page. An element's middle, if it is still and a finger would reach it there. */
+async function restingMiddle(element) {
+  const frame = () => new Promise(requestAnimationFrame);
+  function middle() {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+  const before = middle();
+  await frame().then(frame);
+  const { x, y } = middle();
+  if (x !== before.x || y !== before.y) return null;
+  if (element.contains(document.elementFromPoint(x, y))) return { x, y };
+  element.scrollIntoView({ block: 'center' });
+  return null;
+}
 
 /**
  * Touches the page. Each touch carries its own time, so the app sees the gap that a test asks for
@@ -17,18 +35,21 @@ export async function thumbOn(page) {
     now += afterMs;
     return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: now / 1000 });
   }
-  const down = (spot, afterMs = UNHURRIED_MS) => send('touchStart', [spot], afterMs);
+  // A touch dated before the page was loaded would reach it with no time at all.
+  const unhurried = () => Math.max(UNHURRIED_MS, Date.now() - now);
+  const down = (spot, afterMs = unhurried()) => send('touchStart', [spot], afterMs);
   const up = (afterMs = CONTACT_MS) => send('touchEnd', [], afterMs);
 
   /** Both are sent at once, or a slow page would turn the tap into a long press. */
   const tapAt = (spot, afterMs) => Promise.all([down(spot, afterMs), up()]);
 
-  /** The middle of a control, once it is on screen and still. */
+  /** Not by Playwright's trial tap, which sends touches of its own between the test's. */
   async function spotOf(target) {
     const found = typeof target === 'string' ? control(target) : target;
-    await found.tap({ trial: true });
-    const { x, y, width, height } = await found.boundingBox();
-    return { x: x + width / 2, y: y + height / 2 };
+    let spot;
+    const find = async () => (spot = await found.evaluate(restingMiddle));
+    await expect.poll(find, { intervals: [0], message: `${found}` }).not.toBeNull();
+    return spot;
   }
 
   return {
@@ -39,6 +60,16 @@ export async function thumbOn(page) {
 
     async tap(...targets) {
       for (const target of targets) await tapAt(await spotOf(target));
+    },
+
+    /** Chromium matches a scroll's touches to its frames, so these keep the real time. */
+    async scroll({ x, y }, lower) {
+      const touch = (type, touchPoints) =>
+        session.send('Input.dispatchTouchEvent', { type, touchPoints });
+      const at = (step) => [{ x, y: y + (lower * step) / STEPS }];
+      await Promise.all([touch('touchStart', at(0)), touch('touchMove', at(2))]);
+      for (let step = 3; step <= STEPS; step++) await touch('touchMove', at(step));
+      await touch('touchEnd', []);
     },
 
     /** Moves a finger that is down, in small steps. */
