@@ -120,3 +120,15 @@ test('a section’s last "Add to my list" opens on screen', async ({
   await thumb.tap('Next section');
   await expectWhole(person.heading('Honesty'));
 });
+
+test('the number of days comes into view when "Each day" is turned on', async ({
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(3) });
+  await thumb.tap('I went to confession');
+  await person.control('Each day').evaluate((row) => row.scrollIntoView({ block: 'end' }));
+  await thumb.tap('Each day');
+  await expectWhole(person.control('30 days'));
+});

@@ -134,3 +134,22 @@ test('a tap that comes just after the 400 ms counts', async ({ page, thumb, open
     await expect(revealed(page)).toContainText(`Number ${number} `);
   }
 });
+
+test('a slip onto a text field opens no keyboard, and a meant double tap does', async ({
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(1) });
+  await thumb.tap('Journal', 'New entry');
+  await person.field('Title (optional)').fill('Words');
+  await thumb.tap('Cancel');
+  const field = person.field('Entry');
+  // The scrim lies over the field, and a tap on it closes the sheet.
+  await thumb.spotOf('Keep editing');
+  await slip(thumb, { x: 195, y: 300 }, field);
+  await expect(field).not.toBeFocused();
+  await thumb.tapAt({ x: 195, y: 300 });
+  await thumb.tapAt({ x: 195, y: 300 }, SLIP_MS);
+  await expect(field).toBeFocused();
+});

@@ -1,12 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import {
-  Platform,
-  TextInput,
-  View,
-  type GestureResponderEvent,
-  type TextInputProps,
-  type TextStyle,
-} from 'react-native';
+import { Platform, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
 import { characterCount, FIELD_CAPACITY, pasteRefusal, type TextRule } from '@/domain/text';
 import { numeral } from '@/domain/wording';
@@ -15,7 +8,7 @@ import { corner, size, space } from '../theme/scales';
 import { typeStyles } from '../theme/typography';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Problem } from './Notice';
-import { notePress, spotOf } from './press/tapRule';
+import { useFieldTaps } from './press/useFieldTaps';
 import { Text } from './Text';
 
 const PRIVATE: TextInputProps = {
@@ -43,16 +36,10 @@ interface Props extends Pick<
   height?: 'short' | 'tall' | 'page';
 }
 
-/** The keyboard slides Save up under the finger, so a tap on a field counts as a first press. */
-function noteTouch(event: GestureResponderEvent): boolean {
-  const spot = spotOf(event);
-  if (spot) notePress(spot, null);
-  return false;
-}
-
 export function TextField({ label, value, onChange, rule, height, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const { scheme, colours } = useTheme();
+  const taps = useFieldTaps(!!rest.autoFocus);
   const [turnedAway, setTurnedAway] = useState<string | null>(null);
 
   function onChangeText(next: string): void {
@@ -62,7 +49,7 @@ export function TextField({ label, value, onChange, rule, height, ...rest }: Pro
   }
 
   return (
-    <View style={styles.field} onStartShouldSetResponderCapture={noteTouch}>
+    <View style={styles.field} {...taps.around}>
       <View style={styles.above}>
         <Text variant="note" tone="dim">
           {label}
@@ -72,6 +59,7 @@ export function TextField({ label, value, onChange, rule, height, ...rest }: Pro
       <TextInput
         {...PRIVATE}
         {...rest}
+        {...taps.field}
         aria-label={label}
         value={value}
         maxLength={CUT_AT}

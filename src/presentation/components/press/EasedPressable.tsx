@@ -8,7 +8,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 /** Most controls are never pressed, so the animation is set up only by the first press. */
 export function EasedPressable(props: EasedPressableProps): ReactElement {
   const { still, style, onPressIn, onPressOut, ...rest } = props;
-  const [depth] = useState(() => new Animated.Value(0, { useNativeDriver: true }));
+  const [depth] = useState(() => new Animated.Value(0));
   const [look, setLook] = useState<Animated.WithAnimatedValue<typeof style>>();
 
   function easeTo(toValue: number): void {

@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useOpen } from '../../navigation/useOpen';
 import { HoldHint } from './HoldHint';
 import { ModeControls } from './ModeControls';
-import { ModeEnding, ModeOpening, NoItems } from './ModeWords';
+import { FIRST_ROWS, ModeEnding, ModeOpening, NoItems } from './ModeWords';
 import { useStepping } from './useStepping';
 
 export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode'>): ReactElement {
@@ -59,7 +59,7 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
         <RowList
           ref={listRef}
           scroller={scroller}
-          initialNumToRender={7}
+          initialNumToRender={FIRST_ROWS}
           data={rows}
           renderItem={renderItem}
           ListHeaderComponent={ModeOpening}

@@ -1,8 +1,8 @@
 // What Confession Mode says before and after the list.
-import { memo, useContext, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useContext, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectSinceLast } from '@/application/selectors';
+import { selectListRows, selectSinceLast } from '@/application/selectors';
 import { CLOSING_WORDS, OPENING_WORDS } from '@/content/prayers';
 import { sinceLastSentence } from '@/domain/sinceLast';
 
@@ -17,6 +17,9 @@ import { useAppState } from '../../hooks/useApp';
 import { useOpen } from '../../navigation/useOpen';
 import { space } from '../../theme/scales';
 import { AnxiousLink } from '../examination/AnxiousLink';
+
+/** As many rows as fill a large phone under the opening words. */
+export const FIRST_ROWS = 7;
 
 const HEADPHONES = 'An item that you reveal is read aloud. You may want to use headphones.';
 
@@ -43,7 +46,7 @@ export function NoItems(): ReactElement {
   return <Text tone="dim">Your list is empty. Speak in your own words; the priest will help.</Text>;
 }
 
-export const ModeEnding = memo(function ModeEnding(): ReactElement {
+function ClosingWords(): ReactElement {
   const open = useOpen();
   const scroller = useContext(ScrollerContext);
   const closing = useRef<View>(null);
@@ -72,6 +75,12 @@ export const ModeEnding = memo(function ModeEnding(): ReactElement {
       </View>
     </View>
   );
+}
+
+/** Under a list that fills the screen, it is drawn just after the first rows. */
+export const ModeEnding = memo(function ModeEnding(): ReactElement | null {
+  const mayShowAtOnce = useAppState((state) => selectListRows(state).length < FIRST_ROWS);
+  return useDeferredValue(true, mayShowAtOnce) ? <ClosingWords /> : null;
 });
 
 const styles = StyleSheet.create({

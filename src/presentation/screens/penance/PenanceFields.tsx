@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { isDaily, type Penance } from '@/domain/penance';
 import { PENANCE_TEXT, type PenanceForm } from '@/domain/penanceForm';
 
 import { Group } from '../../components/Group';
 import { SwitchRow } from '../../components/Row';
+import { InView } from '../../components/scroll/InView';
 import { TextField } from '../../components/TextField';
 import type { DraftForm } from '../../hooks/useEditor';
 import { useGate } from '../../hooks/useGate';
@@ -29,6 +30,8 @@ export function PenanceFields(props: Props): ReactElement {
   const { form, update } = editor;
   const { paywalled } = useGate();
   const daily = isDaily(form);
+  // An editor that merely opens on a daily penance stays at its top.
+  const [turnedOnHere, setTurnedOnHere] = useState(false);
   const dailyDays = stored && isDaily(stored) ? stored.days : USUAL_DAYS;
 
   return (
@@ -49,9 +52,16 @@ export function PenanceFields(props: Props): ReactElement {
         <SwitchRow
           label="Each day"
           on={daily}
-          onPress={() => update({ days: daily ? 1 : dailyDays })}
+          onPress={() => {
+            setTurnedOnHere(true);
+            update({ days: daily ? 1 : dailyDays });
+          }}
         />
-        {daily && <DaysField days={form.days} onChange={(days) => update({ days })} />}
+        {daily && (
+          <InView active={turnedOnHere}>
+            <DaysField days={form.days} onChange={(days) => update({ days })} />
+          </InView>
+        )}
         {(offersUnlock || !paywalled || form.remind) && (
           <ReminderFields editor={editor} stored={stored} atReminder={atReminder} />
         )}
