@@ -59,45 +59,65 @@ export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
 
   const hiddenName = [name, caption, isCurrent && 'your place', 'hidden, tap to reveal'];
   const variant = large ? 'large' : 'body';
-  // A number stands level with the words, so its row has the caption below them.
-  const captionLine = caption && (
-    <Text variant="note" tone="dim">
-      {caption}
+  const frame = [styles.frame, standing && styles[standing], shown && styles.revealed];
+  // A row with nothing beside its words, as in Confession Mode, is drawn without a view round it.
+  const isBare = !leading && !trailing;
+
+  const words = (
+    <Text
+      variant={variant}
+      tone={shown ? 'text' : isCurrent ? 'primary' : 'dim'}
+      style={!caption && layout.fill}
+    >
+      {shown?.text ?? MASK}
     </Text>
   );
-  return (
-    <View ref={view} style={[styles.row, standing && styles[standing], shown && styles.revealed]}>
-      {leading}
-      <Touchable
-        aria-label={shown?.text ?? hiddenName.filter(Boolean).join(', ')}
-        aria-expanded={!!shown}
-        style={[styles.words, large && styles.large, !!leading && styles.led]}
-        onPress={() => attempt(reveal.toggle({ screen, id }))}
-      >
-        {number !== undefined && (
-          <Text variant={variant} tone={isCurrent ? 'primary' : 'dim'} style={styles.number}>
-            {number}
+  const target = (
+    <Touchable
+      ref={isBare ? view : undefined}
+      aria-label={shown?.text ?? hiddenName.filter(Boolean).join(', ')}
+      aria-expanded={!!shown}
+      style={[
+        styles.words,
+        large && styles.large,
+        !!leading && styles.led,
+        isBare ? frame : layout.fill,
+      ]}
+      onPress={() => attempt(reveal.toggle({ screen, id }))}
+    >
+      {number !== undefined && (
+        <Text variant={variant} tone={isCurrent ? 'primary' : 'dim'} style={styles.number}>
+          {number}
+        </Text>
+      )}
+      {caption ? (
+        // A number stands level with the words, so its row has the caption below them.
+        <View style={[layout.fill, number === undefined && styles.captionFirst]}>
+          {words}
+          <Text variant="note" tone="dim">
+            {caption}
           </Text>
-        )}
-        <View style={layout.fill}>
-          {number === undefined && captionLine}
-          <Text variant={variant} tone={shown ? 'text' : isCurrent ? 'primary' : 'dim'}>
-            {shown?.text ?? MASK}
-          </Text>
-          {number !== undefined && captionLine}
         </View>
-      </Touchable>
+      ) : (
+        words
+      )}
+    </Touchable>
+  );
+  if (isBare) return target;
+  return (
+    <View ref={view} style={[frame, styles.row]}>
+      {leading}
+      {target}
       {trailing}
     </View>
   );
 });
 
 const useStyles = themedStyles((colours) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  captionFirst: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
+  frame: {
     marginTop: space.s,
-    paddingRight: space.xs,
     borderWidth: 1,
     borderColor: colours.line,
     borderRadius: corner.button,
@@ -107,7 +127,6 @@ const useStyles = themedStyles((colours) => ({
   current: { borderColor: colours.primary, backgroundColor: colours.tint },
   passed: { borderColor: colours.page, backgroundColor: colours.page },
   words: {
-    flex: 1,
     minHeight: size.row,
     flexDirection: 'row',
     gap: space.s,

@@ -6,11 +6,11 @@ import { ScrollerContext } from './scroll/useScroller';
 
 type Keyed = string | { id: string };
 
-/** Draws three screenfuls either side of what is showing, however long the list is. */
+/** Draws a screenful either side of what is showing, however long the list is. */
 export const LIST_PROPS = {
   initialNumToRender: 10,
   maxToRenderPerBatch: 10,
-  windowSize: 7,
+  windowSize: 3,
   strictMode: true,
   keyExtractor: (row: Keyed): string => (typeof row === 'string' ? row : row.id),
 };
