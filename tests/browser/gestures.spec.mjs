@@ -12,7 +12,7 @@ for (const screen of ['Confession Mode', 'My List']) {
     await openWith({ items: listOf(30) });
     await thumb.tap(screen);
     if (screen === 'My List') await person.listAtRest();
-    await person.control('Item 20').waitFor();
+    await person.control('Item 14').waitFor();
     const spot = await thumb.spotOf('Item 6');
     await thumb.scroll(spot, -200);
     await expect.poll(() => topOf(person.control('Item 6'))).toBeLessThan(spot.y - 100);

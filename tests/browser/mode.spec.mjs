@@ -5,6 +5,7 @@ import {
   expectWhole,
   listOf,
   revealed,
+  scrollToRow,
   smallWithLargeText,
   test,
 } from './phone.mjs';
@@ -54,7 +55,9 @@ for (const [phone, prepare] of [
     await thumb.tap('Back');
     await thumb.holdDone();
     await thumb.tap('Yes', 'Keep some for next time');
-    await thumb.tap('Keep item 6 for next time', 'Keep item 13 for next time');
+    await thumb.tap('Keep item 6 for next time');
+    await scrollToRow(page, person.control('Keep item 13 for next time'), 300);
+    await thumb.tap('Keep item 13 for next time');
     await thumb.tap('Back to After Confession');
     await expect(person.text('Saving deletes 16 items.')).toBeVisible();
     await thumb.tap('Save');
@@ -78,7 +81,11 @@ test('Add stays dark, and comes back to the same place', async ({
   openWith,
 }) => {
   await openWith({ items: EIGHTEEN });
-  await thumb.tap('Confession Mode', 'Item 16');
+  await thumb.tap('Confession Mode');
+  await thumb.spotOf('Next item');
+  await scrollToRow(page, person.control('Item 16'), 300);
+  await person.control('Item 18').waitFor();
+  await thumb.tap('Item 16');
   await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[15]);
   await thumb.spotOf('Add');
   const before = await revealed(page).boundingBox();

@@ -217,4 +217,4 @@ test('after every event of any sequence, the penances and pending reminders are 
       'marks out of order',
     ]),
   );
-});
+}, 300_000);

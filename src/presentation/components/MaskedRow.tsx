@@ -67,7 +67,7 @@ export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
     <Text
       variant={variant}
       tone={shown ? 'text' : isCurrent ? 'primary' : 'dim'}
-      style={!caption && layout.fill}
+      style={!caption && styles.text}
     >
       {shown?.text ?? MASK}
     </Text>
@@ -92,7 +92,7 @@ export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
       )}
       {caption ? (
         // A number stands level with the words, so its row has the caption below them.
-        <View style={[layout.fill, number === undefined && styles.captionFirst]}>
+        <View style={[styles.text, number === undefined && styles.captionFirst]}>
           {words}
           <Text variant="note" tone="dim">
             {caption}
@@ -134,6 +134,8 @@ const useStyles = themedStyles((colours) => ({
     paddingLeft: space.l,
     paddingRight: space.s,
   },
+  // Without `minWidth`, a browser lets one long word widen the text past its row.
+  text: { flex: 1, minWidth: 0 },
   number: { minWidth: space.xl },
   large: { paddingVertical: space.l + space.xs },
   led: { paddingLeft: 0 },
