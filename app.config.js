@@ -50,7 +50,7 @@ module.exports = {
     './native/withoutPush',
     './native/withoutAndroidBackup',
     './native/withSecureWindow',
-    ['expo-font', { fonts: ['./public/fonts'] }],
+    './native/withReleaseSigning',
     ['expo-notifications', { icon: './assets/mark.png', color: palette.violet }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID opens the app when it is locked.' }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -1,8 +1,6 @@
-// Runs the Expo CLI so that it contacts no outside host, with the fonts that a build takes in.
+// Runs the Expo CLI so that it contacts no outside host.
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
-
-import './fonts.mjs';
 
 const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
 const { status } = spawnSync(process.execPath, [cli, ...process.argv.slice(2)], {

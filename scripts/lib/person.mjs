@@ -66,11 +66,7 @@ export function personAt(page) {
   /** @param {string | RegExp} title */
   const heading = (title) => page.getByRole('heading', { name: title, exact: true }).first();
 
-  /** My List is drawn again, with its gestures, once it has been left alone. */
-  const listAtRest = () => page.getByTestId('drag-handle').first().waitFor();
-
   return {
-    listAtRest,
     dialog,
     control,
     press,
@@ -92,7 +88,6 @@ export function personAt(page) {
       await field('In your own words').fill(words);
       await tap('Save');
       await heading('My List').waitFor();
-      await listAtRest();
     },
 
     /** From Home, and back to it. */

@@ -27,7 +27,7 @@ export const stopsAt = (page, look) => async (name, sign) => {
  * @param {typeof SAMPLE_WORDS} [words] What is typed on the way.
  */
 export async function tour(page, url, look, words = SAMPLE_WORDS) {
-  const { tap, field, text, heading, dialog, control, addItem, listAtRest } = personAt(page);
+  const { tap, field, text, heading, dialog, control, addItem } = personAt(page);
   const stop = stopsAt(page, look);
 
   await page.goto(url);
@@ -59,7 +59,6 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await tap('Back', 'Back', 'Back', 'Honesty');
   await stop('unlock', text('$4.99, once'));
   await tap('Buy', 'My List');
-  await listAtRest();
   for (const item of words.items.slice(1)) await addItem(item);
   await tap('Item 1');
   await stop('list', text(words.items[0]));

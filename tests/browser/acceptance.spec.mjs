@@ -175,7 +175,6 @@ test('12. With the network off, every free feature works', async ({ page, person
   await person.tap('Have I neglected someone who depends on me?', 'Add to my list');
   await person.field('In your own words').fill(BROTHER);
   await person.tap('Save', 'Back', 'My List');
-  await person.listAtRest();
   await person.tap('Item 1', 'Confession Mode', 'Act of Contrition', 'Back');
   await person.holdDone();
   await person.tap('Yes', 'Glory Be', 'Save', 'Pray now', 'Next', 'Mark done');

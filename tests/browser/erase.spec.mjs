@@ -89,7 +89,6 @@ test('a save that found no room works once there is', async ({
   // With no free pages, a save must lengthen the file, and so it fails in the middle of its commit.
   await reopenedAfter(site, (bytes) => changedDatabase(bytes, (db) => db.exec('VACUUM')));
   await person.tap('My List');
-  await person.listAtRest();
   await person.tap('Add');
   const giveRoom = await fillTheDisk(site);
   await person.field('In your own words').fill('Not to be lost');
@@ -100,7 +99,6 @@ test('a save that found no room works once there is', async ({
   await expect(person.control('Item 3')).toBeVisible();
   await page.reload();
   await person.tap('My List');
-  await person.listAtRest();
   await person.tap('Item 3');
   await expect(person.text('Not to be lost')).toBeVisible();
   await page.goto('about:blank');

@@ -11,7 +11,6 @@ for (const screen of ['Confession Mode', 'My List']) {
   }) => {
     await openWith({ items: listOf(30) });
     await thumb.tap(screen);
-    if (screen === 'My List') await person.listAtRest();
     await person.control('Item 14').waitFor();
     const spot = await thumb.spotOf('Item 6');
     await thumb.scroll(spot, -200);
@@ -24,7 +23,6 @@ for (const screen of ['Confession Mode', 'My List']) {
 test('a finger’s swipe asks before it deletes', async ({ person, thumb, openWith }) => {
   await openWith({ items: listOf(3) });
   await thumb.tap('My List');
-  await person.listAtRest();
   const spot = await thumb.spotOf('Item 2');
   await thumb.down(spot);
   await thumb.slide(spot, -160, 0);
@@ -38,7 +36,6 @@ test('a finger that holds the handle moves the row', async ({ page, person, thum
   const items = listOf(4);
   await openWith({ items });
   await thumb.tap('My List');
-  await person.listAtRest();
   await thumb.tap('Item 1');
   const { width } = await revealed(page).boundingBox();
   const spot = await thumb.spotOf(page.getByTestId('drag-handle').first());
@@ -61,7 +58,6 @@ test('long lists scroll to their ends, in a browser that is never idle', async (
   await page.addInitScript(() => (window.requestIdleCallback = () => 1));
   await openWith({ items: listOf(40), entries: listOf(70) });
   await thumb.tap('My List');
-  await person.listAtRest();
   await scrollToRow(page, person.control('Item 40'));
 
   await thumb.tap('Home', 'Journal');

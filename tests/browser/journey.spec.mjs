@@ -42,7 +42,6 @@ test('from first launch, through confession, to an empty list', async ({ page, p
   await withItems({ person, url });
   await page.reload();
   await person.tap('My List');
-  await person.listAtRest();
   await expectOrder(page, ITEMS);
 
   await drag(page, page.getByTestId('drag-handle').first(), 0, 150, 1200);

@@ -52,7 +52,6 @@ for (const [phone, prepare] of PHONES) {
 test('a toast does not lie over a sheet’s choices', async ({ page, person, thumb, openWith }) => {
   await openWith({ items: listOf(3) });
   await thumb.tap('My List');
-  await person.listAtRest();
   await thumb.tap('Actions for Item 1', 'Move down');
   await person.text('It is now item 2.').waitFor();
   await thumb.tap('Actions for Item 2');

@@ -40,7 +40,6 @@ const SCREENS = {
   'My List, before its gestures load': ({ thumb }) => thumb.tap('My List'),
   async 'My List, with its gestures'({ person, thumb }) {
     await thumb.tap('My List');
-    await person.listAtRest();
   },
   'For next time': ({ thumb }) => thumb.tap('I went to confession', 'Keep some for next time'),
   Journal: ({ thumb }) => thumb.tap('Journal'),
@@ -90,7 +89,6 @@ test('My List keeps a revealed row in view as its gestures arrive', async ({
   await tapAtTheFoot(thumb, person.control('Item 14'));
   await expectFromFirstLine(revealed(page));
   release();
-  await person.listAtRest();
   await expect(revealed(page)).toHaveAccessibleName(WORDS[13]);
   await expectFromFirstLine(revealed(page));
 });
@@ -109,7 +107,6 @@ for (const [phone, prepare] of [
     await openWith({ items });
     await prepare(page);
     await thumb.tap('My List');
-    await person.listAtRest();
     await thumb.tap('Final Review');
     for (const [index, words] of items.entries()) {
       await expect(person.text(`Item ${index + 1} of 3`)).toBeInViewport();

@@ -30,7 +30,6 @@ for (const gap of [150, 250]) {
   test(`Remove, twice in ${gap} ms, removes one item`, async ({ person, thumb, openWith }) => {
     await openWith({ items: listOf(3) });
     await thumb.tap('My List');
-    await person.listAtRest();
     await thumb.tap('Final Review');
     await slip(thumb, await thumb.spotOf('Remove'), person.control('Remove'), gap);
     await thumb.tap('Keep', 'Keep');

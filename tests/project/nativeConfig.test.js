@@ -130,10 +130,16 @@ describe('Android', () => {
     expect(declared(false)).toContain('android.permission.ACCESS_NETWORK_STATE');
   });
 
-  test('the version code comes from the config, and a release is signed with the debug key', () => {
+  test('the version code comes from the config', () => {
+    expect(read('android/app/build.gradle')).toContain(
+      `versionCode ${config.android.versionCode}\n`,
+    );
+  });
+
+  test('the upload key, where Gradle is given one, has the last word on signing a release', () => {
     const gradle = read('android/app/build.gradle');
-    expect(gradle).toContain(`versionCode ${config.android.versionCode}\n`);
-    expect(gradle).toMatch(/release \{[^}]*signingConfig = signingConfigs\.debug/);
+    expect(gradle.match(/signingConfig =? ?signingConfigs\.\w+/g).at(-1)).toMatch(/\.upload$/);
+    expect(gradle).toMatch(/^if \(project\.hasProperty\('UPLOAD_FILE'\)\) \{\n\s+android \{/m);
   });
 
   test('over-the-air updates are off', () => {

@@ -92,7 +92,7 @@ test.each([true, false])('with Reduce Motion %s, screens and sheets follow it', 
   await launchWith((app) => app.addItem('Alpha'));
   await tap('My List');
   timing.mockClear();
-  await tap('Mark all confessed');
+  await tap('Actions for Item 1');
   expect(timing.mock.calls.length === 0).toBe(still);
   await tap('Cancel', 'Add');
   const top = screen.root.findAll(({ type: host }) => host === 'RNSScreen').at(-1);

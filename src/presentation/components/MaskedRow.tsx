@@ -8,7 +8,6 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useApp, useAppState } from '../hooks/useApp';
 import { corner, size, space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
-import { layout } from './layout';
 import { ScrollerContext } from './scroll/useScroller';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -59,64 +58,40 @@ export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
 
   const hiddenName = [name, caption, isCurrent && 'your place', 'hidden, tap to reveal'];
   const variant = large ? 'large' : 'body';
-  const frame = [styles.frame, standing && styles[standing], shown && styles.revealed];
-  // A row with nothing beside its words, as in Confession Mode, is drawn without a view round it.
-  const isBare = !leading && !trailing;
-
-  const words = (
-    <Text
-      variant={variant}
-      tone={shown ? 'text' : isCurrent ? 'primary' : 'dim'}
-      style={!caption && styles.text}
-    >
-      {shown?.text ?? MASK}
-    </Text>
-  );
-  const target = (
-    <Touchable
-      ref={isBare ? view : undefined}
-      aria-label={shown?.text ?? hiddenName.filter(Boolean).join(', ')}
-      aria-expanded={!!shown}
-      style={[
-        styles.words,
-        large && styles.large,
-        !!leading && styles.led,
-        isBare ? frame : layout.fill,
-      ]}
-      onPress={() => attempt(reveal.toggle({ screen, id }))}
-    >
-      {number !== undefined && (
-        <Text variant={variant} tone={isCurrent ? 'primary' : 'dim'} style={styles.number}>
-          {number}
-        </Text>
-      )}
-      {caption ? (
-        // A number stands level with the words, so its row has the caption below them.
-        <View style={[styles.text, number === undefined && styles.captionFirst]}>
-          {words}
-          <Text variant="note" tone="dim">
-            {caption}
-          </Text>
-        </View>
-      ) : (
-        words
-      )}
-    </Touchable>
-  );
-  if (isBare) return target;
   return (
-    <View ref={view} style={[frame, styles.row]}>
+    <View ref={view} style={[styles.frame, standing && styles[standing], shown && styles.revealed]}>
       {leading}
-      {target}
+      <Touchable
+        aria-label={shown?.text ?? hiddenName.filter(Boolean).join(', ')}
+        aria-expanded={!!shown}
+        style={[styles.words, large && styles.large, !!leading && styles.led]}
+        onPress={() => attempt(reveal.toggle({ screen, id }))}
+      >
+        {number !== undefined && (
+          <Text variant={variant} tone={isCurrent ? 'primary' : 'dim'} style={styles.number}>
+            {number}
+          </Text>
+        )}
+        <View style={styles.text}>
+          <Text variant={variant} tone={shown ? 'text' : isCurrent ? 'primary' : 'dim'}>
+            {shown?.text ?? MASK}
+          </Text>
+          {caption && (
+            <Text variant="note" tone="dim">
+              {caption}
+            </Text>
+          )}
+        </View>
+      </Touchable>
       {trailing}
     </View>
   );
 });
 
 const useStyles = themedStyles((colours) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
-  captionFirst: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
   frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
     marginTop: space.s,
     borderWidth: 1,
     borderColor: colours.line,
@@ -127,6 +102,7 @@ const useStyles = themedStyles((colours) => ({
   current: { borderColor: colours.primary, backgroundColor: colours.tint },
   passed: { borderColor: colours.page, backgroundColor: colours.page },
   words: {
+    flex: 1,
     minHeight: size.row,
     flexDirection: 'row',
     gap: space.s,

@@ -1,15 +1,18 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, type GestureResponderEvent } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useReduceMotion } from '../hooks/useAccessibilitySetting';
-import { EasedPressable } from './press/EasedPressable';
-import type { EasedPressableProps } from './press/pressLook';
 import { isSlip, notePress, spotOf } from './press/tapRule';
 
-export interface TouchableProps extends Omit<
-  EasedPressableProps,
-  'still' | 'onPressIn' | 'onPressOut'
-> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+  style?: StyleProp<ViewStyle>;
   /** A counter: quick taps on it all count. */
   repeatable?: boolean;
 }
@@ -51,11 +54,14 @@ export function Touchable(props: TouchableProps): ReactElement {
   }
 
   return (
-    <EasedPressable
+    <Pressable
       role="button"
       {...rest}
-      still={still}
-      style={[style, rest.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && [styles.faded, !still && styles.shrunk],
+        rest.disabled && styles.disabled,
+      ]}
       onPressIn={onPressIn}
       onPressOut={onPressOut}
       onPress={(event) => complete(event, onPress)}
@@ -64,4 +70,8 @@ export function Touchable(props: TouchableProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({
+  faded: { opacity: 0.7 },
+  shrunk: { transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.45 },
+});

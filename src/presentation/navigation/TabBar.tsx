@@ -73,7 +73,7 @@ const Centre = memo(function Centre({ navigation }: Navigation): ReactElement {
   );
 });
 
-/** Slides behind the chosen tab. React Native's own Animated keeps Reanimated off the way to Home. */
+/** Slides behind the chosen tab. */
 const Pill = memo(function Pill({ index, width }: { index: number; width: number }): ReactElement {
   const styles = useStyles();
   const still = useReduceMotion();

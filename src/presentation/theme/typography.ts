@@ -1,7 +1,18 @@
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
+/** Each weight is imported by itself, since the package's root would ship them all. */
+export const FONTS = {
+  'Nunito-SemiBold': Nunito_600SemiBold,
+  'Nunito-Bold': Nunito_700Bold,
+  'Nunito-ExtraBold': Nunito_800ExtraBold,
+  ...Ionicons.font,
+};
+
 interface Face {
-  /** One of the fonts that scripts/fonts.mjs builds into the app. */
   family: 'Nunito-SemiBold' | 'Nunito-Bold' | 'Nunito-ExtraBold';
   size: number;
   line: number;

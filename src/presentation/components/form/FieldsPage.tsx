@@ -1,29 +1,44 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Frame } from '../Frame';
+import { space } from '../../theme/scales';
+import { Footer, Frame } from '../Frame';
 import { layout } from '../layout';
 import { Title, type TitleProps } from '../Page';
 import { ScrollerContext, useScroller } from '../scroll/useScroller';
-import { KeyboardSafe } from './KeyboardSafe';
+
+// A browser takes any scroll for a drag, even the one that follows the caret.
+const DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
 
 export interface FieldsPageProps extends TitleProps {
-  /** Pinned at the foot, above the keyboard. */
   footer: ReactNode;
   children: ReactNode;
 }
 
-/** A titled screen with something to type in. */
+/** A titled screen to type in. Its footer stays above the keyboard, and the caret above that. */
 export function FieldsPage({ footer, children, ...title }: FieldsPageProps): ReactElement {
   const scroller = useScroller('footer');
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Frame>
-      <KeyboardSafe scroller={scroller} footer={footer}>
+      <KeyboardAwareScrollView
+        {...scroller.props}
+        bottomOffset={footerHeight + space.l}
+        keyboardDismissMode={DISMISS_MODE}
+      >
         <View style={layout.stack}>
           <Title {...title} />
           <ScrollerContext value={scroller}>{children}</ScrollerContext>
         </View>
-      </KeyboardSafe>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {footer}
+        </Footer>
+      </KeyboardStickyView>
     </Frame>
   );
 }

@@ -1,63 +1,103 @@
-import { useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { View, type ListRenderItemInfo } from 'react-native';
+import { memo, useMemo, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useAnimatedScrollHandler } from 'react-native-reanimated';
+import ReorderableList, {
+  useReorderableDrag,
+  type ReorderableListRenderItemInfo,
+  type ReorderableListReorderEvent,
+} from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import type { ListRow } from '@/domain/list';
+import { moved, type ListRow } from '@/domain/list';
 
+import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { RowList } from '../../components/RowList';
-import { useScroller } from '../../components/scroll/useScroller';
-import { useScreenReader } from '../../hooks/useAccessibilitySetting';
+import { LIST_PROPS } from '../../components/RowList';
+import { ScrollerContext, useScroller } from '../../components/scroll/useScroller';
 import { useApp } from '../../hooks/useApp';
+import { size, space } from '../../theme/scales';
 import { ItemRow } from './ItemRow';
-import { loadGestures } from './loadGestures';
-import { useRest } from './useRest';
+import { useItemMenu } from './useItemMenu';
 
-export interface ItemListProps {
+function renderBin(): ReactElement {
+  return (
+    <View style={[layout.target, styles.bin]}>
+      <Icon name="trash-outline" tone="danger" />
+    </View>
+  );
+}
+
+const GestureRow = memo(function GestureRow(props: { row: ListRow; index: number }): ReactElement {
+  const { confirmDelete } = useItemMenu(props.row.id, '');
+  const drag = useReorderableDrag();
+  const swipeable = useRef<SwipeableMethods>(null);
+
+  function onSwiped(): void {
+    swipeable.current?.close();
+    void confirmDelete();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={renderBin}
+      onSwipeableWillOpen={onSwiped}
+    >
+      <ItemRow {...props} onHold={props.row.unfinished ? undefined : drag} />
+    </Swipeable>
+  );
+});
+
+function renderItem({ item, index }: ReorderableListRenderItemInfo<ListRow>): ReactElement {
+  return <GestureRow row={item} index={index} />;
+}
+
+interface Props {
   rows: ListRow[];
   header: ComponentType;
   footer: ComponentType;
 }
 
-type GestureList = ComponentType<ItemListProps>;
-
-function renderItem({ item, index }: ListRenderItemInfo<ListRow>): ReactElement {
-  return <ItemRow row={item} index={index} />;
-}
-
-function PlainList(props: ItemListProps & { onGestures(List: GestureList): void }): ReactElement {
-  const { rows, header, footer, onGestures } = props;
-  const { attempt } = useApp();
+export function ItemList({ rows: stored, header, footer }: Props): ReactElement {
+  const { list, memory, attempt } = useApp();
+  // A dropped row stays where it fell while the move is written, and goes back if that fails.
+  const [dropped, setDropped] = useState<ListRow[] | null>(null);
+  const rows = dropped ?? stored;
+  // Only an upright drag reorders, which leaves sideways ones to the rows' own swipe.
+  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-10, 10]), []);
   const scroller = useScroller('tabs');
-  const loaded = useRef<GestureList | null>(null);
-  // A screen reader has the menu, and would lose its place as the rows were drawn again.
-  const wanted = !useScreenReader() && rows.length > 0;
-
-  // Loading and drawing each take a rest of their own, so a tap never waits for both.
-  const { touchProps, noteScroll } = useRest(wanted, () => {
-    if (loaded.current) return onGestures(loaded.current);
-    void attempt(loadGestures().then((List) => (loaded.current = List)));
+  const { noteOffset } = scroller;
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scheduleOnRN(noteOffset, contentOffset.y);
   });
 
+  async function onReorder({ from, to }: ReorderableListReorderEvent): Promise<void> {
+    const row = rows[from];
+    if (!row) return;
+    setDropped(moved(rows, from, to));
+    // Unfinished items always come last.
+    await attempt(list.move(row.id, Math.min(to, memory.getState().active.length - 1)));
+    setDropped(null);
+  }
+
   return (
-    <View style={layout.fill} {...touchProps}>
-      <RowList
-        scroller={scroller}
+    <ScrollerContext value={scroller}>
+      <ReorderableList
+        {...scroller.props}
+        {...LIST_PROPS}
         data={rows}
         renderItem={renderItem}
+        panGesture={pan}
+        onScroll={onScroll}
+        onReorder={onReorder}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        onScroll={(event) => {
-          scroller.props.onScroll?.(event);
-          noteScroll();
-        }}
       />
-    </View>
+    </ScrollerContext>
   );
 }
 
-/** The rows show at once. Dragging and swiping, whose libraries are slow to load, follow at rest. */
-export function ItemList(props: ItemListProps): ReactElement {
-  const [gestures, setGestures] = useState<{ List: GestureList } | null>(null);
-  if (gestures) return <gestures.List {...props} />;
-  return <PlainList {...props} onGestures={(List) => setGestures({ List })} />;
-}
+const styles = StyleSheet.create({ bin: { width: 2 * size.target, marginTop: space.s } });
