@@ -14,7 +14,7 @@ import { Shell } from '@/presentation/shell/Shell';
 export function devicePorts(): Ports {
   return {
     storage: createSqliteStorage(),
-    reminders: createDeviceReminders(),
+    notifier: createDeviceReminders(),
     billing: createDeviceBilling(),
     lock: deviceLock,
     device: createExpoDevice(),

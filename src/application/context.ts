@@ -4,6 +4,7 @@ import type { Instant } from '@/domain/day';
 import type { Settings } from '@/domain/settings';
 
 import { failureMessage } from './failure';
+import { withPatience } from './patience';
 import type { Ports } from './ports';
 import type { Tables } from './ports/storage';
 import type { State } from './state';
@@ -25,9 +26,11 @@ export interface Transaction {
 export interface Context extends Ports {
   memory: StoreApi<State>;
   transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
-  showNotice(text: string): void;
-  dismissNotice(): void;
-  /** For work that no form is waiting on: a failure reaches the person as a notice. */
+  /** For a call to the phone or its store, which may never be answered. */
+  patiently<T>(call: Promise<T>): Promise<T>;
+  showToast(text: string): void;
+  dismissToast(): void;
+  /** For work that no form is waiting on: a failure reaches the person as a toast. */
   attempt(work: Promise<unknown>): Promise<void>;
 }
 
@@ -79,17 +82,25 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
     );
   }
 
-  const showNotice = (text: string): void => memory.setState({ notice: { text } });
+  const showToast = (text: string): void => memory.setState({ toast: { text } });
 
-  const dismissNotice = (): void => memory.setState({ notice: null });
+  const dismissToast = (): void => memory.setState({ toast: null });
 
   async function attempt(work: Promise<unknown>): Promise<void> {
     try {
       await work;
     } catch (error) {
-      showNotice(failureMessage(error));
+      showToast(failureMessage(error));
     }
   }
 
-  return { ...ports, memory, transact, showNotice, dismissNotice, attempt };
+  return {
+    ...ports,
+    memory,
+    transact,
+    patiently: (call) => withPatience(memory, call),
+    showToast,
+    dismissToast,
+    attempt,
+  };
 }

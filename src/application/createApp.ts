@@ -21,9 +21,9 @@ import { initialState } from './state';
 /** All that the screens can reach. */
 export interface Application extends Pick<
   Context,
-  'memory' | 'device' | 'clock' | 'showNotice' | 'dismissNotice' | 'attempt'
+  'memory' | 'device' | 'clock' | 'showToast' | 'dismissToast' | 'attempt'
 > {
-  region: string | null;
+  dayFirst: boolean;
   confession: ConfessionActions;
   drafts: DraftActions;
   erase: EraseActions;
@@ -55,10 +55,10 @@ export function createApp(ports: Ports): Application {
     memory,
     device,
     clock,
-    showNotice: context.showNotice,
-    dismissNotice: context.dismissNotice,
+    showToast: context.showToast,
+    dismissToast: context.dismissToast,
     attempt: context.attempt,
-    region: clock.region(),
+    dayFirst: clock.writesDayFirst(),
     drafts,
     timeZone,
     lock,

@@ -2,11 +2,11 @@ import type { Day, Instant } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
 import { FREE_TIER, type Entitlement } from '@/domain/entitlement';
 import type { EntryStub } from '@/domain/journal';
-import type { ActiveItem, KeptItem } from '@/domain/list';
+import type { ActiveItem, ConfessedItem } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
-import type { Page } from './paging';
+import type { Loaded } from './paging';
 import type { Phase } from './ports/device';
 import type { Permission } from './ports/reminders';
 import type { StorageFault } from './ports/storage';
@@ -26,7 +26,7 @@ export const MODE_UNBEGUN: ModeProgress = { rowId: null, closed: false };
 export interface PersonalState {
   settings: Settings;
   active: ActiveItem[];
-  kept: KeptItem[];
+  confessed: ConfessedItem[];
   penances: Penance[];
   drafts: Record<string, Draft>;
   /** For each draft whose last change is only in memory, the reason. */
@@ -36,7 +36,7 @@ export interface PersonalState {
   /** Records deleted since the app started. An editor that is still open on one stores nothing. */
   deletedIds: ReadonlySet<string>;
   modeProgress: ModeProgress;
-  /** The date that After Confession last saved, for its closing page. */
+  /** The date that After Confession last saved, for its closing loaded. */
   lastRecordedDay: Day | null;
   /** Until the Penance screen has scrolled to it. */
   justSavedPenanceId: string | null;
@@ -45,8 +45,8 @@ export interface PersonalState {
   /** The newest few dates in history. */
   recentDates: Day[];
   /** Null until their screens are first opened. */
-  journal: Page<EntryStub> | null;
-  history: (Page<Day> & { inLastYear: number }) | null;
+  journal: Loaded<EntryStub> | null;
+  history: (Loaded<Day> & { inLastYear: number }) | null;
 }
 
 export interface State extends PersonalState {
@@ -65,13 +65,13 @@ export interface State extends PersonalState {
   /** Why the app has not yet reloaded into a new time zone. */
   reloadProblem: string | null;
   /** A short message for a toast. Never holds anyone's words. */
-  notice: { text: string } | null;
+  toast: { text: string } | null;
 }
 
 export const EMPTY: PersonalState = {
   settings: DEFAULT_SETTINGS,
   active: [],
-  kept: [],
+  confessed: [],
   penances: [],
   drafts: {},
   draftProblems: {},
@@ -101,6 +101,6 @@ export function initialState(now: Instant, phase: Phase): State {
     schedulingFailed: false,
     reminderTapped: false,
     reloadProblem: null,
-    notice: null,
+    toast: null,
   };
 }

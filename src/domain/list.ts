@@ -21,7 +21,7 @@ export interface ActiveItem extends LastChange {
   id: string;
 }
 
-export interface KeptItem {
+export interface ConfessedItem {
   id: string;
   confessedAt: Instant;
 }

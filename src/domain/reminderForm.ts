@@ -1,7 +1,7 @@
 // Which reminder time applies while a penance is being edited, and which is stored by Save.
 import { dayOf, isDay, type Instant } from './day';
 import { isDaily, type Penance, type Reminder } from './penance';
-import { nextOccurrence, reminderMoment } from './reminderPlan';
+import { nextDailyInstant, reminderMoment } from './reminderPlan';
 import {
   acceptClockTime,
   acceptReminderTime,
@@ -39,7 +39,7 @@ export function momentInForm(
   if (!isDaily(form)) return isComplete(chosen) ? momentAt(chosen.at) : chosen;
   const isUnchanged = !form.newTime && !!stored?.reminder && isDaily(stored);
   if (isUnchanged || !isClockTime(chosen.time)) return chosen;
-  const first = nextOccurrence(chosen.time, stored?.marks ?? [], now);
+  const first = nextDailyInstant(chosen.time, stored?.marks ?? [], now);
   return { ...momentAt(first), time: chosen.time };
 }
 

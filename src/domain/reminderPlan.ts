@@ -41,7 +41,7 @@ function dailyInstants(
   return instants;
 }
 
-export function nextOccurrence(
+export function nextDailyInstant(
   time: ClockTime,
   marks: Penance['marks'],
   now: Instant,
@@ -79,5 +79,5 @@ export function reminderMoment({ reminder, marks }: Penance, now: Instant): Mome
   if (!reminder) return null;
   if ('at' in reminder) return momentAt(reminder.at);
   const { time, notBefore } = reminder;
-  return { ...momentAt(nextOccurrence(time, marks, now, notBefore)), time };
+  return { ...momentAt(nextDailyInstant(time, marks, now, notBefore)), time };
 }

@@ -1,6 +1,6 @@
 import { DAY, dayOf, type Day, type Instant } from './day';
 import { allows, type Entitlement } from './entitlement';
-import type { KeptItem } from './list';
+import type { ConfessedItem } from './list';
 
 export const RETENTIONS = {
   deleteAfterConfession: { days: 0, isFree: true, label: 'Delete after confession' },
@@ -21,12 +21,16 @@ export function retentionWhenKeeping(inForce: Retention): Retention {
   return inForce === 'deleteAfterConfession' ? 'days7' : inForce;
 }
 
-export function expiredItems(kept: KeptItem[], retention: Retention, now: Instant): KeptItem[] {
+export function expiredItems(
+  confessed: ConfessedItem[],
+  retention: Retention,
+  now: Instant,
+): ConfessedItem[] {
   const { days } = RETENTIONS[retention];
-  return kept.filter((item) => days === 0 || item.confessedAt < now - days * DAY);
+  return confessed.filter((item) => days === 0 || item.confessedAt < now - days * DAY);
 }
 
-export function expiryDay(item: KeptItem, retention: Retention): Day | null {
+export function expiryDay(item: ConfessedItem, retention: Retention): Day | null {
   const { days } = RETENTIONS[retention];
   return days === Infinity ? null : dayOf(item.confessedAt + days * DAY);
 }

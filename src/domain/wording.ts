@@ -1,4 +1,4 @@
-/** Groups thousands by hand: the first `Intl` call is slow on the way to Home. */
+/** Groups thousands by hand: making a number format is slow on the way to Home. */
 export function numeral(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }

@@ -1,13 +1,6 @@
-import { daysBetween, instantOf, type ClockTime, type Day } from '@/domain/day';
+import { format } from 'date-fns/format';
 
-// The app is in English, so only the order follows the region. `Intl` would translate the names.
-const MONTHS =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
-const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
-const MONTH_FIRST = 'US CA PH PR GU AS VI MP UM FM MH PW'.split(' ');
-const YEAR_FIRST = 'CN JP KR KP TW HU LT MN'.split(' ');
+import { daysBetween, noonOf, type ClockTime, type Day } from '@/domain/day';
 
 const NEARBY: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
@@ -23,30 +16,18 @@ export interface DateWords {
   onPastDay(day: Day, today: Day): string;
 }
 
-export function dateWords(region: string | null): DateWords {
-  const yearFirst = YEAR_FIRST.includes(region ?? '');
-  const monthFirst = yearFirst || region === null || MONTH_FIRST.includes(region);
-
-  function monthAndDay(day: Day): string {
-    const [month, date] = [MONTHS[Number(day.slice(5, 7)) - 1], Number(day.slice(8))];
-    return monthFirst ? `${month} ${date}` : `${date} ${month}`;
-  }
-
-  function inFull(day: Day): string {
-    const year = day.slice(0, 4);
-    if (yearFirst) return `${year} ${monthAndDay(day)}`;
-    return `${monthAndDay(day)}${monthFirst ? ',' : ''} ${year}`;
-  }
-
-  const weekday = (day: Day): string => WEEKDAYS[new Date(instantOf(day, '12:00')).getDay()] ?? '';
+/** The app is in English, so only the order follows the phone. */
+export function dateWords(dayFirst: boolean): DateWords {
+  const inFull = (day: Day): string =>
+    format(noonOf(day), dayFirst ? 'd MMMM yyyy' : 'MMMM d, yyyy');
   const onDay = (day: Day, today: Day): string =>
     NEARBY[daysBetween(today, day)] ?? `on ${inFull(day)}`;
 
   return {
-    weekday,
     inFull,
     onDay,
-    withWeekday: (day) => `${weekday(day)}${monthFirst ? ',' : ''} ${monthAndDay(day)}`,
+    weekday: (day) => format(noonOf(day), 'EEEE'),
+    withWeekday: (day) => format(noonOf(day), dayFirst ? 'EEEE d MMMM' : 'EEEE, MMMM d'),
     onPastDay: (day, today) => (day > today ? `on ${inFull(day)}` : onDay(day, today)),
   };
 }

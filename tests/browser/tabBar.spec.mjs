@@ -1,16 +1,16 @@
 import { expect, test } from './fixtures.mjs';
 
-/** Each place that the pill is drawn on its way to a tapped tab, measured from the tab's own. */
-async function pillPlaces(page, name) {
+/** Each place that the highlight is drawn on its way to a tapped tab, measured from the tab's own. */
+async function highlightPlaces(page, name) {
   const tab = page.getByRole('tab', { name });
   const watching = await tab.evaluateHandle((target) => {
-    const pill = document.querySelector('[data-testid=tab-pill]');
+    const highlight = document.querySelector('[data-testid=tab-highlight]');
     const places = new Set();
     const note = () =>
       places.add(
-        Math.round(pill.getBoundingClientRect().x - target.getBoundingClientRect().x) || 0,
+        Math.round(highlight.getBoundingClientRect().x - target.getBoundingClientRect().x) || 0,
       );
-    new MutationObserver(note).observe(pill, { attributes: true });
+    new MutationObserver(note).observe(highlight, { attributes: true });
     note();
     return places;
   });
@@ -20,7 +20,7 @@ async function pillPlaces(page, name) {
   return places();
 }
 
-test('the pill comes to rest under each tab, on a small phone and a wide screen', async ({
+test('the highlight comes to rest under each tab, on a small phone and a wide screen', async ({
   page,
   person,
   url,
@@ -32,19 +32,23 @@ test('the pill comes to rest under each tab, on a small phone and a wide screen'
       const tab = page.getByRole('tab', { name });
       await tab.click();
       await expect(async () => {
-        const [pill, box] = [
-          await page.getByTestId('tab-pill').boundingBox(),
+        const [highlight, box] = [
+          await page.getByTestId('tab-highlight').boundingBox(),
           await tab.boundingBox(),
         ];
         for (const side of ['x', 'y', 'width', 'height'])
-          expect(pill[side]).toBeCloseTo(box[side], 0);
+          expect(highlight[side]).toBeCloseTo(box[side], 0);
       }).toPass({ timeout: 15_000 });
     }
   }
 });
 
-test('under Reduce Motion the pill is never seen between tabs', async ({ page, person, url }) => {
+test('under Reduce Motion the highlight is never seen between tabs', async ({
+  page,
+  person,
+  url,
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await person.begin(url);
-  expect(await pillPlaces(page, 'Penance')).toEqual([expect.any(Number), 0]);
+  expect(await highlightPlaces(page, 'Penance')).toEqual([expect.any(Number), 0]);
 });

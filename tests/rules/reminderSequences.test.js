@@ -63,8 +63,8 @@ async function play([firstZone, lateBy, first, rest], seen) {
 
   let dying = false;
   const real = createDeviceReminders();
-  const reminders = { ...real, list: () => (dying ? new Promise(() => {}) : real.list()) };
-  let app = await startHeadless({ reminders });
+  const notifier = { ...real, list: () => (dying ? new Promise(() => {}) : real.list()) };
+  let app = await startHeadless({ notifier });
   await app.unlock();
   const model = new Model();
   let count = 0;
@@ -185,7 +185,7 @@ async function play([firstZone, lateBy, first, rest], seen) {
       notifications.forceStop();
       model.forceStop();
       dying = false;
-      app = await startHeadless({ reminders });
+      app = await startHeadless({ notifier });
       model.sweep();
       model.sync();
     }

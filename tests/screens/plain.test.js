@@ -267,12 +267,14 @@ test('text that shows nothing is blank in every field', async () => {
 });
 
 test.each([
-  ['US', 'Wednesday, January 6', 'January 1, 2027'],
-  ['GB', 'Wednesday 6 January', '1 January 2027'],
-  ['IT', 'Wednesday 6 January', '1 January 2027'],
-  ['JP', 'Wednesday, January 6', '2027 January 1'],
-])('dates follow the region %s', async (region, today, kept) => {
-  system.region = region;
+  ['en', 'US', 'Wednesday, January 6', 'January 1, 2027'],
+  ['en', 'GB', 'Wednesday 6 January', '1 January 2027'],
+  ['it', 'IT', 'Wednesday 6 January', '1 January 2027'],
+  ['ar', 'EG', 'Wednesday 6 January', '1 January 2027'],
+  ['ja', 'JP', 'Wednesday, January 6', 'January 1, 2027'],
+  ['en', null, 'Wednesday, January 6', 'January 1, 2027'],
+])('on a phone in %s and %s, today is %s', async (language, region, today, kept) => {
+  Object.assign(system, { language, region });
   await launchWith((app) => app.confess('2027-01-01'));
   expect(visibleText()).toContain(today);
   await tap('Settings');

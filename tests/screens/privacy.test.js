@@ -73,7 +73,8 @@ test.each(['inactive', 'background'])(
     await holdDone();
     await becomes(state);
 
-    const last = [screen.toJSON()].flat().at(-1);
+    const lastOf = (node) => (node.children ? lastOf(node.children.at(-1)) : node);
+    const last = lastOf([screen.toJSON()].flat().at(-1));
     expect(last.props.testID).toBe('privacy-cover');
     expect(StyleSheet.flatten(last.props.style)).toEqual({
       ...StyleSheet.absoluteFill,

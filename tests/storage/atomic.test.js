@@ -68,12 +68,12 @@ describe.each(['error', 'power'])('a failure (%s) at each statement', (fault) =>
       });
       await app.penance.mark(app.state().penances[0].id);
       const before = dump();
-      const { active, kept, penances, settings } = app.state();
+      const { active, confessed, penances, settings } = app.state();
 
       const progress = inject(failAt, fault);
       await Promise.allSettled([OPERATIONS[name](app)]);
       await idle();
-      if (failAt >= 0) expect(app.state()).toMatchObject({ active, kept, penances, settings });
+      if (failAt >= 0) expect(app.state()).toMatchObject({ active, confessed, penances, settings });
       await app.kill();
       disk.beforeStatement = null;
       const after = dump();

@@ -42,7 +42,7 @@ test.each([
   harm();
   await erase(app);
   await idle();
-  expect(app.state().notice.text).toBe('Everything has been deleted.');
+  expect(app.state().toast.text).toBe('Everything has been deleted.');
   expect(disk.files()).toEqual(fresh);
 });
 

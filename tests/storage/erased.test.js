@@ -1,5 +1,5 @@
 import { DAY } from '@/domain/day';
-import { PAGE_SIZE } from '@/infrastructure/sqlite/migrations';
+import { PAGE_BYTES } from '@/infrastructure/sqlite/migrations';
 
 import { dump, form, idle, startHeadless, slot } from '../support/headless';
 import { disk } from '../support/standIns/sqlite';
@@ -119,11 +119,11 @@ test('no words are ever on a b-tree page, which SQLite may copy and not wipe', a
   }
   await idle();
 
-  expect(disk.query('PRAGMA page_size')).toEqual([{ page_size: PAGE_SIZE }]);
+  expect(disk.query('PRAGMA page_size')).toEqual([{ page_size: PAGE_BYTES }]);
   const [file] = Object.values(disk.files());
   const firstBytes = new Set();
-  for (let start = 0; start < file.length; start += PAGE_SIZE) {
-    if (file.subarray(start, start + PAGE_SIZE).includes(MARKER)) firstBytes.add(file[start]);
+  for (let start = 0; start < file.length; start += PAGE_BYTES) {
+    if (file.subarray(start, start + PAGE_BYTES).includes(MARKER)) firstBytes.add(file[start]);
   }
   // A b-tree page opens with 2, 5, 10 or 13, and an overflow page with the top byte of a number.
   expect([...firstBytes]).toEqual([0]);

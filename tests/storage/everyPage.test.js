@@ -1,5 +1,5 @@
 import { failureMessage } from '@/application/failure';
-import { PAGE_SIZE } from '@/infrastructure/sqlite/migrations';
+import { PAGE_BYTES } from '@/infrastructure/sqlite/migrations';
 
 import { damage, ENTRIES, filled, ITEMS, seeded } from '../support/damage';
 import { startHeadless } from '../support/headless';
@@ -29,19 +29,19 @@ function vitalPages(files) {
     page === 0 ||
     roots.includes(page) ||
     /CREATE |sqlite_autoindex|NOT NULL/.test(
-      files['quiet-prep.db'].toString('latin1', page * PAGE_SIZE, (page + 1) * PAGE_SIZE),
+      files['quiet-prep.db'].toString('latin1', page * PAGE_BYTES, (page + 1) * PAGE_BYTES),
     );
 }
 
 test.each([
-  ['zeroed', () => Buffer.alloc(PAGE_SIZE)],
-  ['filled with noise', (page) => seeded(page, PAGE_SIZE)],
+  ['zeroed', () => Buffer.alloc(PAGE_BYTES)],
+  ['filled with noise', (page) => seeded(page, PAGE_BYTES)],
 ])('with each page %s in turn, the damage stays small and erasing works', async (how, bytesFor) => {
   const { files, records } = await filled();
   const isVital = vitalPages(files);
   const seen = { unopened: 0, lostOne: 0, lostSeveral: 0, lostNone: 0 };
 
-  for (let page = 0; page < files['quiet-prep.db'].length / PAGE_SIZE; page++) {
+  for (let page = 0; page < files['quiet-prep.db'].length / PAGE_BYTES; page++) {
     damage(files, page, bytesFor(page));
     const app = await startHeadless();
     const status = isVital(page) ? expect.stringMatching(/ready|damaged/) : 'ready';
@@ -56,7 +56,7 @@ test.each([
       const lost = await unreadable(app, records, how !== 'zeroed');
       seen[['lostNone', 'lostOne'][lost.length] ?? 'lostSeveral']++;
       // Only a table's own page, which opens with 5 or 13, is shared between records.
-      if (lost.length > 1) expect([5, 13]).toContain(files['quiet-prep.db'][page * PAGE_SIZE]);
+      if (lost.length > 1) expect([5, 13]).toContain(files['quiet-prep.db'][page * PAGE_BYTES]);
 
       const deleted = lost.filter(({ actions }, n) => actions === 'journal' || n % 2 === page % 2);
       for (const { actions, id } of deleted) await app[actions].remove(id);

@@ -24,14 +24,15 @@ test('format 1 opens whole', async () => {
   const app = await startHeadless();
   await app.journal.load();
   await app.history.load();
-  const { active, kept, penances, journal, history, drafts, settings, entitlement } = app.state();
+  const { active, confessed, penances, journal, history, drafts, settings, entitlement } =
+    app.state();
 
-  expect(await Promise.all([...active, ...kept].map(({ id }) => app.list.read(id)))).toEqual([
+  expect(await Promise.all([...active, ...confessed].map(({ id }) => app.list.read(id)))).toEqual([
     { text: 'First', promptId: 'family.words' },
     { text: 'Second\nline', promptId: null },
     { text: 'A kept item', promptId: null },
   ]);
-  expect(kept).toMatchObject([{ confessedAt: at('2027-01-06T12:00') }]);
+  expect(confessed).toMatchObject([{ confessedAt: at('2027-01-06T12:00') }]);
   expect(await Promise.all(journal.rows.map(({ id }) => app.journal.read(id)))).toEqual([
     { title: '', body: 'é'.repeat(5000) },
     { title: 'A title', body: 'A body' },
@@ -94,7 +95,7 @@ describe('on the way from format 1', () => {
 
   test('no second copy of anyone’s words is left in the file', async () => {
     const app = await startHeadless();
-    await app.list.remove(app.state().kept[0].id);
+    await app.list.remove(app.state().confessed[0].id);
     expect(disk.holds('A kept item')).toBe(false);
   });
 
@@ -126,10 +127,10 @@ test('format 2 opens whole', async () => {
   notifications.permission = 'granted';
   const app = await startHeadless();
   await app.journal.load();
-  const { active, kept, penances, journal, recentDates, drafts, settings, entitlement } =
+  const { active, confessed, penances, journal, recentDates, drafts, settings, entitlement } =
     app.state();
 
-  expect(await Promise.all([...active, ...kept].map(({ id }) => app.list.read(id)))).toEqual([
+  expect(await Promise.all([...active, ...confessed].map(({ id }) => app.list.read(id)))).toEqual([
     { text: 'First\nline 🙏', promptId: 'family.words' },
     { text: 'A kept item', promptId: null },
   ]);

@@ -1,7 +1,7 @@
 // A filled database that is the same on every run, and ways to damage it.
 import crypto from 'node:crypto';
 
-import { PAGE_SIZE } from '@/infrastructure/sqlite/migrations';
+import { PAGE_BYTES } from '@/infrastructure/sqlite/migrations';
 
 import { dump, form, idle, startHeadless } from './headless';
 import { disk } from './standIns/sqlite';
@@ -44,14 +44,14 @@ export async function filled() {
   };
 }
 
-export function damage(files, page, bytes = Buffer.alloc(PAGE_SIZE)) {
+export function damage(files, page, bytes = Buffer.alloc(PAGE_BYTES)) {
   const main = Buffer.from(files['quiet-prep.db']);
-  bytes.copy(main, page * PAGE_SIZE);
+  bytes.copy(main, page * PAGE_BYTES);
   disk.format({ ...files, 'quiet-prep.db': main });
 }
 
 export const pageHolding = (files, words) =>
-  Math.floor(files['quiet-prep.db'].indexOf(words) / PAGE_SIZE);
+  Math.floor(files['quiet-prep.db'].indexOf(words) / PAGE_BYTES);
 
 /** Collects each distinct state in which a kill, from now on, could leave the files. */
 export function watchKills() {

@@ -10,7 +10,7 @@ export interface EraseActions {
 }
 
 export function eraseActions(
-  { memory, storage, transact, showNotice }: Context,
+  { memory, storage, transact, showToast }: Context,
   reminders: ReminderActions,
 ): EraseActions {
   return {
@@ -23,7 +23,7 @@ export function eraseActions(
         reminders.sync(),
         Promise.allSettled([transact(({ saveSettings }) => saveSettings(settings))]),
       ]);
-      showNotice(
+      showToast(
         cancelled
           ? 'Everything has been deleted.'
           : 'Deleted, but a reminder could not be cancelled. The app will try again.',

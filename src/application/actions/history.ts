@@ -4,23 +4,23 @@ import { dayOf, latestCredibleDay, type Day, type Instant } from '@/domain/day';
 import { requireAccess } from '@/domain/entitlement';
 
 import type { Context, Transaction } from '../context';
-import { PAGE_SIZE, reread, withNextPage, type Page, type Pager } from '../paging';
+import { BATCH_SIZE, reread, withNextBatch, type Loaded, type Pager } from '../paging';
 import type { HistoryTable } from '../ports/storage';
 import { selectLastConfession, selectToday } from '../selectors';
 import type { State } from '../state';
 
 async function historyState(
   table: HistoryTable,
-  page: Page<Day>,
+  loaded: Loaded<Day>,
   now: Instant,
 ): Promise<Pick<State, 'history' | 'recentDates'>> {
   const inLastYear = await table.countAfter(dayOf(subMonths(now, 12)));
-  return { history: { ...page, inLastYear }, recentDates: page.rows.slice(0, PAGE_SIZE) };
+  return { history: { ...loaded, inLastYear }, recentDates: loaded.rows.slice(0, BATCH_SIZE) };
 }
 
 export async function refreshHistory({ tables, state, set }: Transaction): Promise<void> {
-  const page = await reread(state().history, tables.history.newest);
-  set(await historyState(tables.history, page, state().now));
+  const loaded = await reread(state().history, tables.history.newest);
+  set(await historyState(tables.history, loaded, state().now));
 }
 
 /** The kept date goes with the history date that it matches, and the latest one left succeeds it. */
@@ -55,13 +55,13 @@ export function historyActions(context: Context): HistoryActions {
   const load = (read: typeof reread): Promise<void> =>
     storage.read(async ({ history }) => {
       requireAccess(memory.getState().entitlement);
-      const page = await read(memory.getState().history, history.newest);
-      memory.setState(await historyState(history, page, clock.now()));
+      const loaded = await read(memory.getState().history, history.newest);
+      memory.setState(await historyState(history, loaded, clock.now()));
     });
 
   return {
     load: () => load(reread),
-    loadMore: () => load(withNextPage),
+    loadMore: () => load(withNextBatch),
     remove: (day) => transact((transaction) => eraseDates(transaction, (all) => all.remove(day))),
     clear: () => transact((transaction) => eraseDates(transaction, (all) => all.clear())),
 

@@ -4,7 +4,7 @@ import { requireAccess } from '@/domain/entitlement';
 import { acceptEntry, type EntryForm, type EntryStub } from '@/domain/journal';
 
 import type { Context, Transaction } from '../context';
-import { reread, withNextPage, type Pager } from '../paging';
+import { reread, withNextBatch, type Pager } from '../paging';
 import type { JournalTable } from '../ports/storage';
 
 function changeRows({ state, set }: Transaction, change: (rows: EntryStub[]) => EntryStub[]): void {
@@ -38,7 +38,7 @@ export function journalActions({ memory, storage, transact }: Context): JournalA
 
   return {
     load: () => load(reread),
-    loadMore: () => load(withNextPage),
+    loadMore: () => load(withNextBatch),
     read: (id) => reading((journal) => journal.find(id)),
 
     save: (slot, form) =>

@@ -1,7 +1,7 @@
 import { MINUTE } from '@/domain/day';
 
 import type { Context } from '../context';
-import { PAGE_SIZE } from '../paging';
+import { BATCH_SIZE } from '../paging';
 import type { Phase } from '../ports/device';
 import { StorageFailure, type Tables } from '../ports/storage';
 import type { State } from '../state';
@@ -14,20 +14,21 @@ import { sweep } from './sweep';
 import type { TimeZoneActions } from './timeZone';
 
 async function readStored(tables: Tables): Promise<Partial<State>> {
-  const [settings, entitlement, active, kept, penances, drafts, recentDates] = await Promise.all([
-    tables.settings.get(),
-    tables.entitlement.get(),
-    tables.items.active(),
-    tables.items.kept(),
-    tables.penances.all(),
-    tables.drafts.all(),
-    tables.history.newest(PAGE_SIZE, 0),
-  ]);
+  const [settings, entitlement, active, confessed, penances, drafts, recentDates] =
+    await Promise.all([
+      tables.settings.get(),
+      tables.entitlement.get(),
+      tables.items.active(),
+      tables.items.confessed(),
+      tables.penances.all(),
+      tables.drafts.all(),
+      tables.history.newest(BATCH_SIZE, 0),
+    ]);
   return {
     settings,
     entitlement,
     active,
-    kept,
+    confessed,
     penances,
     drafts: Object.fromEntries(drafts.readable.map((draft) => [draft.id, draft])),
     hasDamagedDraft: drafts.anyDamaged,
@@ -96,7 +97,7 @@ export function lifecycleActions(
   function onPhase(phase: Phase): void {
     if (phase !== 'active') reveal.mask();
     // One update, so that the cover never lifts a frame before the lock screen is up.
-    memory.setState({ phase, locked: lock.lockedAfter(phase) });
+    memory.setState({ phase, locked: lock.trackPhase(phase) });
     void shield();
     drafts.retry();
     timeZone.follow();
@@ -124,7 +125,7 @@ export function lifecycleActions(
       const stops = [
         device.onPhase(onPhase),
         context.billing.listen(purchase.saveReceipt),
-        context.reminders.listen({
+        context.notifier.listen({
           onTap: onReminderTap,
           wantsSilence: () => memory.getState().inConfession,
         }),

@@ -12,19 +12,19 @@ export async function eraseItems(transaction: Transaction, ids: string[]): Promi
   await transaction.tables.items.remove(ids);
   await transaction.eraseDraftsOf(ids);
   const gone = new Set(ids);
-  const { active, kept } = transaction.state();
+  const { active, confessed } = transaction.state();
   transaction.set({
     active: active.filter(({ id }) => !gone.has(id)),
-    kept: kept.filter(({ id }) => !gone.has(id)),
+    confessed: confessed.filter(({ id }) => !gone.has(id)),
     revealed: null,
   });
 }
 
 async function rereadItems({ tables: { items }, set }: Transaction): Promise<void> {
-  set({ active: await items.active(), kept: await items.kept(), revealed: null });
+  set({ active: await items.active(), confessed: await items.confessed(), revealed: null });
 }
 
-/** An unfinished item among them is kept with the words that it has. */
+/** An unfinished item among them is stored with the words that it has. */
 export async function keepAsConfessed(transaction: Transaction, ids: string[]): Promise<void> {
   const { items } = transaction.tables;
   const { drafts, now } = transaction.state();
@@ -39,8 +39,8 @@ export async function keepAsConfessed(transaction: Transaction, ids: string[]): 
 }
 
 async function addItem(transaction: Transaction, id: string, form: ItemForm): Promise<void> {
-  const { active, kept, now } = transaction.state();
-  requireRoomForItem(active.length + kept.length);
+  const { active, confessed, now } = transaction.state();
+  requireRoomForItem(active.length + confessed.length);
   const change = changeMadeAt(now);
   await transaction.tables.items.append(id, form, change);
   transaction.set({ active: [...active, { id, ...change }] });
@@ -61,7 +61,7 @@ export interface ListActions {
   save(slot: DraftSlot<'item'>, form: ItemForm): Promise<void>;
   move(id: string, to: number): Promise<void>;
   remove(id: string): Promise<void>;
-  /** Makes a kept item active again. That counts as a change to it. */
+  /** Makes a confessed item active again. That counts as a change to it. */
   putBack(id: string): Promise<void>;
   finishReview(removedIds: string[]): Promise<void>;
 }

@@ -2,12 +2,11 @@ import { graceHasEnded, type ClockPair } from '@/domain/lock';
 import { Refusal } from '@/domain/refusal';
 
 import type { Context } from '../context';
-import { withPatience } from '../patience';
 import type { Phase } from '../ports/device';
 
 export interface LockActions {
   /** Notes a change of phase, and says whether the app is locked after it. */
-  lockedAfter(phase: Phase): boolean;
+  trackPhase(phase: Phase): boolean;
   checkDevice(): Promise<void>;
   /** Shows the system's prompt. Resolves to whether it succeeded, which alone opens the app. */
   authenticate(): Promise<boolean>;
@@ -16,7 +15,8 @@ export interface LockActions {
   setEnabled(enabled: boolean): Promise<void>;
 }
 
-export function lockActions({ memory, lock, clock, device, transact }: Context): LockActions {
+export function lockActions(context: Context): LockActions {
+  const { memory, lock, clock, device, transact, patiently } = context;
   const readClocks = (): ClockPair => ({ wall: clock.now(), monotonic: device.monotonicNow() });
   let leftAt: ClockPair | null = null;
   let prompting = false;
@@ -35,7 +35,7 @@ export function lockActions({ memory, lock, clock, device, transact }: Context):
     if (prompting) return false;
     prompting = true;
     try {
-      if (!(await withPatience(memory, confirmOwner()))) return false;
+      if (!(await patiently(confirmOwner()))) return false;
     } catch {
       throw new Refusal('The phone could not ask who you are. Please try again.');
     } finally {
@@ -52,7 +52,7 @@ export function lockActions({ memory, lock, clock, device, transact }: Context):
     checkDevice,
     authenticate,
 
-    lockedAfter(phase) {
+    trackPhase(phase) {
       const { locked, settings } = memory.getState();
       if (phase === 'background') leftAt ??= readClocks();
       if (phase === 'background' || leftAt === null) return locked;

@@ -2,7 +2,6 @@ import { DAY, type Instant } from '@/domain/day';
 import { Refusal } from '@/domain/refusal';
 
 import type { Context } from '../context';
-import { withPatience } from '../patience';
 import type { Product, Receipt } from '../ports/billing';
 import { StorageFailure } from '../ports/storage';
 
@@ -22,9 +21,10 @@ export interface PurchaseActions {
   resume(): Promise<void>;
 }
 
-export function purchaseActions({ memory, billing, transact, clock }: Context): PurchaseActions {
+export function purchaseActions(context: Context): PurchaseActions {
+  const { memory, billing, transact, patiently, clock } = context;
   const fromStore = <T>(call: Promise<T>): Promise<T> =>
-    withPatience(memory, call).catch((error: unknown) => {
+    patiently(call).catch((error: unknown) => {
       throw error instanceof StorageFailure ? error : new Refusal(UNAVAILABLE);
     });
 

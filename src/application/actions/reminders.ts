@@ -21,17 +21,17 @@ export interface ReminderActions {
 }
 
 export function reminderActions(context: Context): ReminderActions {
-  const { memory, reminders, clock, attempt, showNotice } = context;
+  const { memory, notifier, patiently, clock, attempt, showToast } = context;
   const isPermitted = (): boolean => memory.getState().permission === 'granted';
   const inTurn = createQueue();
 
   async function refreshPermission(): Promise<void> {
-    memory.setState({ permission: await reminders.permission() });
+    memory.setState({ permission: await patiently(notifier.permission()) });
   }
 
   async function matchPlan(): Promise<boolean> {
     await refreshPermission();
-    const existing = await reminders.list();
+    const existing = await patiently(notifier.list());
     const state = memory.getState();
     const plan = planReminders(selectPurchased(state) ? state.penances : [], clock.now());
     const wanted = state.permission === 'granted' ? plan.upcoming : [];
@@ -41,10 +41,10 @@ export function reminderActions(context: Context): ReminderActions {
       ...existing.pending.filter((id) => !mayStay.has(id)),
       ...existing.delivered.filter((id) => !plan.due.includes(id)),
     ];
-    const cancelled = await Promise.allSettled(stale.map((id) => reminders.cancel(id)));
+    const cancelled = await Promise.allSettled(stale.map((id) => patiently(notifier.cancel(id))));
     // All are scheduled again: after a force stop Android still lists alarms that are gone.
     const scheduled = await Promise.allSettled(
-      wanted.map(({ at, id }) => reminders.schedule(at, id)),
+      wanted.map(({ at, id }) => patiently(notifier.schedule(at, id))),
     );
     return [...cancelled, ...scheduled].every(({ status }) => status === 'fulfilled');
   }
@@ -57,8 +57,8 @@ export function reminderActions(context: Context): ReminderActions {
     });
 
   return {
-    caveat: reminders.caveat,
-    openSettings: reminders.openSettings,
+    caveat: notifier.caveat,
+    openSettings: notifier.openSettings,
     sync,
 
     async checkPermissionFor(form) {
@@ -72,15 +72,15 @@ export function reminderActions(context: Context): ReminderActions {
     followChange(form) {
       const isNew = !!form && setsNewReminder(form);
       if (isNew && !isPermitted())
-        showNotice('Notifications are off. Saved without a new reminder.');
+        showToast('Notifications are off. Saved without a new reminder.');
       const ifUnmatched = isNew
         ? 'The penance is saved, but its reminder could not be set.'
         : 'The change is saved, but reminders could not be updated.';
-      void sync().then((matched) => matched || showNotice(ifUnmatched));
+      void sync().then((matched) => matched || showToast(ifUnmatched));
     },
 
     async requestPermission() {
-      memory.setState({ permission: await reminders.requestPermission() });
+      memory.setState({ permission: await patiently(notifier.requestPermission()) });
     },
 
     clearTap: () => memory.setState({ reminderTapped: false }),

@@ -8,7 +8,7 @@ import { eraseItems } from './list';
 import { erasePenances } from './penance';
 
 function expiredItemIds(state: State): string[] {
-  return expiredItems(state.kept, selectRetention(state), state.now).map(({ id }) => id);
+  return expiredItems(state.confessed, selectRetention(state), state.now).map(({ id }) => id);
 }
 
 function donePenanceIds({ penances, now }: State): string[] {

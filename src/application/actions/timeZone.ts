@@ -16,7 +16,7 @@ export interface TimeZoneActions {
 }
 
 export function timeZoneActions(context: Context, drafts: DraftActions): TimeZoneActions {
-  const { memory, storage, device, reminders, clock } = context;
+  const { memory, patiently, storage, device, notifier, clock } = context;
   let closedForReload = false;
   let reloading = false;
 
@@ -33,7 +33,7 @@ export function timeZoneActions(context: Context, drafts: DraftActions): TimeZon
     }
     if (reminderTapped) {
       // The system forgets a tap at a reload, but not what is scheduled.
-      await Promise.allSettled([reminders.schedule(clock.now() + 365 * DAY, CARRIED_TAP_ID)]);
+      await Promise.allSettled([notifier.schedule(clock.now() + 365 * DAY, CARRIED_TAP_ID)]);
     }
     await device.reload();
   }
@@ -55,7 +55,7 @@ export function timeZoneActions(context: Context, drafts: DraftActions): TimeZon
 
     async hasCarriedTap() {
       // Without an answer the app opens on Home. The sync that follows reports the failure.
-      const listed = await reminders.list().catch(() => null);
+      const listed = await patiently(notifier.list()).catch(() => null);
       return !!listed?.pending.includes(CARRIED_TAP_ID);
     },
   };

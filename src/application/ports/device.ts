@@ -6,8 +6,8 @@ export type Phase = 'active' | 'inactive' | 'background';
 export interface Clock {
   now(): Instant;
   uses24Hours(): boolean;
-  /** The phone's region, such as `US`, which decides the order of day and month. */
-  region(): string | null;
+  /** Whether the phone's language and region put the day before the month. */
+  writesDayFirst(): boolean;
 }
 
 export interface DeviceLock {

@@ -5,7 +5,7 @@ import type { Storage } from './storage';
 
 export interface Ports {
   storage: Storage;
-  reminders: Reminders;
+  notifier: Reminders;
   billing: Billing;
   lock: DeviceLock;
   device: Device;

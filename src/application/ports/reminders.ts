@@ -18,7 +18,7 @@ export interface Reminders {
   permission(): Promise<Permission>;
   /** Shows the system's question if it still may, which on Android can be while `denied`. */
   requestPermission(): Promise<Permission>;
-  /** Null where the system has no settings page that an app can open. */
+  /** Null where the system has no settings loaded that an app can open. */
   openSettings: (() => Promise<void>) | null;
   /**
    * Replaces any reminder of the same id. Resolves to the id, or to null without permission.

@@ -2,7 +2,7 @@ import type { Day, Instant } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
 import type { Entitlement } from '@/domain/entitlement';
 import type { EntryForm, EntryStub } from '@/domain/journal';
-import type { ActiveItem, ItemForm, KeptItem, LastChange } from '@/domain/list';
+import type { ActiveItem, ItemForm, ConfessedItem, LastChange } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
 import type { Settings } from '@/domain/settings';
 
@@ -17,14 +17,14 @@ export class StorageFailure extends Error {
 
 export interface ItemTable {
   active(): Promise<ActiveItem[]>;
-  kept(): Promise<KeptItem[]>;
+  confessed(): Promise<ConfessedItem[]>;
   find(id: string): Promise<ItemForm | null>;
   append(id: string, form: ItemForm, change: LastChange): Promise<void>;
   rewrite(id: string, text: string, change: LastChange): Promise<void>;
   /** Puts one item where another stands, and closes up those between. */
   move(id: string, ontoId: string): Promise<void>;
   confess(ids: string[], now: Instant): Promise<void>;
-  /** Makes a kept item the last of the active ones. */
+  /** Makes a confessed item the last of the active ones. */
   putBack(id: string, change: LastChange): Promise<void>;
   remove(ids: string[]): Promise<void>;
 }

@@ -1,9 +1,11 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 
 import type { Clock } from '@/application/ports/device';
+
+import { writesDayFirst } from './writesDayFirst';
 
 export const systemClock: Clock = {
   now: () => Date.now(),
   uses24Hours: () => getCalendars()[0].uses24hourClock ?? false,
-  region: () => getLocales()[0].regionCode,
+  writesDayFirst,
 };

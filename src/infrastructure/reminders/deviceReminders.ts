@@ -3,9 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 import { REMINDER_BODY, type Permission, type Reminders } from '@/application/ports/reminders';
 
-import { askedOnce } from './askedOnce';
 import { requireAhead } from './requireAhead';
-import { withDeadline } from './withDeadline';
 
 const CHANNEL_ID = 'reminders';
 
@@ -20,7 +18,7 @@ async function channelIsBlocked(): Promise<boolean> {
   return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
-async function standing(): Promise<'granted' | 'denied' | 'mayAsk'> {
+async function systemAnswer(): Promise<'granted' | 'denied' | 'mayAsk'> {
   if (await channelIsBlocked()) return 'denied';
   const { status, granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
   const provisional = ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
@@ -30,21 +28,20 @@ async function standing(): Promise<'granted' | 'denied' | 'mayAsk'> {
 }
 
 async function permission(): Promise<Permission> {
-  const found = await withDeadline(standing());
+  const found = await systemAnswer();
   if (found !== 'mayAsk') return found;
   // Android 13 answers alike before it has asked and after one refusal. They are off either way.
   return Platform.OS === 'android' ? 'denied' : 'undecided';
 }
 
 export function createDeviceReminders(): Reminders {
-  const permissionToSchedule = askedOnce(permission);
   return {
     caveat: null,
     permission,
     openSettings: () => Linking.openSettings(),
 
     async requestPermission() {
-      if ((await withDeadline(standing())) === 'mayAsk') {
+      if ((await systemAnswer()) === 'mayAsk') {
         await Notifications.requestPermissionsAsync({
           ios: { allowAlert: true, allowSound: true, allowBadge: false },
         });
@@ -53,29 +50,27 @@ export function createDeviceReminders(): Reminders {
     },
 
     async schedule(at, id) {
-      if ((await permissionToSchedule()) !== 'granted') return null;
+      if ((await permission()) !== 'granted') return null;
       requireAhead(at);
-      return withDeadline(
-        Notifications.scheduleNotificationAsync({
-          identifier: id,
-          content: { body: REMINDER_BODY, sound: true },
-          trigger: {
-            type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: at,
-            channelId: CHANNEL_ID,
-          },
-        }),
-      );
+      return Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { body: REMINDER_BODY, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: at,
+          channelId: CHANNEL_ID,
+        },
+      });
     },
 
     async cancel(id) {
-      await withDeadline(Notifications.cancelScheduledNotificationAsync(id));
-      await withDeadline(Notifications.dismissNotificationAsync(id));
+      await Notifications.cancelScheduledNotificationAsync(id);
+      await Notifications.dismissNotificationAsync(id);
     },
 
     async list() {
-      const pending = await withDeadline(Notifications.getAllScheduledNotificationsAsync());
-      const delivered = await withDeadline(Notifications.getPresentedNotificationsAsync());
+      const pending = await Notifications.getAllScheduledNotificationsAsync();
+      const delivered = await Notifications.getPresentedNotificationsAsync();
       return {
         pending: pending.map(({ identifier }) => identifier),
         delivered: delivered.map(({ request }) => request.identifier),

@@ -6,7 +6,6 @@ import {
 } from '@/application/ports/reminders';
 import { MINUTE, type Instant } from '@/domain/day';
 
-import { askedOnce } from './askedOnce';
 import { requireAhead } from './requireAhead';
 
 async function permission(): Promise<Permission> {
@@ -16,7 +15,6 @@ async function permission(): Promise<Permission> {
 }
 
 export function createDeviceReminders(): Reminders {
-  const permissionToSchedule = askedOnce(permission);
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
   const shown = new Map<string, Notification>();
   let listener: ReminderListener | null = null;
@@ -53,7 +51,7 @@ export function createDeviceReminders(): Reminders {
     },
 
     async schedule(at, id) {
-      if ((await permissionToSchedule()) !== 'granted') return null;
+      if ((await permission()) !== 'granted') return null;
       requireAhead(at);
       clearTimeout(timers.get(id));
       wait(at, id);

@@ -9,7 +9,7 @@ import {
 import { StorageFailure } from '@/application/ports/storage';
 
 import { claimDatabase } from './claimDatabase';
-import { PAGE_SIZE } from './migrations';
+import { PAGE_BYTES } from './migrations';
 import { asStorageFailure, type Sql, type Value } from './sql';
 
 // The journal stays in its default mode: a write-ahead log would keep erased text in a side file.
@@ -17,7 +17,7 @@ const PRAGMAS = `
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
   PRAGMA busy_timeout = 2000;
-  PRAGMA page_size = ${PAGE_SIZE};
+  PRAGMA page_size = ${PAGE_BYTES};
   PRAGMA synchronous = EXTRA;
 `;
 

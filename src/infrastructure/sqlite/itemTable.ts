@@ -16,7 +16,7 @@ export function itemTable(sql: Sql): ItemTable {
       sql.all(`SELECT id, updatedAt AS changedAt, updatedOn AS changedOn FROM listItems
                WHERE status = 'active' ORDER BY position`),
 
-    kept: () =>
+    confessed: () =>
       sql.all(`SELECT id, confessedAt FROM listItems WHERE status = 'confessed'
                ORDER BY confessedAt DESC, position`),
 

@@ -9,7 +9,7 @@ import { inTransaction, type Sql } from './sql';
  * columns after it onto overflow pages, which are never copied and are zeroed when freed. So every
  * column that holds someone's words comes after one, and is never indexed.
  */
-export const PAGE_SIZE = 1024;
+export const PAGE_BYTES = 1024;
 
 /** Migration n is at index n - 1. A released one is never edited: add the next. */
 export const MIGRATIONS: (string | ((sql: Sql) => Promise<void>))[][] = [

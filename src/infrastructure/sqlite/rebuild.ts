@@ -3,7 +3,7 @@
 import { StorageFailure } from '@/application/ports/storage';
 
 import { overwriteFile, withConnection } from './connection';
-import { PAGE_SIZE } from './migrations';
+import { PAGE_BYTES } from './migrations';
 import { copyTable, surveyTable } from './salvage';
 import type { Sql } from './sql';
 
@@ -23,7 +23,7 @@ async function copyIntoMemory(sql: Sql): Promise<void> {
 
   await sql.script(`
     ATTACH ':memory:' AS rebuilt;
-    PRAGMA rebuilt.page_size = ${PAGE_SIZE};
+    PRAGMA rebuilt.page_size = ${PAGE_BYTES};
     PRAGMA rebuilt.user_version = ${await pragma(sql, 'user_version')};
   `);
   for (const { source } of schema) {
@@ -35,7 +35,7 @@ async function copyIntoMemory(sql: Sql): Promise<void> {
   // end. Padded with empty pages, the copy overwrites them all.
   const missing = (await pragma(sql, 'page_count')) - (await pragma(sql, 'rebuilt.page_count'));
   await sql.script(`
-    CREATE TABLE rebuilt.padding AS SELECT zeroblob(${Math.max(missing, 0) * PAGE_SIZE});
+    CREATE TABLE rebuilt.padding AS SELECT zeroblob(${Math.max(missing, 0) * PAGE_BYTES});
     DROP TABLE rebuilt.padding;
   `);
 }

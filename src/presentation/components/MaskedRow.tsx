@@ -24,7 +24,7 @@ interface Props extends MaskedRecord {
   caption?: string;
   large?: boolean;
   /** In Confession Mode: the row last revealed, or one above it. */
-  standing?: 'current' | 'passed';
+  progress?: 'current' | 'passed';
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -40,14 +40,14 @@ export function itemRowProps(
 
 /** Holds no words until tapped: they are read from the database then, and dropped on masking. */
 export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
-  const { screen, id, name, number, caption, large, standing, leading, trailing } = props;
+  const { screen, id, name, number, caption, large, progress, leading, trailing } = props;
   const styles = useStyles();
   const { reveal, attempt } = useApp();
   const scroller = useContext(ScrollerContext);
   const view = useRef<View>(null);
   const key = rowKey({ screen, id });
   const shown = useAppState(({ revealed }) => (revealed?.key === key ? revealed : null));
-  const isCurrent = standing === 'current';
+  const isCurrent = progress === 'current';
   useAnnouncement(shown?.text);
 
   useEffect(() => {
@@ -59,7 +59,7 @@ export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
   const hiddenName = [name, caption, isCurrent && 'your place', 'hidden, tap to reveal'];
   const variant = large ? 'large' : 'body';
   return (
-    <View ref={view} style={[styles.frame, standing && styles[standing], shown && styles.revealed]}>
+    <View ref={view} style={[styles.frame, progress && styles[progress], shown && styles.revealed]}>
       {leading}
       <Touchable
         aria-label={shown?.text ?? hiddenName.filter(Boolean).join(', ')}

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState, type ComponentType, type ReactElement
 import type { ListRenderItem } from 'react-native';
 
 import { failureMessage } from '@/application/failure';
-import type { Page, Pager } from '@/application/paging';
+import type { Loaded, Pager } from '@/application/paging';
 
 import { Frame } from './Frame';
 import { Problem } from './Notice';
@@ -11,14 +11,14 @@ import { useScroller } from './scroll/useScroller';
 
 interface Props<Row> {
   pager: Pager;
-  page: Page<Row> | null;
+  loaded: Loaded<Row> | null;
   header: ComponentType;
   renderItem: ListRenderItem<Row>;
 }
 
 /** Reads its first rows on opening, and more as their end comes into view. */
 export function PagedScreen<Row extends string | { id: string }>(props: Props<Row>): ReactElement {
-  const { pager, page, header, renderItem } = props;
+  const { pager, loaded, header, renderItem } = props;
   const scroller = useScroller('nothing');
   const [problem, setProblem] = useState<string | null>(null);
   const read = useCallback(
@@ -35,10 +35,10 @@ export function PagedScreen<Row extends string | { id: string }>(props: Props<Ro
     <Frame back>
       <RowList
         scroller={scroller}
-        data={page?.rows}
+        data={loaded?.rows}
         renderItem={renderItem}
         ListHeaderComponent={header}
-        onEndReached={() => page?.hasMore && read(pager.loadMore())}
+        onEndReached={() => loaded?.hasMore && read(pager.loadMore())}
         ListFooterComponent={problem ? <Problem text={problem} /> : null}
       />
     </Frame>

@@ -2,5 +2,5 @@ import { dateWords, type DateWords } from '../format';
 import { useApp } from './useApp';
 
 export function useDateWords(): DateWords {
-  return dateWords(useApp().region);
+  return dateWords(useApp().dayFirst);
 }

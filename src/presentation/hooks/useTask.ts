@@ -14,9 +14,9 @@ export interface Task extends Progress {
   run(work: () => Promise<unknown>): Promise<void>;
 }
 
-/** Work that a screen waits for. Its failure shows in place, or as a notice if the screen has gone. */
+/** Work that a screen waits for. Its failure shows in place, or as a toast if the screen has gone. */
 export function useTask(): Task {
-  const { showNotice } = useApp();
+  const { showToast } = useApp();
   const [progress, setProgress] = useState<Progress>({ busy: false, problem: null });
   const running = useRef(false);
   const onScreen = useRef(true);
@@ -40,7 +40,7 @@ export function useTask(): Task {
     }
     running.current = false;
     setProgress({ busy: false, problem });
-    if (problem && !onScreen.current) showNotice(problem);
+    if (problem && !onScreen.current) showToast(problem);
   }
 
   return { ...progress, run };

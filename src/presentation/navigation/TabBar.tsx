@@ -74,7 +74,13 @@ const Centre = memo(function Centre({ navigation }: Navigation): ReactElement {
 });
 
 /** Slides behind the chosen tab. */
-const Pill = memo(function Pill({ index, width }: { index: number; width: number }): ReactElement {
+const Highlight = memo(function Highlight({
+  index,
+  width,
+}: {
+  index: number;
+  width: number;
+}): ReactElement {
   const styles = useStyles();
   const still = useReduceMotion();
   const distance = index * width + (index < 2 ? 0 : GAP);
@@ -97,8 +103,8 @@ const Pill = memo(function Pill({ index, width }: { index: number; width: number
 
   return (
     <Animated.View
-      testID="tab-pill"
-      style={[styles.pill, { width, transform: [{ translateX }] }]}
+      testID="tab-highlight"
+      style={[styles.highlight, { width, transform: [{ translateX }] }]}
     />
   );
 });
@@ -114,7 +120,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View style={[styles.dock, { bottom: Math.max(insets.bottom, space.m) }]}>
       <View {...BAR_ROLE} style={[styles.capsule, { width }]}>
-        <Pill index={state.index} width={tabWidth} />
+        <Highlight index={state.index} width={tabWidth} />
         {tab('Home')}
         {tab('Prepare')}
         <View style={styles.gap} />
@@ -146,7 +152,7 @@ const useStyles = themedStyles((colours) => ({
     boxShadow: colours.shadow,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: corner.full },
-  pill: {
+  highlight: {
     position: 'absolute',
     top: space.xs,
     bottom: space.xs,

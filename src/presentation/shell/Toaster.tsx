@@ -14,16 +14,16 @@ const ABOVE_THE_FOOT = 148;
 
 const readingTime = (text: string): number => 1500 + 60 * text.length;
 
-/** Shows and announces the application's notice, where it covers no title and no pinned control. */
+/** Shows and announces the application's toast, where it covers no title and no pinned control. */
 export function Toaster(): ReactElement {
-  const { dismissNotice } = useApp();
+  const { dismissToast } = useApp();
   const { bottom } = useSafeAreaInsets();
-  const notice = useAppState((state) => (state.locked ? null : state.notice));
+  const toast = useAppState((state) => (state.locked ? null : state.toast));
 
   useEffect(() => {
-    if (!notice) return;
-    AccessibilityInfo.announceForAccessibility(notice.text);
-    const toast = Toast.show(notice.text, {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const shown = Toast.show(toast.text, {
       duration: 0,
       position: -(bottom + ABOVE_THE_FOOT),
       animation: false,
@@ -34,15 +34,15 @@ export function Toaster(): ReactElement {
       textStyle: typeStyles.detail,
       containerStyle: styles.toast,
     });
-    const timer = setTimeout(dismissNotice, readingTime(notice.text));
+    const timer = setTimeout(dismissToast, readingTime(toast.text));
     return () => {
       clearTimeout(timer);
-      Toast.hide(toast);
+      Toast.hide(shown);
     };
-  }, [notice, dismissNotice, bottom]);
+  }, [toast, dismissToast, bottom]);
 
   return (
-    <View id="toasts" style={[styles.layer, !notice && styles.unused]}>
+    <View id="toasts" style={[styles.layer, !toast && styles.unused]}>
       <RootSiblingParent>{null}</RootSiblingParent>
     </View>
   );

@@ -26,7 +26,6 @@ let delay = createDelay();
 
 const newState = () => ({
   permission: 'unasked' as PermissionState,
-  permissionChecks: 0,
   /** What the person says to the dialog. */
   answer: 'granted' as 'granted' | 'denied' | Promise<'granted' | 'denied'>,
   requests: [] as unknown[],
@@ -106,7 +105,6 @@ export function resetNotifications(): void {
 
 export const getPermissionsAsync: typeof Library.getPermissionsAsync = async () => {
   if (notifications.hanging) await delay.wait();
-  notifications.permissionChecks++;
   return permissionRecord(notifications.permission);
 };
 

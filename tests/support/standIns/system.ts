@@ -16,6 +16,7 @@ const newSystem = () => ({
   haptics: [] as unknown[],
   shields: [] as string[],
   uses24Hours: false,
+  language: 'en',
   region: 'US' as string | null,
   focused: true,
   /** The colour of Android's navigation buttons. The bar behind them is the opposite. */
@@ -78,8 +79,8 @@ export const keepAwake: Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deact
 export const localization: Pick<typeof Localization, 'getCalendars' | 'getLocales'> = {
   getLocales: () => [
     {
-      languageTag: 'en',
-      languageCode: 'en',
+      languageTag: system.language,
+      languageCode: system.language,
       regionCode: system.region,
       textDirection: 'ltr',
       currencyCode: null,

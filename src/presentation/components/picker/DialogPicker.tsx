@@ -26,7 +26,7 @@ export function DialogPicker(props: PickerProps): ReactElement {
   const { label, mode, value, onChange } = props;
   const app = useApp();
   const dates = useDateWords();
-  const { clock, showNotice } = app;
+  const { clock, showToast } = app;
   const dialogIsOpen = useRef(false);
   const is24Hour = clock.uses24Hours();
   const shown = mode === 'date' ? dates.inFull(value) : clockReading(value, is24Hour);
@@ -51,7 +51,7 @@ export function DialogPicker(props: PickerProps): ReactElement {
       ...nativeOptions({ ...props, onChange: onChosen }, clock.now()),
       is24Hour,
       onDismiss: () => (dialogIsOpen.current = false),
-      onError: () => showNotice('The picker could not be opened. Please try again.'),
+      onError: () => showToast('The picker could not be opened. Please try again.'),
     });
   }
 

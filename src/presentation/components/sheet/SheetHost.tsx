@@ -15,17 +15,17 @@ interface Open {
 
 /** Draws sheets in the app's own tree. A `Modal` or `Alert` would sit above the privacy cover. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const { reveal, dismissNotice } = useApp();
+  const { reveal, dismissToast } = useApp();
   const [open, setOpen] = useState<Open | null>(null);
 
   const show = useCallback(
     (question: ThemedQuestion) => {
       setOpen({ question, restoreFocus: rememberFocus() });
       reveal.mask();
-      dismissNotice();
+      dismissToast();
       Keyboard.dismiss();
     },
-    [reveal, dismissNotice],
+    [reveal, dismissToast],
   );
 
   const close = useCallback(() => {

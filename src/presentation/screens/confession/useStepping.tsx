@@ -14,7 +14,7 @@ const ModeRow = memo(function ModeRow(props: {
   drawnIds: Set<string>;
 }): ReactElement {
   const { row, index, drawnIds } = props;
-  const standing = useAppState((state) => {
+  const progress = useAppState((state) => {
     const current = selectModeIndex(state);
     return index === current ? 'current' : index < current ? 'passed' : undefined;
   });
@@ -22,7 +22,7 @@ const ModeRow = memo(function ModeRow(props: {
     drawnIds.add(row.id);
     return () => void drawnIds.delete(row.id);
   }, [drawnIds, row.id]);
-  return <MaskedRow large screen="mode" standing={standing} {...itemRowProps(row, index)} />;
+  return <MaskedRow large screen="mode" progress={progress} {...itemRowProps(row, index)} />;
 });
 
 interface Stepping {

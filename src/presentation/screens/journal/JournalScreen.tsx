@@ -44,6 +44,6 @@ const renderItem = ({ item }: ListRenderItemInfo<EntryStub>): ReactElement => (
 
 export function JournalScreen(): ReactElement {
   const { journal } = useApp();
-  const page = useAppState((state) => state.journal);
-  return <PagedScreen pager={journal} page={page} header={Header} renderItem={renderItem} />;
+  const loaded = useAppState((state) => state.journal);
+  return <PagedScreen pager={journal} loaded={loaded} header={Header} renderItem={renderItem} />;
 }

@@ -18,13 +18,13 @@ function questionOf(promptId: string | null): string | undefined {
 
 function ItemEditor(props: { params: EditorParams; initial: ItemForm }): ReactElement {
   const { recordId, night } = props.params;
-  const { list, showNotice } = useApp();
+  const { list, showToast } = useApp();
   const editor = useEditor('item', props.params, props.initial);
   const question = !recordId && editor.form.promptId && questionOf(editor.form.promptId);
 
   async function save(slot: DraftSlot<'item'>, form: ItemForm): Promise<void> {
     await list.save(slot, form);
-    if (!recordId && !night) showNotice('Added to your list.');
+    if (!recordId && !night) showToast('Added to your list.');
   }
 
   return (

@@ -12,7 +12,7 @@ import { useAppState } from '../../hooks/useApp';
 import { useGate } from '../../hooks/useGate';
 import { useOpen } from '../../navigation/useOpen';
 import { ItemList } from './ItemList';
-import { KeptItems } from './KeptItems';
+import { ConfessedItems } from './ConfessedItems';
 
 function WholeListActions(): ReactElement {
   const open = useOpen();
@@ -64,7 +64,7 @@ const Header = memo(function Header(): ReactElement {
 export function ListScreen(): ReactElement {
   return (
     <Frame>
-      <ItemList rows={useAppState(selectListRows)} header={Header} footer={KeptItems} />
+      <ItemList rows={useAppState(selectListRows)} header={Header} footer={ConfessedItems} />
     </Frame>
   );
 }

@@ -7,9 +7,9 @@ interface ItemMenu {
   confirmDelete(): Promise<void>;
 }
 
-/** For an active item, a kept one or an unfinished one, whichever the id is by then. */
+/** For an active item, a confessed one or an unfinished one, whichever the id is by then. */
 export function useItemMenu(id: string, name: string): ItemMenu {
-  const { list, memory, attempt, showNotice } = useApp();
+  const { list, memory, attempt, showToast } = useApp();
   const open = useOpen();
   const ask = useAsk();
   const confirm = useConfirmDelete();
@@ -29,7 +29,7 @@ export function useItemMenu(id: string, name: string): ItemMenu {
       return [edit, { label: 'Put back on my list', onChosen: () => attempt(list.putBack(id)) }];
     }
     function move(label: string, to: number): Option[] {
-      const done = (): void => showNotice(`It is now item ${to + 1}.`);
+      const done = (): void => showToast(`It is now item ${to + 1}.`);
       return active[to] ? [{ label, onChosen: () => attempt(list.move(id, to).then(done)) }] : [];
     }
     return [edit, ...move('Move up', index - 1), ...move('Move down', index + 1)];

@@ -18,11 +18,11 @@ interface Props {
 }
 
 export function PrayerCounter({ name, count, onChange }: Props): ReactElement {
-  const { showNotice } = useApp();
+  const { showToast } = useApp();
 
   function change(next: number): void {
     if (next > MAX_PRAYER_COUNT) {
-      return showNotice(`The count stops at ${MAX_PRAYER_COUNT}. For more, use your own words.`);
+      return showToast(`The count stops at ${MAX_PRAYER_COUNT}. For more, use your own words.`);
     }
     onChange(next);
     AccessibilityInfo.announceForAccessibility(`${name}, ${next}`);

@@ -23,7 +23,7 @@ const Header = memo(function Header(): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const on = useAppState(selectHistoryOn);
-  const page = useAppState((state) => state.history);
+  const loaded = useAppState((state) => state.history);
 
   async function clear(): Promise<void> {
     if (
@@ -37,10 +37,10 @@ const Header = memo(function Header(): ReactElement {
     }
   }
 
-  if (page && page.rows.length > 0) {
+  if (loaded && loaded.rows.length > 0) {
     return (
       <>
-        <Title title="History" intro={`${numeral(page.inLastYear)} in the last 12 months`} />
+        <Title title="History" intro={`${numeral(loaded.inLastYear)} in the last 12 months`} />
         <Button label="Clear all" kind="danger" style={styles.clear} onPress={clear} />
       </>
     );
@@ -48,7 +48,7 @@ const Header = memo(function Header(): ReactElement {
   return (
     <>
       <Title title="History" />
-      {page && (
+      {loaded && (
         <EmptyState
           icon="calendar-outline"
           headline="No dates"
@@ -84,8 +84,8 @@ const renderItem = ({ item }: ListRenderItemInfo<Day>): ReactElement => <DateRow
 
 export function HistoryScreen(): ReactElement {
   const { history } = useApp();
-  const page = useAppState((state) => state.history);
-  return <PagedScreen pager={history} page={page} header={Header} renderItem={renderItem} />;
+  const loaded = useAppState((state) => state.history);
+  return <PagedScreen pager={history} loaded={loaded} header={Header} renderItem={renderItem} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,14 +10,14 @@ import { useGate } from '../../hooks/useGate';
 import { useTask } from '../../hooks/useTask';
 
 export function PurchaseGroup(): ReactElement {
-  const { purchase, showNotice } = useApp();
+  const { purchase, showToast } = useApp();
   const { navigate } = useNavigation();
   const { paywalled } = useGate();
   const task = useTask();
 
   async function restore(): Promise<void> {
     await purchase.restore();
-    showNotice('Your purchase is restored.');
+    showToast('Your purchase is restored.');
   }
 
   return (

@@ -17,7 +17,7 @@ function RetentionRow({ retention }: { retention: Retention }): ReactElement {
   const chosen = useAppState(selectRetention) === retention;
 
   async function choose(): Promise<void> {
-    const going = expiredItems(memory.getState().kept, retention, clock.now()).length;
+    const going = expiredItems(memory.getState().confessed, retention, clock.now()).length;
     const confirmed =
       going === 0 ||
       (await confirm({

@@ -23,7 +23,7 @@ const BENEFITS: [icon: IconName, label: string, detail: string][] = [
 ];
 
 export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElement {
-  const { purchase, showNotice } = useApp();
+  const { purchase, showToast } = useApp();
   const { paywalled } = useGate();
   const { price, problem: priceProblem, askAgain } = usePrice();
   const [asked, setAsked] = useState<'buy' | 'restore' | null>(null);
@@ -32,9 +32,9 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
   // Follows the entitlement and not the button, since a purchase can complete at any time.
   useEffect(() => {
     if (paywalled) return;
-    showNotice('Unlocked. Thank you.');
+    showToast('Unlocked. Thank you.');
     navigation.goBack();
-  }, [paywalled, navigation, showNotice]);
+  }, [paywalled, navigation, showToast]);
 
   const action = (name: 'buy' | 'restore'): Omit<ComponentProps<typeof Button>, 'label'> => ({
     waiting: task.busy && asked === name,

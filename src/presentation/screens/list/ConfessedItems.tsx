@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectRetention, selectToday } from '@/application/selectors';
-import type { KeptItem } from '@/domain/list';
+import type { ConfessedItem } from '@/domain/list';
 import { expiryDay } from '@/domain/retention';
 
 import { Button } from '../../components/Button';
@@ -16,7 +16,7 @@ import { ItemMenuButton } from './ItemRow';
 
 const AT_A_TIME = 10;
 
-function useFate(item: KeptItem): string {
+function useFate(item: ConfessedItem): string {
   const dates = useDateWords();
   const today = useAppState(selectToday);
   const goes = expiryDay(item, useAppState(selectRetention));
@@ -25,16 +25,16 @@ function useFate(item: KeptItem): string {
   return `Will be deleted ${dates.onDay(goes, today)}`;
 }
 
-function KeptRow({ item, name }: { item: KeptItem; name: string }): ReactElement {
+function ConfessedRow({ item, name }: { item: ConfessedItem; name: string }): ReactElement {
   const menu = <ItemMenuButton id={item.id} name={name} />;
   return (
     <MaskedRow screen="list" id={item.id} name={name} caption={useFate(item)} trailing={menu} />
   );
 }
 
-export const KeptItems = memo(function KeptItems(): ReactElement | null {
-  const kept = useAppState((state) => state.kept);
-  const remembered = useScreenMemory('keptShown');
+export const ConfessedItems = memo(function ConfessedItems(): ReactElement | null {
+  const confessed = useAppState((state) => state.confessed);
+  const remembered = useScreenMemory('confessedShown');
   const [shown, setShown] = useState(remembered.get() ?? AT_A_TIME);
 
   function showMore(): void {
@@ -42,14 +42,14 @@ export const KeptItems = memo(function KeptItems(): ReactElement | null {
     setShown(shown + AT_A_TIME);
   }
 
-  if (kept.length === 0) return null;
+  if (confessed.length === 0) return null;
   return (
     <View style={styles.group}>
       <Caption>Confessed</Caption>
-      {kept.slice(0, shown).map((item, index) => (
-        <KeptRow key={item.id} item={item} name={`Confessed item ${index + 1}`} />
+      {confessed.slice(0, shown).map((item, index) => (
+        <ConfessedRow key={item.id} item={item} name={`Confessed item ${index + 1}`} />
       ))}
-      {kept.length > shown && <Button label="Show more" kind="text" onPress={showMore} />}
+      {confessed.length > shown && <Button label="Show more" kind="text" onPress={showMore} />}
     </View>
   );
 });
