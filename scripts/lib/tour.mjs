@@ -79,7 +79,7 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await tap('Cancel', 'Next item');
   await text(words.items[1]).waitFor();
   await tap('Closing words');
-  await stop('closing-words', control('Item 3, your place'));
+  await stop('closing-words', control('Item 3, tap to reveal, your place'));
   await tap('Act of Contrition');
   await stop('act-of-contrition', 'Act of Contrition');
   await tap('Back', 'Done');
@@ -89,7 +89,7 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await tap('Yes', 'Hail Mary', 'Hail Mary', 'Hail Mary');
   await field('In your own words').fill(words.penance);
   await stop('after-confession', 'After Confession');
-  await tap('Keep for 7 days', 'Keep some for next time', 'Keep item 2 for next time');
+  await tap('Keep for 7 days', 'Leave some for next time', 'Leave item 2 for next time');
   await stop('next-time', 'For next time');
   await tap('Back to After Confession');
   await stop('after-confession-cleanup', text('Saving keeps 2 items as confessed.'));

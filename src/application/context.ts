@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Instant } from '@/domain/day';
+import type { Draft } from '@/domain/draft';
 import type { Settings } from '@/domain/settings';
 
 import { failureMessage } from './failure';
@@ -17,6 +18,7 @@ export interface Transaction {
   state(): State;
   set(change: Partial<State>): void;
   saveSettings(change: Partial<Settings>): Promise<void>;
+  saveDraft(draft: Draft): Promise<void>;
   eraseDraft(id: string): Promise<void>;
   /** Call on deleting records: an unsaved edit must not outlive what it was editing. */
   eraseDraftsOf(recordIds: string[]): Promise<void>;
@@ -59,6 +61,10 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
           async saveSettings(change) {
             set({ settings: { ...state().settings, ...change } });
             await tables.settings.save(state().settings);
+          },
+          saveDraft(draft) {
+            set({ drafts: { ...state().drafts, [draft.id]: draft } });
+            return tables.drafts.save(draft);
           },
           eraseDraft: (id) => eraseDrafts([id]),
           eraseDraftsOf(recordIds) {

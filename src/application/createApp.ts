@@ -8,6 +8,7 @@ import { journalActions, type JournalActions } from './actions/journal';
 import { lifecycleActions, type LifecycleActions } from './actions/lifecycle';
 import { listActions, type ListActions } from './actions/list';
 import { lockActions, type LockActions } from './actions/lock';
+import { modeActions, type ModeActions } from './actions/mode';
 import { penanceActions, type PenanceActions } from './actions/penance';
 import { purchaseActions, type PurchaseActions } from './actions/purchase';
 import { reminderActions, type ReminderActions } from './actions/reminders';
@@ -32,6 +33,7 @@ export interface Application extends Pick<
   lifecycle: LifecycleActions;
   list: ListActions;
   lock: LockActions;
+  mode: ModeActions;
   penance: PenanceActions;
   purchase: PurchaseActions;
   reminders: ReminderActions;
@@ -50,6 +52,7 @@ export function createApp(ports: Ports): Application {
   const purchase = purchaseActions(context);
   const reminders = reminderActions(context);
   const reveal = revealActions(context);
+  const mode = modeActions(context, reveal);
 
   return {
     memory,
@@ -62,6 +65,7 @@ export function createApp(ports: Ports): Application {
     drafts,
     timeZone,
     lock,
+    mode,
     purchase,
     reminders,
     reveal,
@@ -70,7 +74,15 @@ export function createApp(ports: Ports): Application {
     erase: eraseActions(context, reminders),
     history: historyActions(context),
     journal: journalActions(context),
-    lifecycle: lifecycleActions(context, { drafts, lock, purchase, reminders, reveal, timeZone }),
+    lifecycle: lifecycleActions(context, {
+      drafts,
+      lock,
+      mode,
+      purchase,
+      reminders,
+      reveal,
+      timeZone,
+    }),
     list: listActions(context),
     settings: settingsActions(context),
   };

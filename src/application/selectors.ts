@@ -1,8 +1,8 @@
 import type { CleanupFacts } from '@/domain/cleanup';
 import { dayOf, latestCredibleDay, type Day } from '@/domain/day';
-import { isUnfinishedItem } from '@/domain/draft';
+import { isOfKind, isUnfinishedItem, lastChanges, type Draft } from '@/domain/draft';
 import { allows } from '@/domain/entitlement';
-import type { ActiveItem, ListRow } from '@/domain/list';
+import { byPosition, whyListIsFull, type ActiveItem, type ListRow } from '@/domain/list';
 import { penanceDay } from '@/domain/penanceDay';
 import { retentionInForce, type Retention } from '@/domain/retention';
 import { sinceLast, type SinceLast } from '@/domain/sinceLast';
@@ -35,36 +35,54 @@ export const selectLastConfession = (state: State): Day | null =>
 export const selectSinceLast = (state: State): SinceLast | null =>
   sinceLast(state.settings, selectHistoryDate(state), selectToday(state));
 
-const rowsByItems = new WeakMap<ActiveItem[], { unfinishedIds: string; rows: ListRow[] }>();
+export const selectDraftOf = (state: State, recordId: string): Draft | undefined =>
+  Object.values(state.drafts).find((draft) => draft.recordId === recordId);
+
+const rowsByItems = new WeakMap<ActiveItem[], { draftsKey: string; rows: ListRow[] }>();
 
 /** The same array for as long as the rows are the same, so typing a draft redraws no list. */
 export function selectListRows({ active, drafts }: State): ListRow[] {
-  const ids = Object.values(drafts)
-    .filter(isUnfinishedItem)
-    .map(({ id }) => id);
-  if (ids.length === 0) return active;
+  const unsaved = Object.values(drafts).filter(isOfKind('item'));
+  if (unsaved.length === 0) return active;
+  const draftsKey = unsaved.map(({ id, position }) => id + position).join();
   const known = rowsByItems.get(active);
-  if (known?.unfinishedIds === ids.join()) return known.rows;
-  const rows = [...active, ...ids.map((id) => ({ id, unfinished: true }))];
-  rowsByItems.set(active, { unfinishedIds: ids.join(), rows });
+  if (known?.draftsKey === draftsKey) return known.rows;
+
+  const edited = new Set(unsaved.map(({ recordId }) => recordId));
+  const rows = [
+    ...active.map((item): ListRow =>
+      edited.has(item.id) ? { ...item, unsaved: 'changes' } : item,
+    ),
+    ...unsaved
+      .filter(isUnfinishedItem)
+      .map(({ id, position }): ListRow => ({ id, position, unsaved: 'item' })),
+  ].sort(byPosition);
+  rowsByItems.set(active, { draftsKey, rows });
   return rows;
 }
 
-const indexesByRows = new WeakMap<ListRow[], Map<string, number>>();
-
-/** The index of the row last revealed in Confession Mode, or -1. Every row drawn asks for it. */
-export function selectModeIndex(state: State): number {
-  const { rowId } = state.modeProgress;
-  if (rowId === null) return -1;
-  const rows = selectListRows(state);
-  if (!indexesByRows.has(rows)) indexesByRows.set(rows, new Map(rows.map(({ id }, n) => [id, n])));
-  return indexesByRows.get(rows)?.get(rowId) ?? -1;
+/** "item 2" or "confessed item 1", as its row is numbered. */
+export function selectItemName(state: State, id: string): string {
+  const numberIn = (rows: { id: string }[]): number => rows.findIndex((row) => row.id === id) + 1;
+  const number = numberIn(selectListRows(state));
+  return number > 0 ? `item ${number}` : `confessed item ${numberIn(state.confessed)}`;
 }
 
-export function cleanupFacts(
-  { active, drafts, now }: Pick<State, 'active' | 'drafts' | 'now'>,
-  resumedDraftId: string | null,
-): CleanupFacts {
-  const resumedFrom = drafts[resumedDraftId ?? '']?.begunAt ?? null;
-  return { active, drafts: Object.values(drafts), today: dayOf(now), resumedFrom };
+/** Why the new item of this id cannot be added, or null if it can. */
+export function selectWhyListIsFull(state: State, id: string): string | null {
+  const others = selectListRows(state).length - (id in state.drafts ? 1 : 0);
+  return whyListIsFull(others + state.confessed.length);
+}
+
+export function selectCleanupFacts(state: State): CleanupFacts {
+  const changes = lastChanges(state.active, Object.values(state.drafts));
+  return {
+    rows: selectListRows(state).flatMap((row) => {
+      const change = changes.get(row.id);
+      return change ? [{ ...row, changedAt: change.changedAt, changedOn: change.changedOn }] : [];
+    }),
+    today: selectToday(state),
+    lastConfession: selectLastConfession(state),
+    leftOn: state.settings.leftOn,
+  };
 }

@@ -5,6 +5,7 @@ import type { EntryStub } from '@/domain/journal';
 import type { ActiveItem, ConfessedItem } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { UNBEGUN, type ModeProgress } from '@/domain/stepping';
 
 import type { Loaded } from './paging';
 import type { Phase } from './ports/device';
@@ -14,13 +15,16 @@ import type { StorageFault } from './ports/storage';
 /** How an editor's Save stands. It is held here so that it outlasts the lock screen. */
 export type Submission = 'busy' | 'done' | { problem: string };
 
-/** How far Confession Mode has got: the row last revealed, and whether the closing words followed. */
-export interface ModeProgress {
-  rowId: string | null;
-  closed: boolean;
-}
+/**
+ * Where the person is among the dark screens. Confession Mode is open in the first two: After
+ * Confession lies over it, so that Cancel returns there.
+ */
+export type DarkStage = 'mode' | 'afterConfession' | 'closing';
 
-export const MODE_UNBEGUN: ModeProgress = { rowId: null, closed: false };
+export interface Revealed {
+  key: string;
+  text: string;
+}
 
 /** What the person has written or chosen. Delete everything puts all of it back to `EMPTY`. */
 export interface PersonalState {
@@ -36,12 +40,14 @@ export interface PersonalState {
   /** Records deleted since the app started. An editor that is still open on one stores nothing. */
   deletedIds: ReadonlySet<string>;
   modeProgress: ModeProgress;
+  /** The key of the revealed row, if its end is out of view in Confession Mode. */
+  cutShortKey: string | null;
   /** The date that After Confession last saved, for its closing loaded. */
   lastRecordedDay: Day | null;
   /** Until the Penance screen has scrolled to it. */
   justSavedPenanceId: string | null;
   /** The one masked row whose words are showing. */
-  revealed: { key: string; text: string } | null;
+  revealed: Revealed | null;
   /** The newest few dates in history. */
   recentDates: Day[];
   /** Null until their screens are first opened. */
@@ -57,8 +63,7 @@ export interface State extends PersonalState {
   entitlement: Entitlement;
   locked: boolean;
   deviceHasLock: boolean;
-  /** True from entering Confession Mode until the last of its dark screens is left. */
-  inConfession: boolean;
+  darkStage: DarkStage | null;
   permission: Permission;
   schedulingFailed: boolean;
   reminderTapped: boolean;
@@ -78,7 +83,8 @@ export const EMPTY: PersonalState = {
   hasDamagedDraft: false,
   submissions: {},
   deletedIds: new Set(),
-  modeProgress: MODE_UNBEGUN,
+  modeProgress: UNBEGUN,
+  cutShortKey: null,
   lastRecordedDay: null,
   justSavedPenanceId: null,
   revealed: null,
@@ -96,7 +102,7 @@ export function initialState(now: Instant, phase: Phase): State {
     entitlement: FREE_TIER,
     locked: false,
     deviceHasLock: true,
-    inConfession: false,
+    darkStage: null,
     permission: 'granted',
     schedulingFailed: false,
     reminderTapped: false,

@@ -1,58 +1,62 @@
 import type { ConfessionForm } from './confession';
 import { isDay, isFromWrongClock, type Day, type Instant } from './day';
-import { isUnfinishedItem, type Draft } from './draft';
-import type { ActiveItem, LastChange, ListRow } from './list';
+import type { LastChange, ListRow } from './list';
 
-export type ReasonToStay = 'chosen' | 'changedAfterTheDay' | 'changedSinceTheDraft';
+export type ReasonToStay =
+  | 'chosen'
+  | 'unreadable'
+  | 'notNoted'
+  | 'alreadyCleanedUp'
+  | 'leftForNextTime'
+  | 'changedAfterTheDay';
 
 export interface CleanupRow extends ListRow {
-  /** Its latest change, saved or not. */
   changedAt: Instant;
   /** Null when the cleanup covers it. */
   stays: ReasonToStay | null;
 }
 
 export interface CleanupFacts {
-  active: ActiveItem[];
-  drafts: Draft[];
+  rows: (ListRow & LastChange)[];
   today: Day;
-  /** When the form was begun, if it has been left and resumed since. */
-  resumedFrom: Instant | null;
-}
-
-function presetReason(
-  changes: LastChange[],
-  form: ConfessionForm,
-  { today, resumedFrom }: CleanupFacts,
-): ReasonToStay | null {
-  const credible = changes.filter(({ changedOn }) => !isFromWrongClock(changedOn, today));
-  const dayDecides = form.day !== form.coversAllOn;
-  if (dayDecides && credible.some(({ changedOn }) => changedOn > form.day && isDay(form.day))) {
-    return 'changedAfterTheDay';
-  }
-  const sinceBegun = resumedFrom !== null && credible.some((one) => one.changedAt > resumedFrom);
-  return sinceBegun ? 'changedSinceTheDraft' : null;
+  lastConfession: Day | null;
+  /** The day on which each item was last left for next time. */
+  leftOn: Record<string, Day>;
 }
 
 /** Says of each row of the list whether saving this form takes it, and if not, why it stays. */
 export function planCleanup(form: ConfessionForm, facts: CleanupFacts): CleanupRow[] {
+  const { rows, today, lastConfession, leftOn } = facts;
   const chosenToStay = new Set(form.chosenToStay);
-  const unfinished = facts.drafts.filter(isUnfinishedItem);
+  const day = isDay(form.day) ? form.day : today;
+  const isBelieved = (stored?: Day): stored is Day => !!stored && !isFromWrongClock(stored, today);
 
-  function rowOf(item: ActiveItem, isUnfinished: boolean): CleanupRow {
-    const { id } = item;
-    const changes = [item, ...facts.drafts.filter(({ recordId }) => recordId === id)];
-    const changedAt = Math.max(...changes.map((change) => change.changedAt));
-    // A choice to cover an item does not reach words that were added to it afterwards.
-    const preset = form.chosenToCover[id] === changedAt ? null : presetReason(changes, form, facts);
-    const stays = chosenToStay.has(id) ? 'chosen' : preset;
-    return { id, unfinished: isUnfinished, changedAt, stays };
+  function reasonToStay({ id, changedAt, changedOn }: (typeof rows)[number]): ReasonToStay | null {
+    if (chosenToStay.has(id)) return 'chosen';
+    // Neither a choice nor the note reaches words that were written afterwards.
+    if (form.chosenToCover[id] === changedAt) return null;
+    if (form.noted[id] !== changedAt) return 'notNoted';
+    if (form.unreadable.includes(id)) return 'unreadable';
+    if (day === form.coversAllOn) return null;
+    if (lastConfession && day <= lastConfession) return 'alreadyCleanedUp';
+    if (isBelieved(leftOn[id]) && day <= leftOn[id]) return 'leftForNextTime';
+    return isBelieved(changedOn) && changedOn > day ? 'changedAfterTheDay' : null;
   }
 
-  return [
-    ...facts.active.map((item) => rowOf(item, false)),
-    ...unfinished.map((draft) => rowOf(draft, true)),
-  ];
+  return rows.map((row) => ({ ...row, stays: reasonToStay(row) }));
+}
+
+/** What `leftOn` becomes once this cleanup is done. */
+export function leftAfter(
+  plan: CleanupRow[],
+  { leftOn, today }: CleanupFacts,
+): Record<string, Day> {
+  return Object.fromEntries(
+    plan.flatMap(({ id, stays }) => {
+      const day = stays === 'chosen' ? today : leftOn[id];
+      return stays && day ? [[id, day]] : [];
+    }),
+  );
 }
 
 /** The change to the form that makes a covered row stay, or a staying one covered. */

@@ -1,3 +1,4 @@
+import type { CleanupFacts } from './cleanup';
 import type { Day, Instant } from './day';
 import { penanceForm, type PenanceForm } from './penanceForm';
 import type { Retention } from './retention';
@@ -12,6 +13,10 @@ export interface ConfessionForm extends PenanceForm {
   /** In a browser it is empty while half filled in. */
   day: string;
   cleanup: Cleanup;
+  /** Each item that was on the list when the form was first opened, with its last change by then. */
+  noted: Record<string, Instant>;
+  /** Items that Confession Mode could not show. */
+  unreadable: string[];
   /** While `day` is this day, the person has already said that the whole list was confessed. */
   coversAllOn: Day | null;
   /** Items that the person chose for next time. */
@@ -20,16 +25,19 @@ export interface ConfessionForm extends PenanceForm {
   chosenToCover: Record<string, Instant>;
 }
 
+/** The form as it is first opened. */
 export function confessionForm(
-  day: Day,
   origin: ConfessionOrigin,
   retention: Retention,
+  { rows, today: day }: Pick<CleanupFacts, 'rows' | 'today'>,
+  unreadable: string[] = [],
 ): ConfessionForm {
-  const keeps = origin === 'markAll' && retention !== 'deleteAfterConfession';
   return {
     ...penanceForm(),
     day,
-    cleanup: keeps ? 'keep' : 'delete',
+    cleanup: retention === 'deleteAfterConfession' ? 'delete' : 'keep',
+    noted: Object.fromEntries(rows.map(({ id, changedAt }) => [id, changedAt])),
+    unreadable,
     coversAllOn: origin === 'home' ? null : day,
     chosenToStay: [],
     chosenToCover: {},

@@ -1,5 +1,4 @@
 import { dayOf, type Day, type Instant } from './day';
-import { Refusal } from './refusal';
 import type { TextRule } from './text';
 import { numeral } from './wording';
 
@@ -16,20 +15,23 @@ export interface LastChange {
   changedOn: Day;
 }
 
-/** An item without its words. Those stay in the database until one is revealed or edited. */
-export interface ActiveItem extends LastChange {
+/** Saved and unfinished items share one order, so a new one always comes last. */
+export interface Placed {
   id: string;
+  position: number;
 }
+
+/** An item without its words. Those stay in the database until one is revealed or edited. */
+export interface ActiveItem extends Placed, LastChange {}
 
 export interface ConfessedItem {
   id: string;
   confessedAt: Instant;
 }
 
-/** A row of the list: an active item, or after those a new one that is still a draft. */
-export interface ListRow {
-  id: string;
-  unfinished?: boolean;
+/** A row of the list: an active item, or a new one that is still a draft. */
+export interface ListRow extends Placed {
+  unsaved?: 'item' | 'changes';
 }
 
 export interface ItemForm {
@@ -37,20 +39,36 @@ export interface ItemForm {
   promptId: string | null;
 }
 
-export function changeMadeAt(now: Instant): LastChange {
-  return { changedAt: now, changedOn: dayOf(now) };
+/** It is always later than the change before it, whatever the clock says, so no two are alike. */
+export function changeMadeAt(now: Instant, before?: LastChange): LastChange {
+  return { changedAt: Math.max(now, (before?.changedAt ?? 0) + 1), changedOn: dayOf(now) };
 }
 
-export function requireRoomForItem(count: number): void {
-  if (count >= MAX_ITEMS) {
-    throw new Refusal(
-      `The list is full: it holds ${numeral(MAX_ITEMS)} items, confessed ones included. Delete one to add another.`,
-    );
-  }
+export const byPosition = (a: Placed, b: Placed): number => a.position - b.position;
+
+export function positionAfter(rows: Placed[]): number {
+  return (rows.at(-1)?.position ?? 0) + 1;
+}
+
+/** Why a list of this many can take no more, or null if it can. */
+export function whyListIsFull(count: number): string | null {
+  if (count < MAX_ITEMS) return null;
+  return `The list is full: it holds ${numeral(MAX_ITEMS)} items, unfinished and confessed ones included. Delete one to add another.`;
 }
 
 export function moved<T>(items: T[], from: number, to: number): T[] {
   const result = [...items];
   result.splice(to, 0, ...result.splice(from, 1));
   return result;
+}
+
+/** The new position of each row that needs one, when one is moved. */
+export function positionsAfterMove(rows: Placed[], from: number, to: number): Map<string, number> {
+  const changed = new Map<string, number>();
+  let position = -Infinity;
+  moved(rows, from, to).forEach((row, index) => {
+    position = Math.max(position + 1, rows[index]?.position ?? 0);
+    if (position !== row.position) changed.set(row.id, position);
+  });
+  return changed;
 }

@@ -1,4 +1,4 @@
-import type { Instant } from './day';
+import type { Day, Instant } from './day';
 import { isDaily, prayerIndexOn, type Penance } from './penance';
 import { penanceDay } from './penanceDay';
 import { areSamePrayers, hasPrayers, MAX_PRAYER_COUNT, type PrayerCounts } from './prayers';
@@ -13,6 +13,8 @@ export const DAILY_RANGE = { min: 2, max: 40 };
 export interface PenanceForm extends ReminderForm {
   text: string;
   prayers: PrayerCounts;
+  /** For a new one, the date of the confession that it was given at. Without it, today. */
+  givenOn?: Day;
 }
 
 export function penanceForm(penance?: Penance): PenanceForm {

@@ -10,6 +10,8 @@ export interface Settings {
   appLock: boolean;
   /** The one confession date that is kept even with history off. */
   lastConfessionMarkedAt: Day | null;
+  /** The day on which each item was last left for next time. */
+  leftOn: Record<string, Day>;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -19,4 +21,5 @@ export const DEFAULT_SETTINGS: Settings = {
   retention: 'deleteAfterConfession',
   appLock: false,
   lastConfessionMarkedAt: null,
+  leftOn: {},
 };

@@ -31,7 +31,7 @@ export function roughly(days: number): string {
 }
 
 export function sinceLastSentence(since: SinceLast | null): string {
-  if (since === null) return 'Time since your last confession: Not set';
+  if (since === null) return 'It has been … since my last confession.';
   if (since.days === 0) return 'Your last confession was today';
   return `${roughly(since.days)} since your last confession`;
 }

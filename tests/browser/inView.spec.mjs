@@ -23,7 +23,7 @@ test('After Confession shows the date, the list’s choice and the quick prayers
   await thumb.tap('Yes');
   await expectWhole(person.heading('After Confession'));
   await expectWhole(page.getByLabel('Date', { exact: true }));
-  const choices = ['Delete list now', 'Keep for 7 days', 'Keep some for next time'];
+  const choices = ['Delete list now', 'Keep for 7 days', 'Leave some for next time'];
   const prayers = ['Our Father', 'Hail Mary', 'Glory Be', 'Decade of the Rosary'];
   for (const name of [...choices, ...prayers]) await expectWhole(person.control(name));
 });

@@ -25,7 +25,7 @@ test('deep in a list of 300, the place outlasts the prayer', async ({
   await expect(revealed(page)).toHaveAccessibleName(items[149]);
   await expectWhole(revealed(page));
   await thumb.tap('Act of Contrition', 'Back');
-  await expectWhole(person.control('Item 150, your place'));
+  await expectWhole(person.control('Item 150, tap to reveal, your place'));
   await thumb.tap('Next item');
   await expect(revealed(page)).toHaveAccessibleName(items[150]);
   await expectFromFirstLine(revealed(page));

@@ -43,7 +43,7 @@ for (const [phone, prepare] of [
       if (index + 1 === 11) {
         await awayAndBack(page);
         await expect(revealed(page)).toHaveCount(0);
-        await expectWhole(person.control('Item 11, your place'));
+        await expectWhole(person.control('Item 11, tap to reveal, your place'));
       }
     }
     await thumb.tapAt(spot);
@@ -54,10 +54,10 @@ for (const [phone, prepare] of [
 
     await thumb.tap('Back');
     await thumb.holdDone();
-    await thumb.tap('Yes', 'Keep some for next time');
-    await thumb.tap('Keep item 6 for next time');
-    await scrollToRow(page, person.control('Keep item 13 for next time'), 300);
-    await thumb.tap('Keep item 13 for next time');
+    await thumb.tap('Yes', 'Leave some for next time');
+    await thumb.tap('Leave item 6 for next time');
+    await scrollToRow(page, person.control('Leave item 13 for next time'), 300);
+    await thumb.tap('Leave item 13 for next time');
     await thumb.tap('Back to After Confession');
     await expect(person.text('Saving deletes 16 items.')).toBeVisible();
     await thumb.tap('Save');
@@ -96,7 +96,9 @@ test('Add stays dark, and comes back to the same place', async ({
 
   await expect(person.control('Item 19')).toBeVisible();
   await expect(page.locator('#toasts')).toBeHidden();
-  expect((await person.control('Item 16, your place').boundingBox()).y).toBe(before.y);
+  expect((await person.control('Item 16, tap to reveal, your place').boundingBox()).y).toBe(
+    before.y,
+  );
   await thumb.tap('Next item');
   await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[16]);
 });

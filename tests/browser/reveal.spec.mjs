@@ -41,7 +41,7 @@ const SCREENS = {
   async 'My List, with its gestures'({ person, thumb }) {
     await thumb.tap('My List');
   },
-  'For next time': ({ thumb }) => thumb.tap('I went to confession', 'Keep some for next time'),
+  'For next time': ({ thumb }) => thumb.tap('I went to confession', 'Leave some for next time'),
   Journal: ({ thumb }) => thumb.tap('Journal'),
 };
 

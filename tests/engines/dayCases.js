@@ -96,17 +96,13 @@ export function dayCases({ at, reading, changes }, check, refusalOf) {
   );
 
   const changed = ['2027-01-02T23:59', '2027-01-03T00:00', '2031-01-06T12:00'];
-  const staying = (date, resumedFrom) => () => {
-    const active = changed.map((local) => ({ id: local, ...changeMadeAt(at(local)) }));
-    const facts = { active, drafts: [], today: '2027-01-05', resumedFrom };
-    return planCleanup(confessionForm(date, 'home', 'days7'), facts).map(({ stays }) => stays);
-  };
-  check('changed after the day', staying('2027-01-02', null), [null, 'changedAfterTheDay', null]);
-  check('changed since the draft', staying('2027-01-05', at(changed[0])), [
-    null,
-    'changedSinceTheDraft',
-    null,
-  ]);
+  function staying() {
+    const rows = changed.map((local) => ({ id: local, ...changeMadeAt(at(local)) }));
+    const facts = { rows, today: '2027-01-05', lastConfession: null, leftOn: {} };
+    const form = { ...confessionForm('home', 'days7', facts), day: '2027-01-02' };
+    return planCleanup(form, facts).map(({ stays }) => stays);
+  }
+  check('changed after the day', staying, [null, 'changedAfterTheDay', null]);
   check('kept for a week', () => expiryDay({ confessedAt: at(changed[0]) }, 'days7'), '2027-01-09');
 
   const blanks = [' \n\t', '\u00a0\u200b\ufeff', '\u3164\u2800', '\udb40\udc20\ufe0f', '\0'];

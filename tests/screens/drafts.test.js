@@ -15,6 +15,7 @@ import {
   revealedList,
   settle,
   tap,
+  threeItems,
   title,
   type,
   valueOf,
@@ -28,12 +29,10 @@ import { disk } from '../support/standIns/sqlite';
 const WORDS = 'In your own words';
 
 describe.each([
-  ['penance', ['Penance', 'Add penance'], WORDS, ''],
-  ['After Confession', ['I went to confession'], WORDS, ''],
-  ['entry', ['Journal', 'New entry'], 'Entry', ''],
-  ['estimate', ['Not set'], 'How many', ''],
-  ['edit to an item', ['My List', 'Actions for Item 1', 'Edit'], WORDS, 'Alpha'],
-])('a draft of an %s, left for a month', (_, taps, field, fresh) => {
+  ['penance', ['Penance', 'Add penance'], WORDS],
+  ['After Confession', ['I went to confession'], WORDS],
+  ['entry', ['Journal', 'New entry'], 'Entry'],
+])('a draft of a new %s, left for a month', (_, taps, field) => {
   beforeEach(async () => {
     await launchUnlocked((app) => app.addItem('Alpha'));
     await tap(...taps);
@@ -44,7 +43,7 @@ describe.each([
   });
 
   test('is shown only when chosen, and then says what it is and from which day', async () => {
-    expect(valueOf(field)).toBe(fresh);
+    expect(valueOf(field)).toBe('');
     expect(wholeTree()).not.toContain('4321');
     await tap('Open the draft');
     expect(valueOf(field)).toBe('4321');
@@ -53,7 +52,7 @@ describe.each([
 
   test.each([[[]], [['Open the draft']]])('can be discarded after %j', async (first) => {
     await tap(...first, 'Discard the draft', 'Discard');
-    expect(valueOf(field)).toBe(fresh);
+    expect(valueOf(field)).toBe('');
     expect(visibleText()).not.toContain('draft');
     expect(disk.holds('4321"')).toBe(false);
   });
@@ -86,9 +85,9 @@ describe('an unfinished item', () => {
     expect(wholeTree()).not.toContain('Half a thought');
     await write('Another');
     await tap('Cancel', 'Keep as a draft', 'My List');
-    expect(controls('Item 2, Unfinished')).toHaveLength(1);
+    expect(controls('Item 2, tap to reveal, Unfinished')).toHaveLength(1);
     await tap('Confession Mode');
-    expect(controls('Item 3, Unfinished')).toHaveLength(1);
+    expect(controls('Item 3, tap to reveal, Unfinished')).toHaveLength(1);
     expect(await revealedList()).toEqual(['Alpha', 'Half a thought', 'Another']);
   });
 
@@ -101,7 +100,7 @@ describe('an unfinished item', () => {
   test.each([
     [['Delete list now'], [], 0],
     [['Keep for 7 days'], ['confessed', 'confessed'], 0],
-    [['Keep some for next time', 'Keep item 2 for next time', 'Back to After Confession'], [], 1],
+    [['Leave some for next time', 'Leave item 2 for next time', 'Back to After Confession'], [], 1],
   ])('is treated like any other by %j', async (choice, statuses, drafts) => {
     await tap('Confession Mode');
     await holdDone();
@@ -112,12 +111,107 @@ describe('an unfinished item', () => {
   });
 });
 
-test('a refused blank edit reopens on the original', async () => {
-  await launchWith((app) => app.addItem('Alpha'));
-  await tap('My List', 'Actions for Item 1', 'Edit');
-  await write('');
-  await tap('Save', 'Cancel', 'Keep as a draft', 'Actions for Item 1', 'Edit');
-  expect(valueOf(WORDS)).toBe('Alpha');
+describe.each([
+  ['item', ['My List', 'Actions for Item 1', 'Edit'], WORDS, 'Alpha'],
+  ['entry', ['Journal', 'Open the entry of January 6, 2027'], 'Entry', 'Saved'],
+  ['estimate', ['Settings', 'Manual estimate'], 'How many', '3'],
+])('editing an %s that has a draft', (_, taps, field, saved) => {
+  beforeEach(async () => {
+    await launchUnlocked(async (app) => {
+      await app.addItem('Alpha');
+      await app.addEntry('', 'Saved');
+      await app.setEstimate('3', 'years');
+    });
+    await tap(...taps);
+    await type(field, '43');
+    await restart();
+    await tap(...taps);
+    expect(title()).toBe('Continue your draft?');
+  });
+
+  test('can continue it, and Save then leaves none', async () => {
+    await tap('Continue the draft');
+    expect(valueOf(field)).toBe('43');
+    expect(visibleText()).toContain('This is a draft from January 6, 2027.');
+    await tap('Save');
+    expect(dump().drafts).toEqual([]);
+  });
+
+  test('can discard it, and so no draft is left to replace the newer words', async () => {
+    await tap('Discard the draft');
+    expect(valueOf(field)).toBe(saved);
+    await type(field, '21');
+    await tap('Save');
+    expect(dump().drafts).toEqual([]);
+  });
+});
+
+test('a draft’s notice and the question before deleting give the item’s number', async () => {
+  await launchWith(async (app) => {
+    await app.addItem('Confessed');
+    await app.confess('2027-01-06', 'keep');
+    await threeItems(app);
+    for (const { id } of [app.state().active[1], app.state().confessed[0]]) {
+      app.drafts.write(slot('item', id), { text: 'Changed', promptId: null });
+    }
+  });
+  await tap('My List');
+  expect(visibleText()).toMatch(
+    /unsaved changes to item 2,[^]*unsaved changes to confessed item 1,/,
+  );
+  expect(visibleText()).toContain('Unsaved changes. Will be deleted');
+  await tap('Actions for Item 3', 'Delete');
+  expect(title()).toBe('Delete item 3?');
+});
+
+describe('a new item that is cleared on a full disk', () => {
+  beforeEach(async () => {
+    await launchWith();
+    await tap('Add to my list');
+    await write('Thought better of');
+    disk.setFull(true);
+    await write('');
+    expect(valueOf(WORDS)).toBe('');
+    await tap('Cancel');
+    expect(title()).toBe('Not erased yet');
+    await tap('Leave');
+    expect(visibleText()).toContain('My List\n1 item');
+    disk.setFull(false);
+  });
+
+  test.each([
+    ['on the next return to the app', () => awayFor(1000)],
+    ['within a minute', () => settle(MINUTE)],
+    ['by a cleanup', () => tap('I went to confession', 'Save')],
+    ['by a cleanup that keeps', () => tap('I went to confession', 'Keep for 7 days', 'Save')],
+  ])('is erased %s', async (_, event) => {
+    await event();
+    expect(disk.holds('Thought better of')).toBe(false);
+    await restart();
+    expect(visibleText()).toContain('My List\nNo items');
+  });
+});
+
+test('a single space stays in the field, and makes no unfinished item', async () => {
+  await launchWith();
+  await tap('Add to my list');
+  await write(' ');
+  expect(valueOf(WORDS)).toBe(' ');
+  await restart();
+  expect(visibleText()).toContain('My List\nNo items');
+});
+
+test('an unfinished item is the thousandth: it can be saved, and no other can be begun', async () => {
+  await seed((app) => app.drafts.write(slot('item'), { text: 'Last', promptId: null }));
+  disk.query(`WITH RECURSIVE n(n) AS (VALUES (2) UNION ALL SELECT n + 1 FROM n WHERE n < 1000)
+    INSERT INTO listItems (id, position, status, createdAt, updatedAt, updatedOn, text)
+    SELECT n, n, 'active', 0, 0, '2027-01-01', 'Words' FROM n`);
+  await launch();
+  await tap('Add to my list');
+  expect(visibleText()).toContain('The list is full');
+  expect(controls(WORDS)).toEqual([]);
+  await tap('Back', 'My List', 'Actions for Item 1', 'Open the draft', 'Save');
+  expect(dump().listItems).toHaveLength(1000);
 });
 
 test('an item swept while its editor is open is not written back', async () => {
@@ -189,7 +283,26 @@ test.each([
     await restart();
     expect(visibleText()).not.toContain('damaged');
     await tap('My List');
-    expect(await revealedList()).toEqual(['Alpha', 'Beta', 'Intact']);
+    expect(await revealedList()).toEqual(['Alpha', 'Intact', 'Beta']);
     expect(disk.holds('Lost words')).toBe(false);
   },
 );
+
+test('text that shows nothing is blank in every field', async () => {
+  const NOTHING = '\u200b\u00ad\ufe0f\u3164\u200e\u202b';
+  await launchUnlocked();
+  await tap('Add to my list');
+  await write(NOTHING);
+  await tap('Save');
+  expect(visibleText()).toContain('The item cannot be empty');
+  await tap('Cancel', 'I went to confession');
+  await write(NOTHING);
+  await tap('Save', 'Close', 'Journal', 'New entry');
+  await type('Title (optional)', NOTHING);
+  await type('Entry', NOTHING);
+  await tap('Save');
+  expect(visibleText()).toContain('The entry cannot be empty');
+  await type('Entry', '❤️');
+  await tap('Save');
+  expect(dump()).toMatchObject({ penances: [], journalEntries: [{ title: '', body: '❤️' }] });
+});

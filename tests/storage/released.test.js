@@ -64,6 +64,8 @@ test('format 1 opens whole', async () => {
       day: '2027-01-05',
       cleanup: 'keep',
       coversAllOn: null,
+      noted: expect.any(Object),
+      unreadable: [],
       chosenToStay: [],
       chosenToCover: {},
     }),
@@ -75,6 +77,7 @@ test('format 1 opens whole', async () => {
     retention: 'days30',
     appLock: true,
     lastConfessionMarkedAt: null,
+    leftOn: {},
   });
   expect(entitlement).toMatchObject({ unlocked: true, purchaseToken: 'token-1' });
 });
@@ -117,8 +120,8 @@ describe('on the way from format 1', () => {
     const draft = JSON.stringify({ slot: { kind: 'item', promptId: 'god.mass' }, form: written });
     disk.query(`INSERT INTO drafts (id, draft) VALUES ('item:god.mass', ?)`, [draft]);
     const state = (await startHeadless()).state();
-    const { id, unfinished } = selectListRows(state).at(-1);
-    expect([unfinished, state.drafts[id].form]).toEqual([true, written]);
+    const { id, unsaved } = selectListRows(state).at(-1);
+    expect([unsaved, state.drafts[id].form]).toEqual(['item', written]);
   });
 });
 

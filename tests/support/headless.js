@@ -3,9 +3,6 @@ import { randomUUID } from 'node:crypto';
 
 import { devicePorts } from '@/App';
 import { createApp } from '@/application/createApp';
-import { selectRetention } from '@/application/selectors';
-import { confessionForm } from '@/domain/confession';
-import { dayOf } from '@/domain/day';
 import { penanceForm } from '@/domain/penanceForm';
 
 import { disk } from './standIns/sqlite';
@@ -30,15 +27,13 @@ export async function startHeadless(ports = {}) {
     addPenance: (change) => app.penance.save(slot('penance'), form(change)),
     confess: (day, cleanup = 'delete', penance = form()) =>
       app.confession.record(slot('confession'), {
-        ...confessionForm(day, 'home'),
+        ...app.confession.begin('home'),
         ...penance,
+        day,
         cleanup,
       }),
-    markAllConfessed() {
-      const state = app.memory.getState();
-      const whole = confessionForm(dayOf(Date.now()), 'markAll', selectRetention(state));
-      return app.confession.record(slot('confession'), whole);
-    },
+    markAllConfessed: () =>
+      app.confession.record(slot('confession'), app.confession.begin('markAll')),
     setEstimate: (value, unit) => app.settings.setEstimate(slot('estimate'), { value, unit }),
     addEntry: (title, body) => app.journal.save(slot('entry'), { title, body }),
     unlock: () =>

@@ -1,10 +1,11 @@
 // What a person does with the whole app, by the names that they see or hear.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { startApp } from '@/App';
 
-import { seed } from './headless';
+import { at, seed } from './headless';
+import { notifications } from './standIns/notifications';
 import { pickers } from './standIns/picker';
 import { disk } from './standIns/sqlite';
 import { setAppState } from './standIns/system';
@@ -12,7 +13,7 @@ import { setAppState } from './standIns/system';
 export const MASK = '••••• tap to reveal';
 export const ANDROID = Platform.OS === 'android';
 
-export const settle = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const settle = async (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export async function happen(event) {
   await act(async () => void (await event()));
@@ -42,6 +43,13 @@ export async function kill() {
   disk.crash();
   screen.unmount();
   running.stop();
+  await settle();
+}
+
+/** As Android does for a new font size: the screens are made anew, and the JavaScript lives on. */
+export async function remount() {
+  screen.unmount();
+  render(<running.Root />);
   await settle();
 }
 
@@ -151,11 +159,40 @@ export function wholeTree(node = screen.toJSON()) {
 
 export const title = () => screen.getAllByRole('heading')[0].props.children;
 
+/** The words of the row that is revealed, if one is. */
+export const revealedWords = () =>
+  screen.queryAllByRole('button', { expanded: true }).map(
+    (row) =>
+      within(row)
+        .getAllByText(/./)
+        .find(({ props }) => typeof props.children === 'string').props.children,
+  );
+
 export async function revealedList() {
   const words = [];
   for (let place = 1; controls(`Item ${place}`).length > 0; place++) {
     await tap(`Item ${place}`);
-    words.push(screen.getByRole('button', { expanded: true }).props.accessibilityLabel);
+    words.push(...revealedWords());
   }
   return words;
+}
+
+export const returnAt = (local) => awayFor(at(local) - Date.now());
+
+export const withItems = (items) => async (app) => {
+  for (const words of items) await app.addItem(words);
+};
+
+export const threeItems = withItems(['Alpha', 'Beta', 'Gamma']);
+
+/** Opens Penance, unlocked and allowed to notify, with this one recorded. */
+export async function openWithPenance(change) {
+  notifications.permission = 'granted';
+  await launchUnlocked((app) => app.addPenance(change));
+  await tap('Penance');
+}
+
+export async function confessFromTheMode() {
+  await holdDone();
+  await tap('Yes');
 }

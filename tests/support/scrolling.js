@@ -1,10 +1,9 @@
-// Jest lays nothing out. These tell the scrolling view that is in front what a phone would.
+// These tell the scrolling view that is in front what a phone would.
 import { screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 
 import { happen, settle } from './phone';
-
-const VIEWPORT = { width: 390, height: 700 };
+import { viewport } from './standIns/layout';
 
 function scrollView() {
   const inFront = (node) => !node || (!node.props['aria-hidden'] && inFront(node.parent));
@@ -14,9 +13,8 @@ function scrollView() {
 }
 
 export async function layOut(height = 2000) {
-  const { onLayout, onContentSizeChange } = scrollView().props;
-  await happen(() => onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...VIEWPORT } } }));
-  await happen(() => onContentSizeChange(VIEWPORT.width, height));
+  const { onContentSizeChange } = scrollView().props;
+  await happen(() => onContentSizeChange(viewport.width, height));
   // A list draws its further rows in batches.
   for (let batch = 0; batch < 4; batch++) await settle(60);
 }
@@ -27,11 +25,22 @@ export const scrollTo = (y) =>
       timeStamp: Date.now(),
       nativeEvent: {
         contentOffset: { x: 0, y },
-        layoutMeasurement: VIEWPORT,
-        contentSize: { width: VIEWPORT.width, height: 2000 },
+        layoutMeasurement: viewport,
+        contentSize: { width: viewport.width, height: 2000 },
       },
     }),
   );
 
 /** Where the app last asked a view to scroll to. */
 export const lastScrolledTo = () => scrollView().instance.scrollTo.mock.lastCall?.[0].y;
+
+/** How many rows the list in front holds: at first, and after reaching its end twice. */
+export async function batchesOfTheList() {
+  const list = () => screen.UNSAFE_getAllByType(FlatList).at(-1).props;
+  const sizes = [list().data.length];
+  for (let turn = 0; turn < 2; turn++) {
+    await happen(list().onEndReached);
+    sizes.push(list().data.length);
+  }
+  return sizes;
+}

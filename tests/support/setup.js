@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { resetAuthentication } from './standIns/authentication';
+import { resetLayout } from './standIns/layout';
 import { resetNotifications } from './standIns/notifications';
 import { resetPickers } from './standIns/picker';
 import { disk } from './standIns/sqlite';
@@ -28,6 +29,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-06T12:00') });
   jest.clearAllMocks();
   resetSystem();
+  resetLayout();
   resetNotifications();
   resetStore();
   resetPickers();

@@ -1,50 +1,54 @@
-import { planCleanup } from '@/domain/cleanup';
-import type { ConfessionForm } from '@/domain/confession';
+import { leftAfter, planCleanup } from '@/domain/cleanup';
+import { confessionForm, type ConfessionForm, type ConfessionOrigin } from '@/domain/confession';
 import { acceptPastDay, latestCredibleDay, type Day } from '@/domain/day';
-import type { DraftSlot } from '@/domain/draft';
+import { isOfKind, type DraftSlot } from '@/domain/draft';
 import { blankPenance } from '@/domain/penance';
 import { isLeftBlank } from '@/domain/penanceForm';
 import { retentionWhenKeeping } from '@/domain/retention';
 
 import type { Context, Transaction } from '../context';
 import {
-  cleanupFacts,
+  selectCleanupFacts,
   selectHistoryOn,
   selectLastConfession,
   selectRetention,
   selectToday,
 } from '../selectors';
-import { MODE_UNBEGUN } from '../state';
 import { refreshHistory } from './history';
 import { eraseItems, keepAsConfessed } from './list';
-import { writePenanceForm } from './penance';
+import { endMode } from './mode';
+import { redatePenances, writePenanceForm } from './penance';
 import type { ReminderActions } from './reminders';
 
-export interface RecordOptions {
-  /** The form was left as a draft, and opened again. */
-  resumed?: boolean;
-  /** The date is a correction of the one that the app counts from. */
-  corrects?: boolean;
-}
-
-async function cleanUpList(
-  transaction: Transaction,
-  form: ConfessionForm,
-  resumedDraftId: string | null,
-): Promise<void> {
+async function cleanUpList(transaction: Transaction, form: ConfessionForm): Promise<void> {
   const state = transaction.state();
-  const rows = planCleanup(form, cleanupFacts(state, resumedDraftId));
-  const ids = rows.filter(({ stays }) => !stays).map(({ id }) => id);
+  const facts = selectCleanupFacts(state);
+  const plan = planCleanup(form, facts);
+  const ids = plan.filter(({ stays }) => !stays).map(({ id }) => id);
+  await transaction.saveSettings({ leftOn: leftAfter(plan, facts) });
   if (form.cleanup === 'delete' || ids.length === 0) return eraseItems(transaction, ids);
   await keepAsConfessed(transaction, ids);
   await transaction.saveSettings({ retention: retentionWhenKeeping(selectRetention(state)) });
 }
 
-async function withdrawLastConfession(transaction: Transaction): Promise<void> {
+/** What a waiting draft says was confessed was said before this confession, and may not hold. */
+async function withdrawDraftsClaims({ state, saveDraft }: Transaction): Promise<void> {
+  for (const draft of Object.values(state().drafts).filter(isOfKind('confession'))) {
+    await saveDraft({ ...draft, form: { ...draft.form, coversAllOn: null, chosenToCover: {} } });
+  }
+}
+
+async function moveLastConfession(transaction: Transaction, day: Day, id: string): Promise<void> {
+  const { history } = transaction.tables;
   const mistaken = selectLastConfession(transaction.state());
-  if (mistaken) await transaction.tables.history.remove(mistaken);
+  if (!mistaken) return;
+  if (await history.has(mistaken)) {
+    await history.remove(mistaken);
+    await history.add(id, day);
+    await refreshHistory(transaction);
+  }
+  await redatePenances(transaction, mistaken, day);
   await transaction.saveSettings({ lastConfessionMarkedAt: null });
-  await refreshHistory(transaction);
 }
 
 async function recordDate(transaction: Transaction, day: Day, historyId: string): Promise<void> {
@@ -57,20 +61,27 @@ async function recordDate(transaction: Transaction, day: Day, historyId: string)
 }
 
 export interface ConfessionActions {
-  /** Date, penance and cleanup all happen, or none does. */
-  record(slot: DraftSlot<'confession'>, form: ConfessionForm, how?: RecordOptions): Promise<void>;
-  /** While it is true, reminders arrive in silence and a tap on one does nothing. */
-  setInConfession(inConfession: boolean): void;
-  /** Moves on from the last row of Confession Mode to the closing words. */
-  reachClosingWords(): void;
+  /** A new form, which notes the list as it now stands. */
+  begin(origin: ConfessionOrigin): ConfessionForm;
+  /**
+   * Date, penance and cleanup all happen, or none does. With `corrects`, the date takes the place
+   * of the one that the app counts from.
+   */
+  record(slot: DraftSlot<'confession'>, form: ConfessionForm, corrects?: boolean): Promise<void>;
 }
 
 export function confessionActions(
-  { memory, transact, device }: Context,
+  { memory, transact, device, clock }: Context,
   reminders: ReminderActions,
 ): ConfessionActions {
   return {
-    async record(slot, form, { resumed, corrects } = {}) {
+    begin(origin) {
+      const state = { ...memory.getState(), now: clock.now() };
+      const { unreadable } = state.modeProgress;
+      return confessionForm(origin, selectRetention(state), selectCleanupFacts(state), unreadable);
+    },
+
+    async record(slot, form, corrects) {
       const mayNotify = await reminders.checkPermissionFor(form);
       await transact(async (transaction) => {
         const day = acceptPastDay(form.day, selectToday(transaction.state()));
@@ -78,19 +89,15 @@ export function confessionActions(
           const means = { mayNotify, newId: device.newId };
           await writePenanceForm(transaction, blankPenance(slot.id, day), form, means);
         }
-        await cleanUpList(transaction, form, resumed ? slot.id : null);
-        if (corrects) await withdrawLastConfession(transaction);
+        await cleanUpList(transaction, form);
+        await withdrawDraftsClaims(transaction);
+        if (corrects) await moveLastConfession(transaction, day, device.newId());
         await recordDate(transaction, day, device.newId());
         await transaction.eraseDraft(slot.id);
+        await endMode(transaction);
         transaction.set({ lastRecordedDay: day });
       });
       reminders.followChange(form);
     },
-
-    setInConfession: (inConfession) =>
-      memory.setState({ inConfession, ...(!inConfession && { modeProgress: MODE_UNBEGUN }) }),
-
-    reachClosingWords: () =>
-      memory.setState(({ modeProgress }) => ({ modeProgress: { ...modeProgress, closed: true } })),
   };
 }

@@ -1,14 +1,25 @@
-import type { DraftKind, DraftSlot, Forms } from '@/domain/draft';
-import { changeMadeAt } from '@/domain/list';
+import {
+  isUnfinishedItem,
+  type Draft,
+  type DraftKind,
+  type DraftSlot,
+  type Forms,
+} from '@/domain/draft';
+import { changeMadeAt, positionAfter, type ItemForm } from '@/domain/list';
+import { cleanText } from '@/domain/text';
 
 import type { Context } from '../context';
 import { failureMessage } from '../failure';
+import { selectListRows } from '../selectors';
 import type { Submission } from '../state';
 import { without } from '../without';
 
 export interface DraftActions {
-  /** Holds the form in memory at once, and writes it behind the typing. Null drops the draft. */
-  write<K extends DraftKind>(slot: DraftSlot<K>, form: Forms[K] | null): void;
+  /**
+   * Holds the form in memory at once, and writes it behind the typing. Null, or a new item with no
+   * words, drops the draft. Returns whether there is now one.
+   */
+  write<K extends DraftKind>(slot: DraftSlot<K>, form: Forms[K] | null): boolean;
   /** Runs the work that ends an editor, once, however often it is asked for. */
   submit(id: string, work: () => Promise<void>): Promise<void>;
   /** Takes away the message of a Save that was refused. */
@@ -34,12 +45,17 @@ export function draftActions({ memory, storage, transact, clock }: Context): Dra
     waiting.add(id);
     storage
       .write(
-        ({ drafts }) => {
+        async ({ drafts }) => {
           waiting.delete(id);
           const draft = memory.getState().drafts[id];
-          return draft ? drafts.save(draft) : drafts.remove([id]);
+          await (draft && !draft.cleared ? drafts.save(draft) : drafts.remove([id]));
+          return draft;
         },
-        () => memory.setState({ draftProblems: without(problems(), [id]) }),
+        (written) =>
+          memory.setState(({ drafts }) => ({
+            drafts: written?.cleared && drafts[id]?.cleared ? without(drafts, [id]) : drafts,
+            draftProblems: without(problems(), [id]),
+          })),
       )
       .catch((error: unknown) => {
         waiting.delete(id);
@@ -51,20 +67,29 @@ export function draftActions({ memory, storage, transact, clock }: Context): Dra
     memory.setState({ submissions: { ...memory.getState().submissions, [id]: submission } });
   }
 
+  function changed(slot: DraftSlot, form: Draft['form']): Draft {
+    const state = memory.getState();
+    const draft = state.drafts[slot.id];
+    const before = draft ?? state.active.find(({ id }) => id === slot.recordId);
+    const position = before?.position ?? positionAfter(selectListRows(state));
+    return { ...slot, ...changeMadeAt(clock.now(), before), position, form };
+  }
+
   return {
-    write(slot, form) {
+    write(slot, typed) {
       const { id, recordId } = slot;
       const { drafts, submissions, deletedIds } = memory.getState();
-      if (isUnderWay(submissions[id]) || deletedIds.has(recordId ?? id)) return;
-      const change = changeMadeAt(clock.now());
-      const begunAt = drafts[id]?.begunAt ?? change.changedAt;
+      if (isUnderWay(submissions[id]) || deletedIds.has(recordId ?? id)) return true;
+      const isBlank = typed && isUnfinishedItem(slot) && !cleanText((typed as ItemForm).text);
+      const form = isBlank ? null : typed;
+      // Words that are still stored stay in sight, and in reach of the cleanup.
+      const draft = form ? changed(slot, form) : drafts[id] && { ...drafts[id], cleared: true };
       memory.setState({
-        drafts: form
-          ? { ...drafts, [id]: { ...slot, ...change, begunAt, form } }
-          : without(drafts, [id]),
+        drafts: draft ? { ...drafts, [id]: draft } : drafts,
         submissions: without(submissions, [id]),
       });
-      persist(id);
+      if (draft) persist(id);
+      return !!form;
     },
 
     async submit(id, work) {

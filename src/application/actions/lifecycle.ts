@@ -7,6 +7,7 @@ import { StorageFailure, type Tables } from '../ports/storage';
 import type { State } from '../state';
 import type { DraftActions } from './drafts';
 import type { LockActions } from './lock';
+import type { ModeActions } from './mode';
 import type { PurchaseActions } from './purchase';
 import type { ReminderActions } from './reminders';
 import type { RevealActions } from './reveal';
@@ -40,6 +41,7 @@ async function readStored(tables: Tables): Promise<Partial<State>> {
 interface Collaborators {
   drafts: DraftActions;
   lock: LockActions;
+  mode: ModeActions;
   purchase: PurchaseActions;
   reminders: ReminderActions;
   reveal: RevealActions;
@@ -54,7 +56,7 @@ export interface LifecycleActions {
 
 export function lifecycleActions(
   context: Context,
-  { drafts, lock, purchase, reminders, reveal, timeZone }: Collaborators,
+  { drafts, lock, mode, purchase, reminders, reveal, timeZone }: Collaborators,
 ): LifecycleActions {
   const { memory, storage, device, clock, attempt } = context;
   let wasAway = false;
@@ -64,8 +66,9 @@ export function lifecycleActions(
     clearTimeout(nextTick);
     const now = clock.now();
     memory.setState({ now });
-    // A zone can change with the app in front, but nobody is put out of Confession Mode for it.
-    if (!memory.getState().inConfession) timeZone.follow();
+    drafts.retry();
+    timeZone.follow();
+    if (memory.getState().phase === 'active') mode.renewPlace();
     nextTick = setTimeout(tick, MINUTE - (now % MINUTE));
   }
 
@@ -89,13 +92,14 @@ export function lifecycleActions(
     } catch (error) {
       return memory.setState({ status: error instanceof StorageFailure ? error.fault : 'unknown' });
     }
-    await Promise.all([shielded, attempt(sweep(context))]);
+    await Promise.all([shielded, mode.resume(), attempt(sweep(context))]);
     memory.setState({ status: 'ready' });
     catchUp();
   }
 
   function onPhase(phase: Phase): void {
     if (phase !== 'active') reveal.mask();
+    if (memory.getState().phase === 'active') mode.renewPlace();
     // One update, so that the cover never lifts a frame before the lock screen is up.
     memory.setState({ phase, locked: lock.trackPhase(phase) });
     void shield();
@@ -112,7 +116,7 @@ export function lifecycleActions(
   function onReminderTap(): void {
     // First, or a screen would use up the tap and then go with the reload.
     timeZone.follow();
-    memory.setState({ reminderTapped: !memory.getState().inConfession });
+    memory.setState({ reminderTapped: true });
   }
 
   return {
@@ -127,7 +131,7 @@ export function lifecycleActions(
         context.billing.listen(purchase.saveReceipt),
         context.notifier.listen({
           onTap: onReminderTap,
-          wantsSilence: () => memory.getState().inConfession,
+          wantsSilence: () => memory.getState().darkStage === 'mode',
         }),
       ];
       return () => {

@@ -1,10 +1,19 @@
 import { isUnfinishedItem, type DraftSlot } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
-import { changeMadeAt, ITEM_TEXT, moved, requireRoomForItem, type ItemForm } from '@/domain/list';
+import {
+  byPosition,
+  changeMadeAt,
+  ITEM_TEXT,
+  positionAfter,
+  positionsAfterMove,
+  type ItemForm,
+} from '@/domain/list';
 import { Refusal } from '@/domain/refusal';
 import { acceptText, cleanText } from '@/domain/text';
 
 import type { Context, Transaction } from '../context';
+import { selectListRows, selectWhyListIsFull } from '../selectors';
+import { without } from '../without';
 
 /** An id may also be that of an unfinished item. */
 export async function eraseItems(transaction: Transaction, ids: string[]): Promise<void> {
@@ -12,7 +21,9 @@ export async function eraseItems(transaction: Transaction, ids: string[]): Promi
   await transaction.tables.items.remove(ids);
   await transaction.eraseDraftsOf(ids);
   const gone = new Set(ids);
-  const { active, confessed } = transaction.state();
+  const { active, confessed, settings } = transaction.state();
+  const leftOn = without(settings.leftOn, ids);
+  if (leftOn !== settings.leftOn) await transaction.saveSettings({ leftOn });
   transaction.set({
     active: active.filter(({ id }) => !gone.has(id)),
     confessed: confessed.filter(({ id }) => !gone.has(id)),
@@ -30,8 +41,8 @@ export async function keepAsConfessed(transaction: Transaction, ids: string[]): 
   const { drafts, now } = transaction.state();
   for (const draft of Object.values(drafts).filter(isUnfinishedItem)) {
     if (!ids.includes(draft.id)) continue;
-    const text = cleanText(draft.form.text);
-    if (text) await items.append(draft.id, { ...draft.form, text }, draft);
+    const text = draft.cleared ? '' : cleanText(draft.form.text);
+    if (text) await items.add(draft, { ...draft.form, text });
     await transaction.eraseDraft(draft.id);
   }
   await items.confess(ids, now);
@@ -39,21 +50,44 @@ export async function keepAsConfessed(transaction: Transaction, ids: string[]): 
 }
 
 async function addItem(transaction: Transaction, id: string, form: ItemForm): Promise<void> {
-  const { active, confessed, now } = transaction.state();
-  requireRoomForItem(active.length + confessed.length);
-  const change = changeMadeAt(now);
-  await transaction.tables.items.append(id, form, change);
-  transaction.set({ active: [...active, { id, ...change }] });
+  const state = transaction.state();
+  const refusal = selectWhyListIsFull(state, id);
+  if (refusal) throw new Refusal(refusal);
+  const draft = state.drafts[id];
+  const position = draft?.position ?? positionAfter(selectListRows(state));
+  const item = { id, position, ...changeMadeAt(state.now, draft) };
+  await transaction.tables.items.add(item, form);
+  transaction.set({ active: [...state.active, item].sort(byPosition) });
 }
 
-async function rewriteItem(transaction: Transaction, id: string, text: string): Promise<void> {
-  const { active, now } = transaction.state();
-  const stored = await transaction.tables.items.find(id);
+async function rewriteItem(transaction: Transaction, slot: DraftSlot, text: string): Promise<void> {
+  const { active, confessed, drafts, now } = transaction.state();
+  const isThisOne = ({ id }: { id: string }): boolean => id === slot.recordId;
+  const stored = active.find(isThisOne) ?? confessed.find(isThisOne);
   if (!stored) throw new Refusal('This item has been deleted.');
-  if (stored.text === text) return;
-  const change = changeMadeAt(now);
-  await transaction.tables.items.rewrite(id, text, change);
-  transaction.set({ active: active.map((item) => (item.id === id ? { id, ...change } : item)) });
+  const change = changeMadeAt(now, drafts[slot.id] ?? active.find(isThisOne));
+  if (!(await transaction.tables.items.rewrite(stored.id, text, change))) return;
+  transaction.set({
+    active: active.map((item) => (isThisOne(item) ? { ...item, ...change } : item)),
+  });
+}
+
+async function moveRow(transaction: Transaction, id: string, to: number): Promise<void> {
+  const state = transaction.state();
+  const rows = selectListRows(state);
+  const from = rows.findIndex((row) => row.id === id);
+  if (from < 0 || !rows[to]) return;
+  const positions = positionsAfterMove(rows, from, to);
+  await transaction.tables.items.reposition(positions);
+  for (const draft of Object.values(state.drafts)) {
+    const position = positions.get(draft.id);
+    if (position !== undefined) await transaction.saveDraft({ ...draft, position });
+  }
+  const active = state.active.map((item) => {
+    const position = positions.get(item.id);
+    return position === undefined ? item : { ...item, position };
+  });
+  transaction.set({ active: active.sort(byPosition) });
 }
 
 export interface ListActions {
@@ -73,26 +107,20 @@ export function listActions({ storage, transact }: Context): ListActions {
     save: (slot, form) =>
       transact(async (transaction) => {
         const text = acceptText(form.text, ITEM_TEXT);
-        if (slot.recordId) await rewriteItem(transaction, slot.recordId, text);
+        if (slot.recordId) await rewriteItem(transaction, slot, text);
         else await addItem(transaction, slot.id, { ...form, text });
         await transaction.eraseDraft(slot.id);
       }),
 
-    move: (id, to) =>
-      transact(async ({ tables, state, set }) => {
-        const { active } = state();
-        const from = active.findIndex((item) => item.id === id);
-        const onto = active[to];
-        if (from < 0 || !onto) return;
-        await tables.items.move(id, onto.id);
-        set({ active: moved(active, from, to) });
-      }),
+    move: (id, to) => transact((transaction) => moveRow(transaction, id, to)),
 
     remove: (id) => transact((transaction) => eraseItems(transaction, [id])),
 
     putBack: (id) =>
       transact(async (transaction) => {
-        await transaction.tables.items.putBack(id, changeMadeAt(transaction.state().now));
+        const state = transaction.state();
+        const position = positionAfter(selectListRows(state));
+        await transaction.tables.items.putBack({ id, position, ...changeMadeAt(state.now) });
         await rereadItems(transaction);
       }),
 

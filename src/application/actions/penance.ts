@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/day';
-import type { DraftSlot } from '@/domain/draft';
+import { isOfKind, type DraftSlot } from '@/domain/draft';
 import {
   blankPenance,
   isOpen,
@@ -54,9 +54,22 @@ export async function writePenanceForm(
   transaction.set({ justSavedPenanceId: before.id });
 }
 
+/** Follows the correction of a confession's date. */
+export async function redatePenances(transaction: Transaction, from: Day, to: Day): Promise<void> {
+  const { penances, drafts } = transaction.state();
+  for (const penance of penances) {
+    // Saving a damaged one would write a blank over whatever is left of it.
+    if (penance.assignedOn !== from || penance.damaged) continue;
+    await putPenance(transaction, { ...penance, assignedOn: to });
+  }
+  for (const draft of Object.values(drafts).filter(isOfKind('penance'))) {
+    if (draft.form.givenOn !== from) continue;
+    await transaction.saveDraft({ ...draft, form: { ...draft.form, givenOn: to } });
+  }
+}
+
 export interface PenanceActions {
-  /** A new penance is dated today, unless `givenOn` says otherwise. */
-  save(slot: DraftSlot<'penance'>, form: PenanceForm, givenOn?: Day): Promise<void>;
+  save(slot: DraftSlot<'penance'>, form: PenanceForm): Promise<void>;
   remindAgain(penance: Penance, newTime: Moment): Promise<void>;
   /** Marks the present penance day, unless another is given. */
   mark(id: string, day?: Day): Promise<void>;
@@ -73,12 +86,12 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
   const update = (id: string, change: (penance: Penance) => Penance): Promise<void> =>
     transact((transaction) => putPenance(transaction, change(storedPenance(transaction, id))));
 
-  const save: PenanceActions['save'] = async (slot, form, givenOn) => {
+  const save: PenanceActions['save'] = async (slot, form) => {
     const mayNotify = await reminders.checkPermissionFor(form);
     await transact(async (transaction) => {
       const before = slot.recordId
         ? storedPenance(transaction, slot.recordId)
-        : blankPenance(slot.id, givenOn ?? selectToday(transaction.state()));
+        : blankPenance(slot.id, form.givenOn ?? selectToday(transaction.state()));
       await writePenanceForm(transaction, before, form, { mayNotify, newId: device.newId });
       await transaction.eraseDraft(slot.id);
     });

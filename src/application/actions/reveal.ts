@@ -1,10 +1,12 @@
-import { isUnfinishedItem } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
 import { entryPreview } from '@/domain/journal';
+import type { ItemForm } from '@/domain/list';
 import { cleanText } from '@/domain/text';
 
 import type { Context } from '../context';
-import type { Tables } from '../ports/storage';
+import { StorageFailure, type Tables } from '../ports/storage';
+import { selectDraftOf } from '../selectors';
+import type { State } from '../state';
 
 export interface MaskedRecord {
   /** The same item on two screens is never revealed on both. */
@@ -17,7 +19,9 @@ export function rowKey({ screen, id }: MaskedRecord): string {
 }
 
 export interface RevealActions {
-  /** Reads a row's words and shows them in place of any other's, or hides them if they show. */
+  /** Reads a row's words and shows them in place of any other's. `also` changes with them. */
+  show(record: MaskedRecord, also?: Partial<State>): Promise<void>;
+  /** The same, but hides them if they show. */
   toggle(record: MaskedRecord): Promise<void>;
   mask(): void;
 }
@@ -34,36 +38,38 @@ export function revealActions({ memory, storage, device }: Context): RevealActio
     { screen, id }: MaskedRecord,
     tables: Tables,
   ): Promise<string | undefined> {
-    const { entitlement, drafts } = memory.getState();
-    const draft = drafts[id];
-    if (draft && isUnfinishedItem(draft)) return cleanText(draft.form.text) || 'No words yet';
-    if (screen !== 'journal') return (await tables.items.find(id))?.text;
-    requireAccess(entitlement);
-    const entry = await tables.journal.find(id);
-    return entry ? entryPreview(entry) : undefined;
+    const state = memory.getState();
+    if (screen === 'journal') {
+      requireAccess(state.entitlement);
+      const entry = await tables.journal.find(id);
+      return entry ? entryPreview(entry) : undefined;
+    }
+    // Beside its notice in My List, an edit waits to be opened. Elsewhere the latest words count.
+    const draft = state.drafts[id] ?? (screen === 'list' ? undefined : selectDraftOf(state, id));
+    const latest = draft && cleanText((draft.form as ItemForm).text);
+    return latest || (await tables.items.find(id))?.text;
+  }
+
+  async function show(record: MaskedRecord, also?: Partial<State>): Promise<void> {
+    const request = (wanted = { ...record });
+    try {
+      const text = await storage.read((tables) => wordsOf(record, tables));
+      if (text === undefined) throw new StorageFailure('damaged');
+      // The person may have left, or touched another row, while the database was busy.
+      if (wanted !== request) return;
+      memory.setState({ revealed: { key: rowKey(record), text }, ...also });
+      device.lightHaptic();
+    } catch (error) {
+      if (wanted !== request) return;
+      mask();
+      throw error;
+    }
   }
 
   return {
     mask,
-
-    async toggle(record) {
-      const key = rowKey(record);
-      if (memory.getState().revealed?.key === key) return mask();
-      const request = (wanted = { ...record });
-      const progress = record.screen === 'mode' && {
-        modeProgress: { rowId: record.id, closed: false },
-      };
-      let text: string | undefined;
-      try {
-        text = await storage.read((tables) => wordsOf(record, tables));
-      } finally {
-        // The person may have left, or touched another row, while the database was busy. A row
-        // that cannot be read is still passed, or "Next item" would never get beyond it.
-        if (wanted === request) {
-          memory.setState({ revealed: text === undefined ? null : { key, text }, ...progress });
-          if (text !== undefined) device.lightHaptic();
-        }
-      }
-    },
+    show,
+    toggle: async (record) =>
+      memory.getState().revealed?.key === rowKey(record) ? mask() : show(record),
   };
 }

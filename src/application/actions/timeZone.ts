@@ -41,7 +41,9 @@ export function timeZoneActions(context: Context, drafts: DraftActions): TimeZon
   return {
     follow() {
       if (!closedForReload) {
-        if (memory.getState().status === 'opening' || !device.zoneHasChanged()) return;
+        const { status, darkStage } = memory.getState();
+        // Nobody is put out of Confession Mode, or what follows it, for this.
+        if (status === 'opening' || darkStage || !device.zoneHasChanged()) return;
         closedForReload = true;
         // Until it is ready again nothing is drawn, swept or scheduled.
         memory.setState({ status: 'opening' });

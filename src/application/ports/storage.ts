@@ -5,6 +5,7 @@ import type { EntryForm, EntryStub } from '@/domain/journal';
 import type { ActiveItem, ItemForm, ConfessedItem, LastChange } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
 import type { Settings } from '@/domain/settings';
+import type { StoredPlace } from '@/domain/stepping';
 
 export type StorageFault = 'full' | 'damaged' | 'newer' | 'elsewhere' | 'unknown';
 
@@ -19,13 +20,13 @@ export interface ItemTable {
   active(): Promise<ActiveItem[]>;
   confessed(): Promise<ConfessedItem[]>;
   find(id: string): Promise<ItemForm | null>;
-  append(id: string, form: ItemForm, change: LastChange): Promise<void>;
-  rewrite(id: string, text: string, change: LastChange): Promise<void>;
-  /** Puts one item where another stands, and closes up those between. */
-  move(id: string, ontoId: string): Promise<void>;
+  add(item: ActiveItem, form: ItemForm): Promise<void>;
+  /** Resolves to whether the words were different. */
+  rewrite(id: string, text: string, change: LastChange): Promise<boolean>;
+  reposition(positions: Map<string, number>): Promise<void>;
   confess(ids: string[], now: Instant): Promise<void>;
-  /** Makes a confessed item the last of the active ones. */
-  putBack(id: string, change: LastChange): Promise<void>;
+  /** Makes a confessed item active again. */
+  putBack(item: ActiveItem): Promise<void>;
   remove(ids: string[]): Promise<void>;
 }
 
@@ -74,6 +75,7 @@ export interface Tables {
   drafts: DraftTable;
   settings: SingleRow<Settings>;
   entitlement: SingleRow<Entitlement>;
+  modePlace: SingleRow<StoredPlace | null>;
 }
 
 /**

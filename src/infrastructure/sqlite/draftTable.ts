@@ -28,7 +28,7 @@ function readDraft({ rowid: _, recordId, ...row }: Row): Draft | null {
 export function draftTable(sql: Sql): DraftTable {
   const rows = (): Promise<Row[]> =>
     sql.all(
-      'SELECT rowid, id, kind, recordId, begunAt, changedAt, changedOn, form FROM drafts ORDER BY rowid',
+      'SELECT rowid, id, kind, recordId, position, changedAt, changedOn, form FROM drafts ORDER BY rowid',
     );
 
   return {
@@ -40,7 +40,7 @@ export function draftTable(sql: Sql): DraftTable {
       };
     },
 
-    save: ({ recordId = null, form, ...rest }) =>
+    save: ({ recordId = null, form, cleared: _, ...rest }) =>
       upsert(sql, 'drafts', { ...rest, recordId, form: JSON.stringify(form) }),
 
     async remove(ids) {

@@ -1,19 +1,13 @@
 import type { ItemTable } from '@/application/ports/storage';
 import type { ItemForm } from '@/domain/list';
 
-import { EACH_ID, type Sql } from './sql';
+import { EACH_ID, upsert, type Sql } from './sql';
 import { holdsNul, requireIntact } from './stored';
 
-const NEXT_POSITION = `(SELECT coalesce(max(position), 0) + 1 FROM listItems WHERE status = 'active')`;
-
 export function itemTable(sql: Sql): ItemTable {
-  const positionOf = async (id: string): Promise<number | undefined> =>
-    (await sql.first<{ position: number }>('SELECT position FROM listItems WHERE id = ?', id))
-      ?.position;
-
   return {
     active: () =>
-      sql.all(`SELECT id, updatedAt AS changedAt, updatedOn AS changedOn FROM listItems
+      sql.all(`SELECT id, position, updatedAt AS changedAt, updatedOn AS changedOn FROM listItems
                WHERE status = 'active' ORDER BY position`),
 
     confessed: () =>
@@ -28,38 +22,27 @@ export function itemTable(sql: Sql): ItemTable {
         ),
       ),
 
-    async append(id, { text, promptId }, { changedAt, changedOn }) {
-      await sql.run(
-        `INSERT INTO listItems (id, position, status, createdAt, updatedAt, updatedOn, promptId, text)
-         VALUES (?1, ${NEXT_POSITION}, 'active', ?2, ?2, ?3, ?4, ?5)`,
-        id,
-        changedAt,
-        changedOn,
-        promptId,
-        text,
-      );
+    async add({ id, position, changedAt, changedOn }, { text, promptId }) {
+      const times = { createdAt: changedAt, updatedAt: changedAt, updatedOn: changedOn };
+      await upsert(sql, 'listItems', { id, position, status: 'active', ...times, promptId, text });
     },
 
     async rewrite(id, text, { changedAt, changedOn }) {
-      await sql.run(
-        'UPDATE listItems SET text = ?, updatedAt = ?, updatedOn = ? WHERE id = ?',
+      const changed = await sql.run(
+        'UPDATE listItems SET text = ?1, updatedAt = ?2, updatedOn = ?3 WHERE id = ?4 AND text != ?1',
         text,
         changedAt,
         changedOn,
         id,
       );
+      return changed > 0;
     },
 
-    async move(id, ontoId) {
-      const from = await positionOf(id);
-      const to = await positionOf(ontoId);
-      if (from === undefined || to === undefined) return;
+    async reposition(positions) {
       await sql.run(
-        `UPDATE listItems
-         SET position = CASE WHEN position = ?1 THEN ?2 ELSE position + sign(?1 - ?2) END
-         WHERE status = 'active' AND position BETWEEN min(?1, ?2) AND max(?1, ?2)`,
-        from,
-        to,
+        `UPDATE listItems SET position = moved.value FROM json_each(?) AS moved
+         WHERE listItems.id = moved.key`,
+        JSON.stringify(Object.fromEntries(positions)),
       );
     },
 
@@ -71,12 +54,12 @@ export function itemTable(sql: Sql): ItemTable {
       );
     },
 
-    async putBack(id, { changedAt, changedOn }) {
+    async putBack({ id, position, changedAt, changedOn }) {
       await sql.run(
         `UPDATE listItems
-         SET status = 'active', confessedAt = NULL, position = ${NEXT_POSITION},
-             updatedAt = ?, updatedOn = ?
+         SET status = 'active', confessedAt = NULL, position = ?, updatedAt = ?, updatedOn = ?
          WHERE id = ? AND status = 'confessed'`,
+        position,
         changedAt,
         changedOn,
         id,

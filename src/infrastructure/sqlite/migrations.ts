@@ -1,6 +1,7 @@
 import { StorageFailure } from '@/application/ports/storage';
 
 import { FORMAT_2 } from './format2';
+import { FORMAT_3 } from './format3';
 import { inTransaction, type Sql } from './sql';
 
 /*
@@ -76,6 +77,7 @@ export const MIGRATIONS: (string | ((sql: Sql) => Promise<void>))[][] = [
      )`,
   ],
   FORMAT_2,
+  FORMAT_3,
 ];
 
 export async function migrate(sql: Sql): Promise<void> {

@@ -6,6 +6,7 @@ import {
   is,
   nullable,
   number,
+  optional,
   record,
   refine,
   string,
@@ -25,6 +26,7 @@ const count = refine(number(), 'count', (value) => value >= 0 && value <= MAX_PR
 
 export const PRAYER_COUNTS = record(string(), count);
 export const MARKS = array(nullable(day));
+export const DAYS_BY_ID = record(string(), day);
 export const MANUAL_ESTIMATE = type({ value: number(), unit, enteredOn: day });
 
 const PENANCE_FIELDS = {
@@ -39,11 +41,13 @@ export const FORMS = {
   item: type({ text: string(), promptId: nullable(string()) }),
   entry: type({ title: string(), body: string() }),
   estimate: type({ value: string(), unit }),
-  penance: type(PENANCE_FIELDS),
+  penance: type({ ...PENANCE_FIELDS, givenOn: optional(day) }),
   confession: type({
     ...PENANCE_FIELDS,
     day: string(),
     cleanup: enums(['delete', 'keep'] as const),
+    noted: record(string(), number()),
+    unreadable: array(string()),
     coversAllOn: nullable(day),
     chosenToStay: array(string()),
     chosenToCover: record(string(), number()),

@@ -5,7 +5,7 @@ import { historyTable } from './historyTable';
 import { itemTable } from './itemTable';
 import { journalTable } from './journalTable';
 import { penanceTable } from './penanceTable';
-import { entitlementRow, settingsRow } from './singleRows';
+import { entitlementRow, modePlaceRow, settingsRow } from './singleRows';
 import type { Sql } from './sql';
 
 export function createTables(sql: Sql): Tables {
@@ -17,5 +17,6 @@ export function createTables(sql: Sql): Tables {
     drafts: draftTable(sql),
     settings: settingsRow(sql),
     entitlement: entitlementRow(sql),
+    modePlace: modePlaceRow(sql),
   };
 }

@@ -8,22 +8,25 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useApp, useAppState } from '../hooks/useApp';
 import { corner, size, space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
+import { ReaderContext, useReading } from './scroll/reader';
 import { ScrollerContext } from './scroll/useScroller';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MASK = '••••• tap to reveal';
 
+export const UNSAVED = { item: 'Unfinished', changes: 'Unsaved changes' };
+
 /** Each reveal scrolls once. A row that is drawn again after a long scroll must not pull back. */
 const broughtIntoView = new WeakSet<object>();
 
 interface Props extends MaskedRecord {
-  /** What a screen reader calls it while it is hidden. */
+  /** What a screen reader calls it. */
   name: string;
   number?: number;
   caption?: string;
   large?: boolean;
-  /** In Confession Mode: the row last revealed, or one above it. */
+  /** In Confession Mode: the row last revealed, or another that has been shown. */
   progress?: 'current' | 'passed';
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -31,18 +34,18 @@ interface Props extends MaskedRecord {
 
 /** What every screen shows of a row of the list. */
 export function itemRowProps(
-  { id, unfinished }: ListRow,
+  { id, unsaved }: ListRow,
   index: number,
 ): Pick<Props, 'id' | 'name' | 'number' | 'caption'> {
   const number = index + 1;
-  return { id, number, name: `Item ${number}`, caption: unfinished ? 'Unfinished' : undefined };
+  return { id, number, name: `Item ${number}`, caption: unsaved && UNSAVED[unsaved] };
 }
 
 /** Holds no words until tapped: they are read from the database then, and dropped on masking. */
 export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
   const { screen, id, name, number, caption, large, progress, leading, trailing } = props;
   const styles = useStyles();
-  const { reveal, attempt } = useApp();
+  const { reveal, mode, attempt } = useApp();
   const scroller = useContext(ScrollerContext);
   const view = useRef<View>(null);
   const key = rowKey({ screen, id });
@@ -56,16 +59,19 @@ export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
     scroller?.bringIntoView(view.current);
   }, [shown, scroller]);
 
-  const hiddenName = [name, caption, isCurrent && 'your place', 'hidden, tap to reveal'];
+  const words = useReading(useContext(ReaderContext), shown, (whole) => mode.noteSeen(id, whole));
+
+  // In the order of the visible text, which voice control goes by.
+  const label = [name, shown?.text ?? 'tap to reveal', caption, isCurrent && 'your place'];
   const variant = large ? 'large' : 'body';
   return (
     <View ref={view} style={[styles.frame, progress && styles[progress], shown && styles.revealed]}>
       {leading}
       <Touchable
-        aria-label={shown?.text ?? hiddenName.filter(Boolean).join(', ')}
+        aria-label={label.filter(Boolean).join(', ')}
         aria-expanded={!!shown}
         style={[styles.words, large && styles.large, !!leading && styles.led]}
-        onPress={() => attempt(reveal.toggle({ screen, id }))}
+        onPress={() => attempt(screen === 'mode' ? mode.toggle(id) : reveal.toggle({ screen, id }))}
       >
         {number !== undefined && (
           <Text variant={variant} tone={isCurrent ? 'primary' : 'dim'} style={styles.number}>
@@ -73,7 +79,7 @@ export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
           </Text>
         )}
         <View style={styles.text}>
-          <Text variant={variant} tone={shown ? 'text' : isCurrent ? 'primary' : 'dim'}>
+          <Text ref={words} variant={variant} tone={shown ? 'text' : isCurrent ? 'primary' : 'dim'}>
             {shown?.text ?? MASK}
           </Text>
           {caption && (

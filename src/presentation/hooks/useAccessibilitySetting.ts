@@ -23,4 +23,6 @@ export const ReduceMotionContext = createContext(false);
 
 export const useReduceMotion = (): boolean => useContext(ReduceMotionContext);
 
-export const useScreenReader = (): boolean => useAccessibilitySetting('screenReaderChanged');
+export const ScreenReaderContext = createContext(false);
+
+export const useScreenReader = (): boolean => useContext(ScreenReaderContext);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { isUnderWay } from '@/application/actions/drafts';
 import type { State } from '@/application/state';
@@ -30,8 +30,13 @@ export function useEditor<K extends DraftKind>(
 ): Editor<K> {
   const { drafts, memory } = useApp();
   const slot = { id, kind, ...(recordId && { recordId }) };
-  const formIn = (state: State): Forms[K] | undefined =>
-    state.drafts[id]?.form as Forms[K] | undefined;
+  function formIn(state: State): Forms[K] | undefined {
+    const draft = state.drafts[id];
+    return draft?.cleared ? undefined : (draft?.form as Forms[K] | undefined);
+  }
+  /** What is typed while it is too little for a draft, such as one space. */
+  const [unkept, setUnkept] = useState<Forms[K] | null>(null);
+  const base = unkept ?? initial;
   // Saving erases the draft. This keeps its words on screen on the way out.
   const submitted = useRef<Forms[K] | undefined>(undefined);
   const draft = useAppState(
@@ -41,18 +46,20 @@ export function useEditor<K extends DraftKind>(
   return {
     slot,
     draftDay,
-    form: draft ?? initial,
+    form: draft ?? base,
 
     update(change) {
-      const next = { ...initial, ...formIn(memory.getState()), ...change };
-      drafts.write(slot, JSON.stringify(next) === JSON.stringify(initial) ? null : next);
+      const next = { ...base, ...formIn(memory.getState()), ...change };
+      const isChanged = JSON.stringify(next) !== JSON.stringify(initial);
+      const isKept = drafts.write(slot, isChanged ? next : null);
+      setUnkept(isChanged && !isKept ? next : null);
     },
 
     finish(work) {
       const changed = formIn(memory.getState());
       void drafts.submit(id, () => {
         submitted.current = changed;
-        return work(slot, changed ?? initial);
+        return work(slot, changed ?? base);
       });
     },
   };

@@ -6,9 +6,11 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
+import { modeIsOpen } from '@/application/actions/mode';
+
 import { useApp, useAppState } from '../hooks/useApp';
 import { useTheme } from '../theme/useTheme';
-import { isNight } from './routes';
+import { darkStageOf } from './routes';
 import { Screens } from './Screens';
 
 /** Holds the navigation state, in memory only, while the lock screen is up. */
@@ -27,8 +29,11 @@ function withoutTabRequest(state: NavigationState): NavigationState {
 
 const NO_TITLE = { enabled: false };
 
+/** After a kill, or when Android has made the screen anew, only the application knows this. */
+const IN_THE_MODE = { routes: [{ name: 'Tabs' }, { name: 'ConfessionMode' }] };
+
 export function Navigator({ saved }: { saved: SavedNavigation }): ReactElement {
-  const { reveal, confession, reminders } = useApp();
+  const { reveal, mode, reminders, memory } = useApp();
   const { page } = useTheme().colours;
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
@@ -41,13 +46,14 @@ export function Navigator({ saved }: { saved: SavedNavigation }): ReactElement {
   useEffect(() => {
     if (!ready || !reminderTapped) return;
     reminders.clearTap();
+    if (memory.getState().darkStage === 'mode') return;
     navigation.navigate('Tabs', { screen: 'Penance' }, { pop: true });
-  }, [ready, reminderTapped, reminders, navigation]);
+  }, [ready, reminderTapped, reminders, memory, navigation]);
 
   function onMove(state: NavigationState | undefined): void {
     saved.set(state && withoutTabRequest(state));
     reveal.mask();
-    confession.setInConfession(!!state?.routes.some(isNight));
+    mode.setStage(darkStageOf(state?.routes ?? []));
   }
 
   return (
@@ -55,7 +61,7 @@ export function Navigator({ saved }: { saved: SavedNavigation }): ReactElement {
       ref={navigation}
       theme={theme}
       documentTitle={NO_TITLE}
-      initialState={saved.get()}
+      initialState={saved.get() ?? (modeIsOpen(memory.getState()) ? IN_THE_MODE : undefined)}
       onStateChange={onMove}
       onReady={() => {
         setReady(true);

@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ConfessionOrigin } from '@/domain/confession';
+import type { DarkStage } from '@/application/state';
+import type { ConfessionForm } from '@/domain/confession';
 import type { Day } from '@/domain/day';
 
 export type TabRoutes = {
@@ -21,7 +22,8 @@ export type EditorParams = Night & {
   draftDay?: Day;
 };
 
-type ConfessionParams = EditorParams & { openedOn: Day; origin: ConfessionOrigin };
+/** `opening` is the form before anything is entered, with its note of the list. */
+type ConfessionParams = EditorParams & { opening: ConfessionForm };
 
 /** Params hold ids and choices, which survive the lock screen. They never hold anyone's words. */
 export type Routes = {
@@ -51,6 +53,12 @@ export type Routes = {
 
 export function isNight({ name, params }: { name: string; params?: object }): boolean {
   return name === 'ConfessionMode' || !!(params as Night | undefined)?.night;
+}
+
+export function darkStageOf(routes: { name: string; params?: object }[]): DarkStage | null {
+  const has = (wanted: keyof Routes): boolean => routes.some(({ name }) => name === wanted);
+  if (has('ConfessionMode')) return has('AfterConfession') ? 'afterConfession' : 'mode';
+  return routes.some(isNight) ? 'closing' : null;
 }
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

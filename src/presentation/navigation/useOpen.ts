@@ -1,11 +1,14 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 
-import { dayOf } from '@/domain/day';
+import { selectDraftOf } from '@/application/selectors';
+import type { ConfessionOrigin } from '@/domain/confession';
 import type { Draft, DraftKind } from '@/domain/draft';
 
+import { useAsk } from '../components/sheet/useAsk';
 import { useApp } from '../hooks/useApp';
+import { useDateWords } from '../hooks/useDateWords';
 import { useTheme } from '../theme/useTheme';
-import type { Routes } from './routes';
+import type { EditorParams, Routes } from './routes';
 
 const EDITORS = {
   item: 'ItemEditor',
@@ -18,22 +21,22 @@ const EDITORS = {
 /** Over the present screen, or in its place. */
 type How = 'over' | 'instead';
 
-type EditorOptions<K extends DraftKind> = Omit<
-  Routes[(typeof EDITORS)[K]],
-  'draftId' | 'draftDay' | 'openedOn'
->;
+type EditorOptions<K extends DraftKind> = Omit<Routes[(typeof EDITORS)[K]], 'draftId' | 'draftDay'>;
 
 export interface Opener {
   screen<Name extends keyof Routes>(name: Name, params: Routes[Name], how?: How): void;
-  /** Always on a fresh form. */
-  editor<K extends DraftKind>(kind: K, options: EditorOptions<K>, how?: How): void;
-  draft(draft: Omit<Draft, 'form'>, how?: How): void;
+  /** On a fresh form. If the record has a draft, it first asks what to do with that. */
+  editor<K extends Exclude<DraftKind, 'confession'>>(kind: K, options: EditorOptions<K>): void;
+  afterConfession(origin: ConfessionOrigin): void;
+  draft(draft: Draft, how?: How): void;
 }
 
 /** Opens screens, so that one opened from a dark one is dark too. */
 export function useOpen(): Opener {
   const navigation = useNavigation();
-  const { device, clock } = useApp();
+  const { device, memory, drafts, confession, attempt } = useApp();
+  const ask = useAsk();
+  const dates = useDateWords();
   const { night } = useTheme();
 
   function open(name: string, params: object | undefined, how: How = 'over'): void {
@@ -41,13 +44,36 @@ export function useOpen(): Opener {
     navigation.dispatch(go(name, { ...params, night }));
   }
 
-  const openEditor = (kind: DraftKind, params: object, how?: How): void =>
-    open(EDITORS[kind], { openedOn: dayOf(clock.now()), ...params }, how);
+  function resume(draft: Draft, how?: How, options?: object): void {
+    const { kind, id: draftId, recordId, changedOn: draftDay } = draft;
+    // A draft has its own note of the list. This is for the form that is left if it is discarded.
+    const opening = kind === 'confession' ? confession.begin('home') : undefined;
+    open(EDITORS[kind], { ...options, draftId, recordId, draftDay, opening }, how);
+  }
+
+  function editor(kind: DraftKind, options: Partial<EditorParams>): void {
+    const afresh = (): void => open(EDITORS[kind], { ...options, draftId: device.newId() });
+    const draft = options.recordId && selectDraftOf(memory.getState(), options.recordId);
+    if (!draft) return afresh();
+    ask({
+      title: 'Continue your draft?',
+      message: `You have unsaved changes to this, from ${dates.inFull(draft.changedOn)}.`,
+      options: [
+        { label: 'Continue the draft', onChosen: () => resume(draft, 'over', options) },
+        {
+          label: 'Discard the draft',
+          kind: 'danger',
+          onChosen: () => attempt(drafts.discard(draft.id).then(afresh)),
+        },
+      ],
+    });
+  }
 
   return {
     screen: open,
-    editor: (kind, options, how) => openEditor(kind, { ...options, draftId: device.newId() }, how),
-    draft: ({ kind, id, recordId, changedOn }, how) =>
-      openEditor(kind, { draftId: id, recordId, draftDay: changedOn, origin: 'home' }, how),
+    editor,
+    draft: resume,
+    afterConfession: (origin) =>
+      open('AfterConfession', { draftId: device.newId(), opening: confession.begin(origin) }),
   };
 }

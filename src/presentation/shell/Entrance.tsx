@@ -1,7 +1,11 @@
 import { memo, useState, type ReactElement } from 'react';
 
 import { SheetHost } from '../components/sheet/SheetHost';
-import { ReduceMotionContext, useAccessibilitySetting } from '../hooks/useAccessibilitySetting';
+import {
+  ReduceMotionContext,
+  ScreenReaderContext,
+  useAccessibilitySetting,
+} from '../hooks/useAccessibilitySetting';
 import { useAppState } from '../hooks/useApp';
 import { ScreenMemoryContext } from '../hooks/useScreenMemory';
 import { NightTheme } from '../navigation/NightTheme';
@@ -24,7 +28,7 @@ function createSavedNavigation(): SavedNavigation {
 function Admitted(): ReactElement | null {
   const status = useAppState((state) => state.status);
   const locked = useAppState((state) => state.locked);
-  const lockedInConfession = useAppState((state) => state.locked && state.inConfession);
+  const lockedInConfession = useAppState((state) => state.locked && !!state.darkStage);
   const welcomed = useAppState((state) => state.settings.onboardingDone);
   const [saved] = useState(createSavedNavigation);
   const [screenMemory] = useState(() => new Map<string, number>());
@@ -52,5 +56,10 @@ const ADMITTED = <Admitted />;
 
 export const Entrance = memo(function Entrance(): ReactElement {
   const still = useAccessibilitySetting('reduceMotionChanged');
-  return <ReduceMotionContext value={still}>{ADMITTED}</ReduceMotionContext>;
+  const readsAloud = useAccessibilitySetting('screenReaderChanged');
+  return (
+    <ReduceMotionContext value={still}>
+      <ScreenReaderContext value={readsAloud}>{ADMITTED}</ScreenReaderContext>
+    </ReduceMotionContext>
+  );
 });

@@ -21,7 +21,7 @@ import { Toaster } from './Toaster';
 function ThemedShell(): ReactElement {
   const { device } = useApp();
   const theme = useColorScheme() === 'dark' ? DARK : LIGHT;
-  const outerTheme = useAppState((state) => state.inConfession) ? DARK : theme;
+  const outerTheme = useAppState((state) => !!state.darkStage) ? DARK : theme;
   const opened = useAppState((state) => state.status !== 'opening');
   // The system's own typeface will do if ours cannot be loaded.
   const [fontsLoaded, fontFailure] = useFonts(FONTS);

@@ -2,7 +2,7 @@ import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
 
 /** Each weight is imported by itself, since the package's root would ship them all. */
 export const FONTS = {
@@ -32,6 +32,7 @@ const FACES = {
   // Confession Mode's foot, which must leave two thirds of a small screen to the list.
   footMain: { family: 'Nunito-Bold', size: 19, line: 24, maxScale: 1.6 },
   footMinor: { family: 'Nunito-Bold', size: 15, line: 20, maxScale: 1.4 },
+  footHint: { family: 'Nunito-Bold', size: 13, line: 17, maxScale: 1.2 },
   tab: { family: 'Nunito-Bold', size: 11, line: 14, maxScale: 1.15 },
 } satisfies Record<string, Face>;
 
@@ -46,6 +47,12 @@ function length(points: number, maxScale?: number): number {
   if (Platform.OS !== 'web') return points;
   const rem = `${points / 16}rem`;
   return (maxScale ? `min(${rem}, ${points * maxScale}px)` : rem) as unknown as number;
+}
+
+/** The height of one line of large text, at the text size that is now set. */
+export function largeLineHeight(): number {
+  if (Platform.OS !== 'web') return FACES.large.line * PixelRatio.getFontScale();
+  return (FACES.large.line / 16) * parseFloat(getComputedStyle(document.documentElement).fontSize);
 }
 
 function styleOf({ family, size, line, maxScale }: Face): TextStyle {

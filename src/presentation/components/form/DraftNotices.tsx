@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { selectItemName } from '@/application/selectors';
 import type { Day } from '@/domain/day';
 import { isUnfinishedItem, type Draft, type DraftKind, type DraftSlot } from '@/domain/draft';
 
@@ -14,8 +15,8 @@ import { layout } from '../layout';
 import { Notice } from '../Notice';
 import { useConfirm } from '../sheet/useAsk';
 
-const SENTENCES: Record<DraftKind, (date: string, isEdit: boolean) => string> = {
-  item: (date) => `You have unsaved changes to an item, from ${date}.`,
+const SENTENCES: Record<DraftKind, (date: string, isEdit: boolean, item: string) => string> = {
+  item: (date, _, item) => `You have unsaved changes to ${item}, from ${date}.`,
   entry: (date, isEdit) =>
     isEdit
       ? `You have unsaved changes to an entry, from ${date}.`
@@ -43,7 +44,11 @@ function DiscardButton({ discard }: { discard(): Promise<void> }): ReactElement 
 function WaitingDraft({ draft, inEditor }: { draft: Draft; inEditor: boolean }): ReactElement {
   const { drafts } = useApp();
   const open = useOpen();
-  const text = SENTENCES[draft.kind](useDateWords().inFull(draft.changedOn), !!draft.recordId);
+  const { kind, recordId, changedOn } = draft;
+  const item = useAppState((state) =>
+    kind === 'item' ? selectItemName(state, recordId ?? '') : '',
+  );
+  const text = SENTENCES[kind](useDateWords().inFull(changedOn), !!recordId, item);
   return (
     <Notice icon="create-outline" text={text}>
       <View style={layout.wrap}>
@@ -61,7 +66,7 @@ function WaitingDraft({ draft, inEditor }: { draft: Draft; inEditor: boolean }):
 
 interface Props {
   kind: DraftKind;
-  /** In an editor, only the other drafts of the same record are mentioned. */
+  /** In an editor for a new record, the other drafts of new ones are mentioned. */
   beside?: DraftSlot;
 }
 

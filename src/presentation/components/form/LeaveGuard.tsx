@@ -4,6 +4,8 @@ import { useApp, useAppState } from '../../hooks/useApp';
 import { useAsk } from '../sheet/useAsk';
 
 const NOT_STORED = 'This draft could not be stored yet, so it would be lost if the app closed.';
+const NOT_ERASED =
+  'What you cleared could not be erased from storage. It stays as a draft until there is room.';
 
 /** Asks before an editor with unsaved changes is left, by any way out. */
 export function LeaveGuard({ draftId }: { draftId: string }): null {
@@ -14,7 +16,7 @@ export function LeaveGuard({ draftId }: { draftId: string }): null {
 
   usePreventRemove(changed, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
-    const { submissions, draftProblems } = memory.getState();
+    const { submissions, draftProblems, drafts: all } = memory.getState();
     // A Save that is under way will move on, or say why it could not.
     if (submissions[draftId] === 'busy') return;
     if (submissions[draftId] === 'done') return leave();
@@ -22,6 +24,11 @@ export function LeaveGuard({ draftId }: { draftId: string }): null {
     function leaveDraft(): void {
       drafts.dismissProblem(draftId);
       leave();
+    }
+    if (all[draftId]?.cleared) {
+      if (!draftProblems[draftId]) return leave();
+      const options = [{ label: 'Leave', onChosen: leaveDraft }];
+      return ask({ title: 'Not erased yet', message: NOT_ERASED, options });
     }
     ask({
       title: 'Leave without saving?',

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { failureMessage } from '@/application/failure';
 
+import { useApp } from '../../hooks/useApp';
 import { Spinner } from '../Button';
 import { Problem } from '../Notice';
 import { Page } from '../Page';
@@ -10,7 +11,9 @@ const DELETED = 'This has been deleted.';
 
 interface Props<Form> {
   title: string;
-  id: string;
+  params: { recordId: string; draftId: string };
+  /** Stands in for a record that cannot be read, so that its draft can still be opened. */
+  blank: Form;
   read(id: string): Promise<Form | null>;
   /** What can still be done with a record that cannot be read. */
   ifUnreadable?: ReactNode;
@@ -19,7 +22,10 @@ interface Props<Form> {
 
 /** Shows an editor only once its record has been read, so a blank form can never overwrite it. */
 export function WithStored<Form>(props: Props<Form>): ReactElement {
-  const { title, id, read, ifUnreadable, children } = props;
+  const { title, params, blank, read, ifUnreadable, children } = props;
+  const { recordId: id, draftId } = params;
+  const { memory } = useApp();
+  const [hasDraft] = useState(() => draftId in memory.getState().drafts);
   const [stored, setStored] = useState<Form | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
 
@@ -31,6 +37,7 @@ export function WithStored<Form>(props: Props<Form>): ReactElement {
   }, [read, id]);
 
   if (stored) return children(stored);
+  if (problem && hasDraft) return children(blank);
   return (
     <Page back title={title}>
       {problem ? <Problem text={problem} /> : <Spinner />}

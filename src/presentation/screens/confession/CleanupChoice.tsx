@@ -1,32 +1,22 @@
 import type { ReactElement } from 'react';
 
 import { selectRetention } from '@/application/selectors';
-import type { CleanupRow, ReasonToStay } from '@/domain/cleanup';
+import type { CleanupRow } from '@/domain/cleanup';
 import type { Cleanup } from '@/domain/confession';
 import { RETENTIONS, retentionWhenKeeping } from '@/domain/retention';
-import { countWithNoun, numeral } from '@/domain/wording';
+import { countWithNoun } from '@/domain/wording';
 
 import { Group } from '../../components/Group';
 import { ChoiceRow, Row } from '../../components/Row';
 import { useAppState } from '../../hooks/useApp';
-
-const WHY: Record<ReasonToStay, [one: string, many: (count: string) => string]> = {
-  chosen: ['1 item stays, as you chose.', (count) => `${count} items stay, as you chose.`],
-  changedAfterTheDay: [
-    '1 item stays, as it was written or changed after that day.',
-    (count) => `${count} items stay, as they were written or changed after that day.`,
-  ],
-  changedSinceTheDraft: [
-    '1 item stays, as it was written or changed since this draft was begun.',
-    (count) => `${count} items stay, as they were written or changed since this draft was begun.`,
-  ],
-};
+import { WHY_IT_STAYS } from './whyItStays';
 
 function whySomeStay(rows: CleanupRow[]): string {
-  return Object.entries(WHY)
-    .flatMap(([reason, [one, many]]) => {
+  return Object.entries(WHY_IT_STAYS)
+    .flatMap(([reason, why]) => {
       const count = rows.filter(({ stays }) => stays === reason).length;
-      return count === 0 ? [] : [count === 1 ? one : many(numeral(count))];
+      const staying = countWithNoun(count, 'item stays', 'items stay');
+      return count === 0 ? [] : [`${staying}: ${why.charAt(0).toLowerCase()}${why.slice(1)}.`];
     })
     .join(' ');
 }
@@ -47,7 +37,7 @@ export function CleanupChoice(props: Props): ReactElement | null {
   const caption = `Your list (${countWithNoun(rows.length, 'item')})`;
   const some = (
     <Row
-      label="Keep some for next time"
+      label="Leave some for next time"
       detail={whySomeStay(rows) || undefined}
       onPress={onChooseSome}
     />

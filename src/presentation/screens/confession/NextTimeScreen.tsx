@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
-import { toggleStaying, type CleanupRow, type ReasonToStay } from '@/domain/cleanup';
+import { toggleStaying, type CleanupRow } from '@/domain/cleanup';
 
 import { Button } from '../../components/Button';
 import { Frame } from '../../components/Frame';
@@ -15,11 +15,7 @@ import { Touchable } from '../../components/Touchable';
 import type { ScreenProps } from '../../navigation/routes';
 import { size } from '../../theme/scales';
 import { useConfessionEditor } from './useConfessionEditor';
-
-const CAPTIONS: Partial<Record<ReasonToStay, string>> = {
-  changedAfterTheDay: 'Written or changed after that day',
-  changedSinceTheDraft: 'Written or changed since the draft was begun',
-};
+import { WHY_IT_STAYS } from './whyItStays';
 
 function Header(): ReactElement {
   return (
@@ -39,7 +35,7 @@ export function NextTimeScreen({ route, navigation }: ScreenProps<'NextTime'>): 
     const box = (
       <Touchable
         role="checkbox"
-        aria-label={`Keep item ${row.number} for next time`}
+        aria-label={`Leave item ${row.number} for next time`}
         aria-checked={!!item.stays}
         style={[layout.target, styles.box]}
         onPress={() => editor.update(toggleStaying(editor.form, item))}
@@ -47,7 +43,7 @@ export function NextTimeScreen({ route, navigation }: ScreenProps<'NextTime'>): 
         <Icon name={item.stays ? 'checkbox' : 'square-outline'} size={26} />
       </Touchable>
     );
-    const caption = (item.stays && CAPTIONS[item.stays]) ?? row.caption;
+    const caption = item.stays && item.stays !== 'chosen' ? WHY_IT_STAYS[item.stays] : row.caption;
     return <MaskedRow screen="nextTime" {...row} caption={caption} trailing={box} />;
   }
 

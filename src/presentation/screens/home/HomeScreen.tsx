@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { selectListRows, selectToday } from '@/application/selectors';
+import type { State } from '@/application/state';
 import { isOpen } from '@/domain/penance';
 import { countWithNoun } from '@/domain/wording';
 
@@ -22,8 +23,16 @@ function ListLink({ onPress }: { onPress(): void }): ReactElement {
   return <LinkCard icon="list-outline" title="My List" detail={detail} onPress={onPress} />;
 }
 
+function selectPenanceDetail({ penances, drafts }: State): string {
+  const waits = Object.values(drafts).some(
+    ({ kind }) => kind === 'penance' || kind === 'confession',
+  );
+  const parts = [penances.some(isOpen) && 'Open', waits && 'Something is not saved yet'];
+  return parts.filter(Boolean).join('. ') || 'None';
+}
+
 function PenanceLink({ onPress }: { onPress(): void }): ReactElement {
-  const detail = useAppState((state) => (state.penances.some(isOpen) ? 'Open' : 'None'));
+  const detail = useAppState(selectPenanceDetail);
   return <LinkCard icon="leaf-outline" title="Penance" detail={detail} onPress={onPress} />;
 }
 
@@ -51,7 +60,7 @@ export function HomeScreen(): ReactElement {
       <Button
         label="I went to confession"
         kind="tinted"
-        onPress={() => open.editor('confession', { origin: 'home' })}
+        onPress={() => open.afterConfession('home')}
       />
       <LinkCard
         icon="compass-outline"

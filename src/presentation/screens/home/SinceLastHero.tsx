@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { selectSinceLast } from '@/application/selectors';
+import { THE_ESTIMATE } from '@/domain/draft';
 import { roughly } from '@/domain/sinceLast';
 import { numeral } from '@/domain/wording';
 
@@ -42,7 +43,7 @@ export function SinceLastHero(): ReactElement {
           aria-label="Not set"
           accessibilityHint="Sets the time since your last confession"
           style={[layout.row, styles.notSet]}
-          onPress={() => open.editor('estimate', {})}
+          onPress={() => open.editor('estimate', { recordId: THE_ESTIMATE })}
         >
           <Text variant="title" tone="dim">
             Not set

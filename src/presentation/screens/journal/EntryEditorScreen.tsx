@@ -11,6 +11,8 @@ import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
 import type { EditorParams, ScreenProps } from '../../navigation/routes';
 
+const BLANK = { title: '', body: '' };
+
 function DeleteEntry({ onConfirmed }: { onConfirmed(): void }): ReactElement {
   const confirm = useConfirmDelete();
   async function onPress(): Promise<void> {
@@ -54,12 +56,13 @@ export function EntryEditorScreen({ route, navigation }: ScreenProps<'EntryEdito
   const { journal, attempt } = useApp();
   const { params } = route;
   const { recordId } = params;
-  if (!recordId) return <EntryEditor params={params} initial={{ title: '', body: '' }} />;
+  if (!recordId) return <EntryEditor params={params} initial={BLANK} />;
   const remove = (): void => void attempt(journal.remove(recordId).then(navigation.goBack));
   return (
     <WithStored
       title="Edit entry"
-      id={recordId}
+      params={{ ...params, recordId }}
+      blank={BLANK}
       read={journal.read}
       ifUnreadable={<DeleteEntry onConfirmed={remove} />}
     >

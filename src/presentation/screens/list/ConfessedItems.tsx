@@ -1,13 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectRetention, selectToday } from '@/application/selectors';
+import { selectDraftOf, selectRetention, selectToday } from '@/application/selectors';
 import type { ConfessedItem } from '@/domain/list';
 import { expiryDay } from '@/domain/retention';
 
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Group';
-import { MaskedRow } from '../../components/MaskedRow';
+import { MaskedRow, UNSAVED } from '../../components/MaskedRow';
 import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
 import { useScreenMemory } from '../../hooks/useScreenMemory';
@@ -26,10 +26,11 @@ function useFate(item: ConfessedItem): string {
 }
 
 function ConfessedRow({ item, name }: { item: ConfessedItem; name: string }): ReactElement {
+  const fate = useFate(item);
+  const isEdited = useAppState((state) => !!selectDraftOf(state, item.id));
+  const caption = isEdited ? `${UNSAVED.changes}. ${fate}` : fate;
   const menu = <ItemMenuButton id={item.id} name={name} />;
-  return (
-    <MaskedRow screen="list" id={item.id} name={name} caption={useFate(item)} trailing={menu} />
-  );
+  return <MaskedRow screen="list" id={item.id} name={name} caption={caption} trailing={menu} />;
 }
 
 export const ConfessedItems = memo(function ConfessedItems(): ReactElement | null {

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { selectWhyListIsFull } from '@/application/selectors';
 import { SECTIONS } from '@/content/examination';
 import type { DraftSlot } from '@/domain/draft';
 import { ITEM_TEXT, type ItemForm } from '@/domain/list';
 
 import { FormPage } from '../../components/form/FormPage';
 import { WithStored } from '../../components/form/WithStored';
-import { Notice } from '../../components/Notice';
+import { Notice, Problem } from '../../components/Notice';
+import { Page } from '../../components/Page';
 import { TextField } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
 import { useEditor } from '../../hooks/useEditor';
@@ -48,12 +50,21 @@ function ItemEditor(props: { params: EditorParams; initial: ItemForm }): ReactEl
 }
 
 export function ItemEditorScreen({ route: { params } }: ScreenProps<'ItemEditor'>): ReactElement {
-  const { list } = useApp();
-  const { recordId, promptId = null } = params;
-  if (!recordId) return <ItemEditor params={params} initial={{ text: '', promptId }} />;
+  const { list, memory } = useApp();
+  const { recordId, draftId, draftDay, promptId = null } = params;
+  const [whyFull] = useState(() => selectWhyListIsFull(memory.getState(), draftId));
+  const blank = { text: '', promptId };
+  if (recordId) {
+    return (
+      <WithStored title="Edit item" params={{ recordId, draftId }} blank={blank} read={list.read}>
+        {(stored) => <ItemEditor params={params} initial={stored} />}
+      </WithStored>
+    );
+  }
+  if (!whyFull || draftDay) return <ItemEditor params={params} initial={blank} />;
   return (
-    <WithStored title="Edit item" id={recordId} read={list.read}>
-      {(stored) => <ItemEditor params={params} initial={stored} />}
-    </WithStored>
+    <Page back title="New item">
+      <Problem text={whyFull} />
+    </Page>
   );
 }

@@ -46,7 +46,7 @@ const GestureRow = memo(function GestureRow(props: { row: ListRow; index: number
       renderRightActions={renderBin}
       onSwipeableWillOpen={onSwiped}
     >
-      <ItemRow {...props} onHold={props.row.unfinished ? undefined : drag} />
+      <ItemRow {...props} onHold={drag} />
     </Swipeable>
   );
 });
@@ -62,7 +62,7 @@ interface Props {
 }
 
 export function ItemList({ rows: stored, header, footer }: Props): ReactElement {
-  const { list, memory, attempt } = useApp();
+  const { list, attempt } = useApp();
   // A dropped row stays where it fell while the move is written, and goes back if that fails.
   const [dropped, setDropped] = useState<ListRow[] | null>(null);
   const rows = dropped ?? stored;
@@ -78,8 +78,7 @@ export function ItemList({ rows: stored, header, footer }: Props): ReactElement 
     const row = rows[from];
     if (!row) return;
     setDropped(moved(rows, from, to));
-    // Unfinished items always come last.
-    await attempt(list.move(row.id, Math.min(to, memory.getState().active.length - 1)));
+    await attempt(list.move(row.id, to));
     setDropped(null);
   }
 

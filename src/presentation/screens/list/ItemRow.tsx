@@ -20,7 +20,7 @@ interface Props {
   row: ListRow;
   index: number;
   /** Called when the handle has been held for as long as the platform's usual long press. */
-  onHold?(): void;
+  onHold(): void;
 }
 
 /** Dragging and swiping are shortcuts. The menu does all that they do. */
@@ -30,11 +30,11 @@ export const ItemRow = memo(function ItemRow({ row, index, onHold }: Props): Rea
     <Pressable
       aria-hidden
       tabIndex={-1}
-      testID={onHold && 'drag-handle'}
+      testID="drag-handle"
       style={[layout.target, styles.handle]}
       onLongPress={onHold}
     >
-      <Icon name={row.unfinished ? 'create-outline' : 'reorder-two-outline'} tone="dim" />
+      <Icon name="reorder-two-outline" tone="dim" />
     </Pressable>
   );
   const menu = <ItemMenuButton id={row.id} name={shared.name} />;

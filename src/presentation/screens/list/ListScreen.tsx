@@ -31,7 +31,7 @@ function WholeListActions(): ReactElement {
         label="Mark all confessed"
         kind="tinted"
         style={layout.grow}
-        onPress={() => open.editor('confession', { origin: 'markAll' })}
+        onPress={() => open.afterConfession('markAll')}
       />
     </View>
   );

@@ -1,3 +1,5 @@
+import { selectItemName, selectListRows } from '@/application/selectors';
+
 import { useAsk, useConfirmDelete, type Option } from '../../components/sheet/useAsk';
 import { useApp } from '../../hooks/useApp';
 import { useOpen } from '../../navigation/useOpen';
@@ -15,22 +17,31 @@ export function useItemMenu(id: string, name: string): ItemMenu {
   const confirm = useConfirmDelete();
 
   async function confirmDelete(): Promise<void> {
-    if (await confirm('Delete this item?')) await attempt(list.remove(id));
+    const title = `Delete ${selectItemName(memory.getState(), id)}?`;
+    if (await confirm(title)) await attempt(list.remove(id));
   }
 
-  function choices(): Option[] {
-    const { active, drafts } = memory.getState();
-    const unfinished = drafts[id];
-    if (unfinished) return [{ label: 'Open the draft', onChosen: () => open.draft(unfinished) }];
+  const saying = (done: string, work: Promise<void>): Promise<void> =>
+    attempt(work.then(() => showToast(done)));
 
-    const edit = { label: 'Edit', onChosen: () => open.editor('item', { recordId: id }) };
-    const index = active.findIndex((item) => item.id === id);
+  function choices(): Option[] {
+    const state = memory.getState();
+    const unfinished = state.drafts[id];
+    const edit = unfinished
+      ? { label: 'Open the draft', onChosen: () => open.draft(unfinished) }
+      : { label: 'Edit', onChosen: () => open.editor('item', { recordId: id }) };
+    const rows = selectListRows(state);
+    const index = rows.findIndex((row) => row.id === id);
     if (index < 0) {
-      return [edit, { label: 'Put back on my list', onChosen: () => attempt(list.putBack(id)) }];
+      const done = `It is back on your list, as item ${rows.length + 1}.`;
+      return [
+        edit,
+        { label: 'Put back on my list', onChosen: () => saying(done, list.putBack(id)) },
+      ];
     }
     function move(label: string, to: number): Option[] {
-      const done = (): void => showToast(`It is now item ${to + 1}.`);
-      return active[to] ? [{ label, onChosen: () => attempt(list.move(id, to).then(done)) }] : [];
+      const done = `It is now item ${to + 1}.`;
+      return rows[to] ? [{ label, onChosen: () => saying(done, list.move(id, to)) }] : [];
     }
     return [edit, ...move('Move up', index - 1), ...move('Move down', index + 1)];
   }

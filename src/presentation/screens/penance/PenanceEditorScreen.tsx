@@ -15,7 +15,7 @@ export function PenanceEditorScreen({ route }: ScreenProps<'PenanceEditor'>): Re
   const confirm = useConfirm();
   const { recordId, givenOn, atReminder, night } = route.params;
   const stored = useAppState((state) => state.penances.find(({ id }) => id === recordId));
-  const editor = useEditor('penance', route.params, penanceForm(stored));
+  const editor = useEditor('penance', route.params, { ...penanceForm(stored), givenOn });
 
   async function save(): Promise<void> {
     const dropped = stored ? marksDroppedBy(editor.form, stored) : 0;
@@ -25,7 +25,7 @@ export function PenanceEditorScreen({ route }: ScreenProps<'PenanceEditor'>): Re
       action: 'Turn off and drop the marks',
     };
     if (dropped > 0 && !(await confirm(question))) return;
-    editor.finish((slot, form) => actions.save(slot, form, givenOn));
+    editor.finish(actions.save);
   }
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { selectHistoryDate, selectSinceLast } from '@/application/selectors';
+import { THE_ESTIMATE } from '@/domain/draft';
 import { roughly } from '@/domain/sinceLast';
 
 import { Group } from '../../components/Group';
@@ -45,7 +46,7 @@ export function LastConfessionGroup(): ReactElement {
         <Row
           label="Manual estimate"
           detail={estimate}
-          onPress={() => open.editor('estimate', {})}
+          onPress={() => open.editor('estimate', { recordId: THE_ESTIMATE })}
         />
       )}
       {(keptDate || hasEstimate) && (

@@ -1,6 +1,6 @@
 import { DAY } from '@/domain/day';
 
-import { dump } from '../support/headless';
+import { dump } from '../../support/headless';
 import {
   ANDROID,
   awayFor,
@@ -19,9 +19,9 @@ import {
   tap,
   title,
   visibleText,
-} from '../support/phone';
-import { disk } from '../support/standIns/sqlite';
-import { store } from '../support/standIns/store';
+} from '../../support/phone';
+import { disk } from '../../support/standIns/sqlite';
+import { store } from '../../support/standIns/store';
 
 const UNAVAILABLE = 'Store unavailable, try again later';
 const ACKNOWLEDGED = { token: 'token-1', isConsumable: false };

@@ -1,19 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, StyleSheet, TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import Toast from 'react-native-root-toast';
 
-import {
-  becomes,
-  holdDone,
-  launchUnlocked,
-  launchWith,
-  tap,
-  type,
-  visibleText,
-} from '../support/phone';
-import { notifications } from '../support/standIns/notifications';
-import { disk } from '../support/standIns/sqlite';
+import { launchUnlocked, tap, type, visibleText } from '../../support/phone';
+import { notifications } from '../../support/standIns/notifications';
+import { disk } from '../../support/standIns/sqlite';
 
 const MARKER = 'MARKER-7f3a';
 
@@ -64,23 +56,3 @@ test('typed words reach no log, error, toast, notification or navigation state',
   leaks.push(logs.map((log) => log.mock.calls.flat().map(String)));
   expect(JSON.stringify(leaks)).not.toContain(MARKER);
 });
-
-test.each(['inactive', 'background'])(
-  'when %s, an opaque cover is drawn last, over sheets too',
-  async (state) => {
-    await launchWith();
-    await tap('Confession Mode');
-    await holdDone();
-    await becomes(state);
-
-    const lastOf = (node) => (node.children ? lastOf(node.children.at(-1)) : node);
-    const last = lastOf([screen.toJSON()].flat().at(-1));
-    expect(last.props.testID).toBe('privacy-cover');
-    expect(StyleSheet.flatten(last.props.style)).toEqual({
-      ...StyleSheet.absoluteFill,
-      backgroundColor: expect.stringMatching(/^#[0-9A-F]{6}$/),
-    });
-    await becomes('active');
-    expect(screen.queryByTestId('privacy-cover', { includeHiddenElements: true })).toBeNull();
-  },
-);

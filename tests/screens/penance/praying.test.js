@@ -1,41 +1,105 @@
-// The penance as people pray it: at bedtime, over days, and on their travels.
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { DAY, HOUR, MINUTE } from '@/domain/day';
 import { momentOn } from '@/domain/reminderTime';
 import { Beads } from '@/presentation/screens/penance/Beads';
 
-import { at, dump } from '../support/headless';
+import { at, dump } from '../../support/headless';
 import {
   awayFor,
   control,
   controls,
-  launchUnlocked,
+  launchWith,
+  openWithPenance,
   restart,
+  returnAt,
   settle,
   tap,
   title,
   visibleText,
-} from '../support/phone';
-import { notifications } from '../support/standIns/notifications';
-import { disk } from '../support/standIns/sqlite';
-import { system } from '../support/standIns/system';
-import { flyTo } from '../support/travel';
+  wholeTree,
+} from '../../support/phone';
+import { notifications } from '../../support/standIns/notifications';
+import { disk } from '../../support/standIns/sqlite';
+import { system } from '../../support/standIns/system';
+import { flyTo } from '../../support/travel';
+
+describe('doing it', () => {
+  test('Mark done gives a haptic and Undo, and the next sweep erases it', async () => {
+    await openWithPenance({ text: 'A kindness' });
+    await tap('Mark done', 'Undo');
+    expect(system.haptics).toEqual(['light']);
+    await awayFor(400 * DAY);
+    await tap('Mark done');
+    await awayFor(10 * MINUTE);
+    expect(visibleText()).toContain('No penance recorded');
+    expect(disk.holds('A kindness')).toBe(false);
+  });
+
+  test('a daily one is marked once a day, and a skipped day only makes it longer', async () => {
+    await openWithPenance({ text: 'A psalm', days: 3 });
+    await tap('Mark done');
+    expect(controls('Mark done')).toEqual([]);
+    await awayFor(5 * DAY);
+    expect(visibleText()).toContain('Each day for 3 days, 1 done');
+    expect(visibleText()).not.toMatch(/missed|overdue|late/i);
+    await tap('Mark done', 'Undo', 'Mark done');
+    await awayFor(DAY);
+    await tap('Mark done');
+    expect(visibleText()).toContain('3 done\nDone.');
+  });
+
+  test('a mark is announced once, and not again at the next launch', async () => {
+    await openWithPenance({ text: 'A psalm', days: 3 });
+    await tap('Mark done');
+    await restart();
+    await tap('Penance');
+    expect(wholeTree()).toContain('Done for today.');
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Done for today.']]);
+  });
+
+  test('Pray now goes one prayer at a time, stays awake, and keeps its place', async () => {
+    await openWithPenance({ prayers: { decade: 1 } });
+    await tap('Pray now');
+    expect(visibleText()).toMatch(
+      /^Decade of the Rosary\nOur Father\nOur Father, who art in heaven/,
+    );
+    expect(system.awake.size).toBe(1);
+    await tap('Next', 'Next', 'Previous');
+    await restart();
+    await tap('Penance', 'Pray now');
+    expect(visibleText()).toMatch(/Hail Mary, 1 of 10/);
+    await tap(...Array(10).fill('Next'));
+    expect(visibleText()).toMatch(/Glory Be\n/);
+    await tap('Next', 'Mark done');
+    expect(title()).toBe('Penance');
+    expect(visibleText()).toContain('Done.');
+    expect(system.awake.size).toBe(0);
+  });
+
+  test('deleting is confirmed first', async () => {
+    await openWithPenance({ text: 'A kindness' });
+    await tap('Delete penance', 'Cancel');
+    expect(dump().penances).toHaveLength(1);
+    await tap('Delete penance', 'Delete');
+    expect(dump().penances).toEqual([]);
+  });
+
+  test('"I forgot my penance" opens the help note at that answer', async () => {
+    await launchWith();
+    await tap('Penance', 'I forgot my penance');
+    expect(visibleText()).toMatch(/^Be at peace\nIf you forgot your penance\n.*does not undo/);
+  });
+});
 
 const atTen = (day = '2027-01-06') => ({ days: 9, remind: true, newTime: momentOn(day, '22:00') });
 const next = (times) => tap(...Array(times).fill('Next'));
-const returnAt = (local) => awayFor(at(local) - Date.now());
 const marks = () => JSON.parse(dump().penances[0].marks);
-
-async function openWith(change) {
-  notifications.permission = 'granted';
-  await launchUnlocked((app) => app.addPenance(change));
-  await tap('Penance');
-}
 
 describe('counting', () => {
   test('each decade counts its own ten, with beads and a light haptic', async () => {
-    await openWith({ prayers: { decade: 2 } });
+    await openWithPenance({ prayers: { decade: 2 } });
     await tap('Pray now');
     await next(15);
     expect(visibleText()).toMatch(/^Decade of the Rosary, 2 of 2\nHail Mary, 3 of 10\n/);
@@ -44,7 +108,7 @@ describe('counting', () => {
   });
 
   test('Previous and Next keep their places from the first prayer to the end', async () => {
-    await openWith({ prayers: { hailMary: 2 } });
+    await openWithPenance({ prayers: { hailMary: 2 } });
     await tap('Pray now');
     expect(control('Previous')).toBeDisabled();
     for (const heading of ['Hail Mary, 1 of 2', 'Hail Mary, 2 of 2', 'Amen']) {
@@ -58,7 +122,7 @@ describe('counting', () => {
 
 describe('the day from 03:00 to 03:00', () => {
   test('begun at 23:55 and marked at 00:05, it can be prayed the next evening, and reminds', async () => {
-    await openWith({ ...atTen(), prayers: { hailMary: 2 } });
+    await openWithPenance({ ...atTen(), prayers: { hailMary: 2 } });
     await returnAt('2027-01-06T23:55');
     await tap('Pray now', 'Next');
     await settle(10 * MINUTE);
@@ -71,7 +135,7 @@ describe('the day from 03:00 to 03:00', () => {
   });
 
   test('after midnight the card says which day is counted, until it turns', async () => {
-    await openWith({ text: 'A psalm', days: 9 });
+    await openWithPenance({ text: 'A psalm', days: 9 });
     await returnAt('2027-01-07T02:59');
     expect(visibleText()).toContain('Until 3:00 AM, this counts for Wednesday.');
     await tap('Mark done');
@@ -82,7 +146,7 @@ describe('the day from 03:00 to 03:00', () => {
   });
 
   test('prayers under way at 03:00 go on, and count for the day that they began in', async () => {
-    await openWith({ ...atTen(), prayers: { hailMary: 2 } });
+    await openWithPenance({ ...atTen(), prayers: { hailMary: 2 } });
     await returnAt('2027-01-07T02:58');
     await tap('Pray now', 'Next');
     await settle(5 * MINUTE);
@@ -95,7 +159,7 @@ describe('the day from 03:00 to 03:00', () => {
   });
 
   test('Pray now left open overnight starts the new day at the first prayer', async () => {
-    await openWith({ days: 9, prayers: { hailMary: 2 } });
+    await openWithPenance({ days: 9, prayers: { hailMary: 2 } });
     await tap('Pray now', 'Next', 'Next');
     await returnAt('2027-01-07T07:00');
     expect(title()).toBe('Hail Mary, 1 of 2');
@@ -104,7 +168,7 @@ describe('the day from 03:00 to 03:00', () => {
   });
 
   test('a single penance keeps its place from one day to the next', async () => {
-    await openWith({ prayers: { hailMary: 2 } });
+    await openWithPenance({ prayers: { hailMary: 2 } });
     await tap('Pray now', 'Next', 'Back');
     await awayFor(DAY);
     await tap('Pray now');
@@ -114,7 +178,7 @@ describe('the day from 03:00 to 03:00', () => {
 
 describe('Undo', () => {
   test.each([1, 9])('of %i days, it resumes at the sixth Hail Mary, and reminds', async (days) => {
-    await openWith({ ...atTen(), days, prayers: { decade: 1 } });
+    await openWithPenance({ ...atTen(), days, prayers: { decade: 1 } });
     await tap('Pray now');
     await next(6);
     await tap('Back', 'Mark done');
@@ -125,7 +189,7 @@ describe('Undo', () => {
   });
 
   test('the last mark can be taken back on a later day', async () => {
-    await openWith({ text: 'A psalm', days: 9 });
+    await openWithPenance({ text: 'A psalm', days: 9 });
     await tap('Mark done');
     await awayFor(DAY);
     await tap('Mark done');
@@ -137,7 +201,7 @@ describe('Undo', () => {
   });
 
   test('it outlasts another app and a restart for ten minutes, and then the words are gone', async () => {
-    await openWith({ text: 'A kindness' });
+    await openWithPenance({ text: 'A kindness' });
     await tap('Mark done');
     expect(controls('I forgot my penance')).toEqual([]);
     await awayFor(10 * MINUTE - 1);
@@ -164,7 +228,7 @@ describe('east over the date line', () => {
   });
 
   test('a date takes no second mark, and nothing was "Given tomorrow"', async () => {
-    await openWith({ text: 'A psalm', days: 9 });
+    await openWithPenance({ text: 'A psalm', days: 9 });
     await tap('Mark done');
     await fly();
     expect(visibleText()).toContain('Given on January 7, 2027');
@@ -176,7 +240,7 @@ describe('east over the date line', () => {
 
   test('Undo beside "Done for today" takes back today’s mark, and not the later one', async () => {
     jest.setSystemTime(at('2027-01-06T08:00'));
-    await openWith({ text: 'A psalm', days: 9 });
+    await openWithPenance({ text: 'A psalm', days: 9 });
     await tap('Mark done');
     await awayFor(DAY);
     await tap('Mark done');
@@ -192,7 +256,7 @@ describe('a clock that was years ahead', () => {
   beforeEach(() => jest.setSystemTime(at('2031-01-06T12:00')));
 
   test('a daily penance set and marked by it reminds, and can be marked, once it is right', async () => {
-    await openWith({ ...atTen('2031-01-06'), text: 'A psalm' });
+    await openWithPenance({ ...atTen('2031-01-06'), text: 'A psalm' });
     await tap('Mark done');
     await returnAt('2027-01-06T12:00');
     expect(notifications.times()[0]).toBe(at('2027-01-06T22:00'));
@@ -201,7 +265,7 @@ describe('a clock that was years ahead', () => {
   });
 
   test('a penance finished by it is not kept for those years', async () => {
-    await openWith({ text: 'A kindness' });
+    await openWithPenance({ text: 'A kindness' });
     await tap('Mark done');
     await returnAt('2027-01-06T12:00');
     expect(disk.holds('A kindness')).toBe(false);

@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { dump } from '../support/headless';
+import { dump } from '../../support/headless';
 import {
   control,
   happen,
@@ -10,15 +10,12 @@ import {
   settle,
   tap,
   tapAgain,
+  threeItems,
   title,
   touchAfter,
   visibleText,
   wholeTree,
-} from '../support/phone';
-
-async function threeItems(app) {
-  for (const words of ['Alpha', 'Beta', 'Gamma']) await app.addItem(words);
-}
+} from '../../support/phone';
 
 async function withADate(app) {
   await app.history.turnOn();
@@ -56,7 +53,7 @@ describe.each([150, 250])('a second tap %i ms after the first', (gap) => {
     await tapAgain('Item 3', gap);
     expect(wholeTree()).not.toContain('Gamma');
     await tap('Item 1');
-    await tapAgain('Alpha', gap);
+    await tapAgain('Item 1', gap);
     expect(visibleText()).toContain('Alpha');
   });
 

@@ -1,93 +1,27 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
-
 import { DAY, HOUR } from '@/domain/day';
-import { DARK } from '@/presentation/theme/colours';
 
-import { dump } from '../support/headless';
+import { dump } from '../../support/headless';
 import {
-  ANDROID,
+  awayFor,
+  confessFromTheMode,
   control,
   controls,
-  happen,
   holdDone,
+  launchUnlocked,
   launchWith,
   maskedRows,
   pick,
-  pressBack,
   restart,
   revealedList,
   settle,
   skip,
   tap,
+  threeItems,
   title,
   valueOf,
   visibleText,
   write,
-} from '../support/phone';
-import { system } from '../support/standIns/system';
-
-const MODE = 'Bless me, Father, for I have sinned.';
-
-describe('Confession Mode', () => {
-  test.each(['Home', 'Prepare', 'My List', 'Penance'])('is one tap from %s', async (tab) => {
-    await launchWith();
-    await tap(tab, 'Confession Mode');
-    expect(title()).toBe(MODE);
-    expect(visibleText()).toMatch(/Not set\nA rough guess is enough.\nYour list is empty/);
-    expect(controls('Penance')).toEqual([]);
-  });
-
-  test('is dark on a light phone, and awake until it is left', async () => {
-    await launchWith();
-    await tap('Confession Mode');
-    for (const next of ['Act of Contrition', 'Back', 'Feeling anxious?', 'Back']) {
-      await tap(next);
-      expect(screen.getAllByRole('heading')[0]).toHaveStyle({ color: DARK.colours.text });
-      expect(system.awake.size).toBe(1);
-    }
-    await holdDone();
-    await tap('Not now');
-    expect(system.awake.size).toBe(0);
-    expect(title()).toBe('Peace be with you');
-  });
-
-  test('a short tap on Done says "Press and hold", and labelled actions leave too', async () => {
-    await launchWith();
-    await tap('Confession Mode', 'Done');
-    expect(visibleText()).toContain('Press and hold');
-    await tap('Leave Confession Mode', 'Stay here');
-    expect(title()).toBe(MODE);
-    const event = { nativeEvent: { actionName: 'leave' } };
-    await happen(() => fireEvent(control('Done'), 'accessibilityAction', event));
-    expect(title()).toBe('Did you make your confession?');
-  });
-
-  test('the system’s way back does not leave it', async () => {
-    await launchWith();
-    await tap('Confession Mode');
-    if (ANDROID) {
-      await tap('Act of Contrition');
-      await pressBack();
-      await pressBack();
-      await holdDone();
-      await pressBack();
-      await pressBack();
-      expect(title()).toBe(MODE);
-    } else {
-      const screens = screen.root.findAll(({ type }) => type === 'RNSScreen');
-      expect(screens.at(-1).props.gestureEnabled).toBe(false);
-    }
-  });
-
-  test('with a screen reader on, it says once that items are read aloud', async () => {
-    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
-    await launchWith((app) => app.addItem('Alpha'));
-    await tap('Confession Mode', 'Item 1', 'Act of Contrition', 'Back');
-    const said = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
-    expect(said.filter((words) => words.includes('headphones'))).toHaveLength(1);
-  });
-});
+} from '../../support/phone';
 
 describe('After Confession', () => {
   test('one made 3 days ago replaces one 60 days ago, and yesterday’s item stays', async () => {
@@ -102,7 +36,7 @@ describe('After Confession', () => {
     await tap('I went to confession');
     await pick('Date', '2027-01-03T12:00');
     expect(visibleText()).toMatch(
-      /1 item stays, as it was written or changed after that day[^]*Saving deletes 1 item\./,
+      /1 item stays: written or changed after that day[^]*Saving deletes 1 item\./,
     );
     await tap('Save', 'Close', 'Confession Mode');
     expect(visibleText()).toContain('About 3 days since your last confession');
@@ -145,6 +79,30 @@ describe('After Confession', () => {
       settings: [{ retention: 'days7' }],
       listItems: [{ status: 'confessed' }],
     });
+  });
+
+  test.each([
+    ['Home', () => tap('I went to confession')],
+    ['My List', () => tap('My List', 'Mark all confessed')],
+    ['the mode', () => tap('Confession Mode').then(confessFromTheMode)],
+  ])(
+    'from %s, it presets "Keep until I delete them" where that is the setting',
+    async (_, arrive) => {
+      await launchUnlocked(async (app) => {
+        await app.settings.setRetention('untilDeleted');
+        await app.addItem('Alpha');
+      });
+      await arrive();
+      expect(control('Keep until I delete them')).toBeChecked();
+      await tap('Save');
+      expect(dump().listItems).toMatchObject([{ status: 'confessed' }]);
+    },
+  );
+
+  test('while its draft waits, Home says that something is not saved', async () => {
+    await launchWith();
+    await tap('I went to confession', 'Hail Mary', 'Cancel', 'Keep as a draft');
+    expect(visibleText()).toContain('Penance\nSomething is not saved yet');
   });
 
   test('its date and its choice to keep outlast a kill, and the draft finishes the job', async () => {
@@ -198,5 +156,71 @@ describe('After Confession', () => {
     expect(controls('Remind me')).toEqual([]);
     await tap('Hail Mary', 'Hail Mary', 'Hail Mary', 'Save');
     expect(visibleText()).toMatch(/^Go in peace\n.*\n3 Hail Marys\nPray now/);
+  });
+});
+
+describe('Mark all confessed', () => {
+  test('it opens After Confession, so the list never goes while the old date stays', async () => {
+    await launchWith(async (app) => {
+      await app.confess('2026-11-07');
+      await threeItems(app);
+    });
+    await tap('My List', 'Mark all confessed');
+    expect(control('Delete list now')).toBeChecked();
+    expect(visibleText()).toContain('Saving deletes 3 items.');
+    await tap('Save', 'Close');
+    expect(dump().listItems).toEqual([]);
+    expect(visibleText()).toContain('Days since last confession\nToday');
+  });
+
+  test('kept items stand apart, and go on the day shown even after an edit', async () => {
+    await launchWith(async (app) => {
+      await app.settings.setRetention('days7');
+      await app.addItem('Alpha');
+    });
+    await tap('My List', 'Mark all confessed', 'Save', 'Close', 'My List');
+    expect(visibleText()).toMatch(/Confessed\n.*\nWill be deleted on January 13, 2027/);
+    await tap('Home');
+    expect(visibleText()).toContain('My List\nNo items');
+
+    await awayFor(6 * DAY);
+    await tap('My List', 'Actions for Confessed item 1', 'Edit');
+    await write('Edited');
+    await tap('Save');
+    await awayFor(DAY + 1);
+    expect(dump().listItems).toEqual([]);
+  });
+});
+
+describe('the closing page', () => {
+  test('shows the penance just given and no older one, and it can be prayed there', async () => {
+    await launchWith((app) => app.addPenance({ text: 'An older one' }));
+    await awayFor(DAY);
+    await tap('I went to confession', 'Hail Mary', 'Save');
+    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nPray now/);
+    expect(visibleText()).not.toContain('An older one');
+    await tap('Pray now', 'Next', 'Mark done');
+    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nDone\./);
+    await tap('Undo');
+    expect(dump().penances).toMatchObject([{ marks: '[]' }, { marks: '[]' }]);
+  });
+
+  test('one begun there and resumed as a draft keeps the confession’s date', async () => {
+    await launchWith();
+    await tap('I went to confession');
+    await pick('Date', '2027-01-02T12:00');
+    await tap('Save', 'Add a penance', 'Glory Be');
+    await restart();
+    await tap('Penance', 'Open the draft', 'Save');
+    expect(dump().penances).toMatchObject([{ assignedOn: '2027-01-02' }]);
+  });
+
+  test('takes one that was left out, dated with the confession', async () => {
+    await launchWith();
+    await tap('I went to confession');
+    await pick('Date', '2027-01-02T12:00');
+    await tap('Save', 'Add a penance', 'Glory Be', 'Save');
+    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Glory Be/);
+    expect(dump().penances).toMatchObject([{ assignedOn: '2027-01-02' }]);
   });
 });

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 
-import { render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Animated, Text } from 'react-native';
+import { render } from '@testing-library/react-native';
+import { Text } from 'react-native';
 
 import { ErrorBoundary } from '@/presentation/shell/ErrorBoundary';
 
@@ -86,15 +86,32 @@ test('a screen that throws gives way to a calm one, which can try again', async 
   quiet.mockRestore();
 });
 
-test.each([true, false])('with Reduce Motion %s, screens and sheets follow it', async (still) => {
-  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(still);
-  const timing = jest.spyOn(Animated, 'timing');
-  await launchWith((app) => app.addItem('Alpha'));
-  await tap('My List');
-  timing.mockClear();
-  await tap('Actions for Item 1');
-  expect(timing.mock.calls.length === 0).toBe(still);
-  await tap('Cancel', 'Add');
-  const top = screen.root.findAll(({ type: host }) => host === 'RNSScreen').at(-1);
-  expect(top.props.stackAnimation === 'none').toBe(still);
+test('a damaged retention setting or estimate deletes nothing, and the app opens', async () => {
+  await seed(async (app) => {
+    await app.addItem('Kept');
+    await app.confess('2027-01-06', 'keep');
+  });
+  disk.query(`UPDATE settings SET retention = 'dayz7', manualEstimate = '{'`);
+  await launch();
+  expect(title()).toBe('Peace be with you');
+  expect(dump().listItems).toHaveLength(1);
+});
+
+test.each([
+  `reminderTime = '2?:00'`,
+  `reminderNotBefore = 'z027-01-09'`,
+  'days = 900000000',
+  `prayers = '{'`,
+])('a penance with %s says that it is damaged, hangs nothing, and can be deleted', async (harm) => {
+  await seed(async (app) => {
+    await app.unlock();
+    await app.addPenance({ text: 'Words', days: 9 });
+  });
+  disk.query(`UPDATE penances SET notificationId = 'n', reminderTime = '20:00'`);
+  disk.query(`UPDATE penances SET ${harm}`);
+  await launch();
+  await tap('Penance');
+  expect(visibleText()).toContain('This penance is damaged');
+  await tap('Delete penance', 'Delete');
+  expect(dump().penances).toEqual([]);
 });

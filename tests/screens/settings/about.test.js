@@ -4,11 +4,11 @@ import Toast from 'react-native-root-toast';
 
 import { PRIVACY_POLICY } from '@/content/privacyPolicy';
 
-import { controls, launchWith, tap, title, visibleText } from '../support/phone';
+import { controls, launchWith, tap, title, visibleText } from '../../support/phone';
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
-  default: { expoConfig: require('../../app.config') },
+  default: { expoConfig: require('../../../app.config') },
 }));
 
 const ADDRESS = 'https://example.org/privacy.html';

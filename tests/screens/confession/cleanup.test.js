@@ -1,9 +1,10 @@
-import { DAY, HOUR } from '@/domain/day';
+import { DAY, HOUR, MINUTE } from '@/domain/day';
 
-import { at, dump, seed } from '../support/headless';
+import { at, dump, form, seed, slot } from '../../support/headless';
 import {
   addItem,
   awayFor,
+  confessFromTheMode,
   control,
   holdDone,
   kill,
@@ -12,14 +13,17 @@ import {
   launchWith,
   pick,
   restart,
+  returnAt,
   revealedList,
+  settle,
   skip,
   tap,
+  threeItems,
   title,
   valueOf,
   visibleText,
   write,
-} from '../support/phone';
+} from '../../support/phone';
 
 const stored = () => dump().listItems.map(({ text, status }) => `${text}: ${status}`);
 
@@ -70,7 +74,7 @@ describe('which items stay', () => {
     await arrive();
     expect(visibleText()).toContain('Saving deletes 1 item.');
     await pick('Date', '2027-01-08');
-    expect(visibleText()).toContain('1 item stays, as it was written or changed after that day.');
+    expect(visibleText()).toContain('1 item stays: written or changed after that day.');
     await pick('Date', '2027-01-09');
     await tap('Save');
     expect(stored()).toEqual([]);
@@ -116,19 +120,82 @@ describe('which items stay', () => {
     await addItem('Evening');
     await awayFor(3 * DAY);
     await tap('Penance', 'Open the draft');
-    expect(visibleText()).toContain('written or changed since this draft was begun');
+    expect(visibleText()).toContain('written or changed since this form was opened');
     await tap('Glory Be', 'Save');
     expect(stored()).toEqual(['Evening: active']);
     expect(dump().settings[0].lastConfessionMarkedAt).toBe('2027-01-06');
+  });
+
+  test('that holds when the form passes through blank', async () => {
+    await launchWith((app) => app.addItem('Morning'));
+    await tap('I went to confession', 'Hail Mary', 'Cancel', 'Keep as a draft');
+    await awayFor(8 * HOUR);
+    await tap('My List');
+    await addItem('Evening');
+    await tap('Penance', 'Open the draft', 'One fewer Hail Mary', 'Our Father', 'Save');
+    expect(stored()).toEqual(['Evening: active']);
+  });
+
+  test('so does an item whose unsaved edit was discarded after the form noted it', async () => {
+    await launchWith((app) => app.addItem('Never shown'));
+    await edit('Shown', 'Cancel', 'Keep as a draft');
+    await tap('Mark all confessed', 'Hail Mary', 'Cancel', 'Keep as a draft');
+    await tap('Discard the draft', 'Discard', 'Penance', 'Open the draft', 'Save');
+    expect(stored()).toEqual(['Never shown: active']);
+  });
+
+  describe('two that were left for next time on the 9th', () => {
+    const BOTH = ['Alpha: active', 'Gamma: active'];
+
+    beforeEach(async () => {
+      await launchWith(threeItems);
+      await tap('My List', 'Mark all confessed', 'Hail Mary', 'Cancel', 'Keep as a draft');
+      await returnAt('2027-01-09T12:00');
+      await tap('Mark all confessed', 'Leave some for next time');
+      await tap('Leave item 1 for next time', 'Leave item 3 for next time');
+      await tap('Back to After Confession', 'Save', 'Close');
+    });
+
+    test.each(['Yes, correct it', 'No, this was an earlier one'])(
+      'outlast the 8th, with "%s", and the 9th again',
+      async (answer) => {
+        await recordOn('2027-01-08', answer);
+        expect(stored()).toEqual(BOTH);
+        await restart();
+        await recordOn('2027-01-09');
+        expect(stored()).toEqual(BOTH);
+      },
+    );
+
+    test('outlast an older draft that had covered the whole list', async () => {
+      await tap('Penance', 'Open the draft');
+      expect(visibleText()).toMatch(/2 items stay: a confession is already[^]*leaves your list/);
+      await tap('Save', 'No, this was an earlier one');
+      expect(stored()).toEqual(BOTH);
+    });
+
+    test.each([
+      ['the 10th', () => awayFor(DAY).then(() => recordOn('2027-01-10'))],
+      [
+        'the mode',
+        () =>
+          tap('Confession Mode')
+            .then(confessFromTheMode)
+            .then(() => tap('Save')),
+      ],
+    ])('go with %s, and so does the note that they were left', async (_, next) => {
+      await next();
+      expect(dump()).toMatchObject({ listItems: [], settings: [{ leftOn: '{}' }] });
+    });
   });
 
   test('the date only presets: an item can be covered all the same, until it changes again', async () => {
     await launchWith((app) => app.addItem('Alpha'));
     await tap('I went to confession');
     await pick('Date', '2027-01-05');
-    await tap('Keep some for next time');
-    expect(control('Keep item 1 for next time')).toBeChecked();
-    await tap('Keep item 1 for next time', 'Back to After Confession');
+    await tap('Leave some for next time');
+    expect(control('Leave item 1 for next time')).toBeChecked();
+    await tap('Leave item 1 for next time', 'Back to After Confession');
     expect(visibleText()).toContain('Saving deletes 1 item.');
 
     await tap('Cancel', 'Keep as a draft');
@@ -149,13 +216,15 @@ describe('which items stay', () => {
   });
 });
 
-test('a kept item can be put back, at the end of the list, and is then never swept', async () => {
+test('a confessed item can be put back, at the end of the list, and is then never swept', async () => {
   await launchWith(async (app) => {
     await app.addItem('Kept');
     await app.confess('2027-01-06', 'keep');
     await app.addItem('Active');
   });
   await tap('My List', 'Actions for Confessed item 1', 'Put back on my list');
+  await settle(10);
+  expect(visibleText()).toContain('It is back on your list, as item 2.');
   await awayFor(30 * DAY);
   await restart();
   await tap('My List');
@@ -206,6 +275,26 @@ describe('the date', () => {
     ).toEqual(dates);
   });
 
+  test('a correction moves it in history that is off, and on the penances given with it', async () => {
+    await launchUnlocked(async (app) => {
+      await withHistory(app);
+      await app.confess('2026-12-01', 'delete', form({ text: 'Older' }));
+      await app.confess('2027-01-05', 'delete', form({ text: 'Given with it' }));
+      app.drafts.write(slot('penance'), form({ text: 'Unsaved', givenOn: '2027-01-05' }));
+      await app.history.turnOff('keep');
+    });
+    await recordOn('2027-01-03', 'Yes, correct it');
+    await restart();
+    await tap('Penance', 'Open the draft', 'Save');
+    const { confessionDates, penances } = dump();
+    expect(confessionDates.map(({ date }) => date).sort()).toEqual(['2026-12-01', '2027-01-03']);
+    expect(penances.map(({ assignedOn }) => assignedOn)).toEqual([
+      '2026-12-01',
+      '2027-01-03',
+      '2027-01-03',
+    ]);
+  });
+
   test('cancelling that question saves nothing', async () => {
     await launchWith((app) => app.confess('2027-01-05'));
     await tap('I went to confession');
@@ -214,4 +303,15 @@ describe('the date', () => {
     expect(title()).toBe('After Confession');
     expect(dump().settings[0].lastConfessionMarkedAt).toBe('2027-01-05');
   });
+});
+
+test('a confessed row never says that it will be deleted yesterday', async () => {
+  await launchWith(async (app) => {
+    await app.addItem('Alpha');
+    await app.confess('2027-01-06', 'keep');
+  });
+  await tap('My List');
+  skip(9 * DAY);
+  await settle(MINUTE);
+  expect(visibleText()).toContain('Will be deleted when you next open the app');
 });

@@ -1,30 +1,85 @@
-// The penance as a priest gives it.
 import { screen } from '@testing-library/react-native';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { PRAYERS } from '@/content/penancePrayers';
 import { DAY, MINUTE } from '@/domain/day';
 
-import { at, dump, form, seed, slot } from '../support/headless';
+import { at, dump, form, seed, slot } from '../../support/headless';
 import {
   awayFor,
   controls,
   launch,
   launchUnlocked,
   launchWith,
-  pick,
+  openWithPenance,
   restart,
+  settle,
   tap,
   title,
+  valueOf,
   visibleText,
   write,
-} from '../support/phone';
-import { notifications } from '../support/standIns/notifications';
+} from '../../support/phone';
+import { notifications } from '../../support/standIns/notifications';
 
-async function openWith(change) {
-  await launchWith((app) => app.addPenance(change));
-  await tap('Penance');
-}
+describe('recording', () => {
+  test('prayers and words make a penance together, and the words are not rewritten', async () => {
+    await launchWith();
+    await tap('Penance');
+    expect(visibleText()).toContain('No penance recorded');
+    await tap('Add penance', 'Save');
+    expect(visibleText()).toContain('The penance is empty');
+    await tap('Our Father', 'Our Father', 'One fewer Our Father', 'Decade of the Rosary');
+    await write('  3 hail marys\n& be kind ');
+    await tap('Save');
+    expect(visibleText()).toContain(
+      '1 Our Father, 1 decade of the Rosary\n3 hail marys\n& be kind\n',
+    );
+  });
+
+  test('a count stops at 20, and says so', async () => {
+    await openWithPenance({ prayers: { gloryBe: 20 } });
+    await tap('Edit penance', 'Glory Be');
+    await settle(10);
+    expect(visibleText()).toContain('The count stops at 20');
+    await tap('Save');
+    expect(visibleText()).toContain('20 Glory Bes');
+  });
+
+  test('a new one never replaces an open one, and Home says only that one is open', async () => {
+    await launchWith((app) => app.addPenance({ text: 'The first' }));
+    expect(visibleText()).toContain('Penance\nOpen');
+    expect(visibleText()).not.toContain('The first');
+    await tap('I went to confession');
+    await write('The second');
+    await tap('Save');
+    expect(visibleText()).toMatch(/The second[^]*The first/);
+  });
+
+  test('a half-entered one survives being killed, and saving erases the draft', async () => {
+    await launchWith();
+    await tap('I went to confession', 'Hail Mary', 'Each day', '9 days', 'More days');
+    await write('Half of it');
+    await restart();
+    await tap('Penance', 'Open the draft');
+    expect(valueOf('In your own words')).toBe('Half of it');
+    await tap('Save');
+    expect(visibleText()).toContain('1 Hail Mary\nHalf of it\nEach day for 10 days');
+    expect(dump().drafts).toEqual([]);
+  });
+
+  test('the twenty-first open one is refused, and can wait as a draft until there is room', async () => {
+    await launchWith(async (app) => {
+      for (let count = 0; count < 20; count++) await app.addPenance({ text: 'One' });
+    });
+    await tap('I went to confession');
+    await write('One more');
+    await tap('Save');
+    expect(visibleText()).toContain('20 open penances at most');
+    await tap('Cancel', 'Keep as a draft', 'Penance', 'Mark done', 'Open the draft', 'Save');
+    expect(dump().penances.at(-1).text).toBe('One more');
+  });
+});
 
 describe('the prayers', () => {
   test('three Hail Marys are three taps and Save, with the rest out of the way', async () => {
@@ -97,7 +152,7 @@ describe('prayers and words together', () => {
   });
 
   test('with no words there is no rest to keep', async () => {
-    await openWith({ prayers: { hailMary: 1 } });
+    await openWithPenance({ prayers: { hailMary: 1 } });
     await tap('Pray now', 'Next');
     expect(visibleText()).toContain('That was the last prayer\nGo in peace.\nMark done');
   });
@@ -116,7 +171,7 @@ describe('prayers and words together', () => {
 
 describe('an edit that is saved after the penance was marked done', () => {
   test('to "Each day, 9 days": it is open with 8 days left, and there after a restart', async () => {
-    await openWith({ prayers: { hailMary: 1 } });
+    await openWithPenance({ prayers: { hailMary: 1 } });
     await tap('Edit penance', 'Each day', '9 days', 'Cancel', 'Keep as a draft');
     await tap('Mark done', 'Open the draft', 'Save');
     await awayFor(DAY);
@@ -127,7 +182,7 @@ describe('an edit that is saved after the penance was marked done', () => {
   });
 
   test('to the words only: Undo still works', async () => {
-    await openWith({ prayers: { hailMary: 1 } });
+    await openWithPenance({ prayers: { hailMary: 1 } });
     await tap('Edit penance');
     await write('Slowly');
     await tap('Cancel', 'Keep as a draft', 'Mark done', 'Open the draft', 'Save');
@@ -139,7 +194,7 @@ describe('an edit that is saved after the penance was marked done', () => {
 });
 
 test('turning "Each day" off asks before it drops marks, and only then', async () => {
-  await openWith({ text: 'A psalm', days: 9 });
+  await openWithPenance({ text: 'A psalm', days: 9 });
   await tap('Edit penance', 'Each day', 'Save');
   expect(dump().penances).toMatchObject([{ days: 1 }]);
   await tap('Edit penance', 'Each day', 'Save', 'Mark done', 'Edit penance', 'Each day', 'Save');
@@ -160,27 +215,4 @@ test('a penance just saved is scrolled to, once, even if its card was not drawn'
   await tap('Penance', 'Open the draft', 'Save', 'Home', 'Penance');
   expect(scrollToIndex.mock.calls).toEqual([[{ index: 8, animated: false }]]);
   scrollToIndex.mockRestore();
-});
-
-describe('the closing page', () => {
-  test('shows the penance just given and no older one, and it can be prayed there', async () => {
-    await launchWith((app) => app.addPenance({ text: 'An older one' }));
-    await awayFor(DAY);
-    await tap('I went to confession', 'Hail Mary', 'Save');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nPray now/);
-    expect(visibleText()).not.toContain('An older one');
-    await tap('Pray now', 'Next', 'Mark done');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nDone\./);
-    await tap('Undo');
-    expect(dump().penances).toMatchObject([{ marks: '[]' }, { marks: '[]' }]);
-  });
-
-  test('takes one that was left out, dated with the confession', async () => {
-    await launchWith();
-    await tap('I went to confession');
-    await pick('Date', '2027-01-02T12:00');
-    await tap('Save', 'Add a penance', 'Glory Be', 'Save');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Glory Be/);
-    expect(dump().penances).toMatchObject([{ assignedOn: '2027-01-02' }]);
-  });
 });

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@/domain/day';
 
-import { dump, seed } from '../support/headless';
+import { dump, seed } from '../../support/headless';
 import {
   awayFor,
   becomes,
@@ -18,10 +18,12 @@ import {
   valueOf,
   visibleText,
   wholeTree,
-} from '../support/phone';
-import { authentication, SecurityLevel } from '../support/standIns/authentication';
-import { notifications } from '../support/standIns/notifications';
-import { store } from '../support/standIns/store';
+  write,
+} from '../../support/phone';
+import { lastScrolledTo, layOut, scrollTo } from '../../support/scrolling';
+import { authentication, SecurityLevel } from '../../support/standIns/authentication';
+import { notifications } from '../../support/standIns/notifications';
+import { store } from '../../support/standIns/store';
 
 const LOCKED = 'The app is locked';
 
@@ -230,4 +232,29 @@ test('unlocking returns to Confession Mode, which a reminder tap and Back still 
   await tap('Open');
   await pressBack();
   expect(title()).toBe('Bless me, Father, for I have sinned.');
+});
+
+describe('unlocking', () => {
+  beforeEach(() => launchWith((app) => app.lock.setEnabled(true)));
+
+  test('returns to the tab that was left, and not to the one last asked for by name', async () => {
+    await tap('I went to confession');
+    await write('A secret penance');
+    await tap('Save', 'Close', 'Penance, Open', 'Home');
+    await awayFor(3 * MINUTE);
+    expect(title()).toBe('Peace be with you');
+    expect(visibleText()).not.toContain('secret');
+  });
+
+  test.each([['Settings'], ['Confession Mode'], ['Penance'], ['I went to confession']])(
+    'returns to the same scroll position on %s',
+    async (name) => {
+      await tap(name);
+      await layOut();
+      await scrollTo(640);
+      await awayFor(3 * MINUTE);
+      await layOut();
+      expect(lastScrolledTo()).toBe(640);
+    },
+  );
 });

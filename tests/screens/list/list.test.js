@@ -4,15 +4,13 @@ import ReorderableList from 'react-native-reorderable-list';
 
 import { DAY } from '@/domain/day';
 
-import { dump, slot } from '../support/headless';
+import { dump, slot } from '../../support/headless';
 import {
   addItem,
-  awayFor,
   becomes,
   control,
   controls,
   happen,
-  launchUnlocked,
   launchWith,
   maskedRows,
   restart,
@@ -20,6 +18,7 @@ import {
   settle,
   skip,
   tap,
+  threeItems,
   title,
   touchAfter,
   type,
@@ -27,13 +26,9 @@ import {
   visibleText,
   wholeTree,
   write,
-} from '../support/phone';
-import { disk } from '../support/standIns/sqlite';
-import { system } from '../support/standIns/system';
-
-const fill = async (app) => {
-  for (const words of ['Alpha', 'Beta', 'Gamma']) await app.addItem(words);
-};
+} from '../../support/phone';
+import { disk } from '../../support/standIns/sqlite';
+import { system } from '../../support/standIns/system';
 
 function holdReads() {
   let release;
@@ -44,7 +39,7 @@ function holdReads() {
 
 describe('masking', () => {
   beforeEach(async () => {
-    await launchWith(fill);
+    await launchWith(threeItems);
     await tap('My List');
   });
 
@@ -56,7 +51,7 @@ describe('masking', () => {
   });
 
   test.each([
-    ['a second tap', () => tap('Alpha')],
+    ['a second tap', () => tap('Item 1')],
     ['changing tab', () => tap('Home')],
     ['opening another screen', () => tap('Confession Mode')],
     ['opening a sheet', () => tap('Actions for Item 2')],
@@ -108,7 +103,7 @@ describe('the editor', () => {
   });
 
   test('opened and left before a slow read returns, it leaves the text unchanged', async () => {
-    await launchWith(fill);
+    await launchWith(threeItems);
     const before = dump();
     await tap('My List', 'Actions for Item 1');
     const release = holdReads();
@@ -120,7 +115,7 @@ describe('the editor', () => {
   });
 
   test('blank and over-long text is refused by name, and the draft and the original stay', async () => {
-    await launchWith(fill);
+    await launchWith(threeItems);
     await tap('My List', 'Actions for Item 1', 'Edit');
     await write(' \n\t\u200b ');
     await tap('Save');
@@ -268,7 +263,7 @@ describe('arranging', () => {
   }
 
   test('the menu and a drag both reorder, and the order is stored', async () => {
-    await launchWith(fill);
+    await launchWith(threeItems);
     await tap('My List', 'Actions for Item 3', 'Move up');
     await drop(0, 2);
     await restart();
@@ -276,8 +271,20 @@ describe('arranging', () => {
     expect(await revealedList()).toEqual(['Gamma', 'Beta', 'Alpha']);
   });
 
+  test('an unfinished row keeps its place, can be moved, and is saved where it stands', async () => {
+    await launchWith(async (app) => {
+      app.drafts.write(slot('item'), { text: 'Half', promptId: null });
+      await threeItems(app);
+    });
+    await tap('My List', 'Actions for Item 1', 'Move down');
+    await drop(3, 0);
+    await restart();
+    await tap('My List', 'Actions for Item 3', 'Open the draft', 'Save');
+    expect(await revealedList()).toEqual(['Gamma', 'Alpha', 'Half', 'Beta']);
+  });
+
   test('a drag that cannot be stored goes back, and the person is told', async () => {
-    await launchWith(fill);
+    await launchWith(threeItems);
     await tap('My List');
     disk.beforeStatement = (source) => source === 'COMMIT' && Promise.reject(new Error('I/O'));
     await drop(0, 2);
@@ -287,66 +294,10 @@ describe('arranging', () => {
   });
 
   test('deleting is confirmed first', async () => {
-    await launchWith(fill);
+    await launchWith(threeItems);
     await tap('My List', 'Actions for Item 2', 'Delete', 'Cancel');
     expect(maskedRows()).toBe(3);
     await tap('Actions for Item 2', 'Delete', 'Delete');
-    expect(await revealedList()).toEqual(['Alpha', 'Gamma']);
-  });
-});
-
-describe('Mark all confessed', () => {
-  test('it opens After Confession, so the list never goes while the old date stays', async () => {
-    await launchWith(async (app) => {
-      await app.confess('2026-11-07');
-      await fill(app);
-    });
-    await tap('My List', 'Mark all confessed');
-    expect(control('Delete list now')).toBeChecked();
-    expect(visibleText()).toContain('Saving deletes 3 items.');
-    await tap('Save', 'Close');
-    expect(dump().listItems).toEqual([]);
-    expect(visibleText()).toContain('Days since last confession\nToday');
-  });
-
-  test('kept items stand apart, and go on the day shown even after an edit', async () => {
-    await launchWith(async (app) => {
-      await app.settings.setRetention('days7');
-      await app.addItem('Alpha');
-    });
-    await tap('My List', 'Mark all confessed', 'Save', 'Close', 'My List');
-    expect(visibleText()).toMatch(/Confessed\n.*\nWill be deleted on January 13, 2027/);
-    await tap('Home');
-    expect(visibleText()).toContain('My List\nNo items');
-
-    await awayFor(6 * DAY);
-    await tap('My List', 'Actions for Confessed item 1', 'Edit');
-    await write('Edited');
-    await tap('Save');
-    await awayFor(DAY + 1);
-    expect(dump().listItems).toEqual([]);
-  });
-});
-
-describe('the Final Review', () => {
-  test('is locked for a free user', async () => {
-    await launchWith(fill);
-    await tap('My List', 'Final Review');
-    expect(title()).toBe('Unlock');
-  });
-
-  test('masks each item, steps back, and removes nothing until the summary is confirmed', async () => {
-    await launchUnlocked(fill);
-    await tap('My List', 'Final Review');
-    expect(wholeTree()).not.toContain('Alpha');
-    await tap('Item 1', 'Remove');
-    expect(wholeTree()).not.toMatch(/Alpha|Beta/);
-    await tap('Previous item', 'Keep', 'Remove', 'Keep');
-    expect(visibleText()).toContain('2 items kept\n1 item will be deleted');
-    expect(dump().listItems).toHaveLength(3);
-
-    await tap('Continue to Confession Mode');
-    expect(title()).toBe('Bless me, Father, for I have sinned.');
     expect(await revealedList()).toEqual(['Alpha', 'Gamma']);
   });
 });

@@ -1,8 +1,7 @@
-// Format 1's penances and their drafts, as a person finds them after the update.
 import { DAY } from '@/domain/day';
 
-import { installFormat1 } from '../support/format1';
-import { at, dump } from '../support/headless';
+import { installFormat1 } from '../../support/format1';
+import { at, dump } from '../../support/headless';
 import {
   awayFor,
   controls,
@@ -13,9 +12,9 @@ import {
   valueOf,
   visibleText,
   write,
-} from '../support/phone';
-import { notifications } from '../support/standIns/notifications';
-import { disk } from '../support/standIns/sqlite';
+} from '../../support/phone';
+import { notifications } from '../../support/standIns/notifications';
+import { disk } from '../../support/standIns/sqlite';
 
 const NOVENA =
   '1 Our Father, 3 Hail Marys, 1 decade of the Rosary\nEach day, 祈り 🙏\nEach day for 9 days';

@@ -1,7 +1,7 @@
 import { MINUTE } from '@/domain/day';
 import { nativeOptions } from '@/presentation/components/picker/nativeOptions';
 
-import { at } from '../support/headless';
+import { at } from '../../support/headless';
 import {
   ANDROID,
   becomes,
@@ -15,11 +15,11 @@ import {
   visibleText,
   wholeTree,
   write,
-} from '../support/phone';
-import { authentication } from '../support/standIns/authentication';
-import { notifications } from '../support/standIns/notifications';
-import { pickers } from '../support/standIns/picker';
-import { emitAppEvent, system } from '../support/standIns/system';
+} from '../../support/phone';
+import { authentication } from '../../support/standIns/authentication';
+import { notifications } from '../../support/standIns/notifications';
+import { pickers } from '../../support/standIns/picker';
+import { emitAppEvent, system } from '../../support/standIns/system';
 
 async function beginReminder(fill) {
   await launchUnlocked(fill);

@@ -1,5 +1,5 @@
-// Being on screen but not in use: `inactive` on iOS, and a window without focus on Android.
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { DAY, MINUTE } from '@/domain/day';
 
@@ -8,15 +8,16 @@ import {
   awayFor,
   becomes,
   happen,
+  holdDone,
   launchWith,
   skip,
   tap,
   visibleText,
   wholeTree,
-} from '../support/phone';
-import { authentication } from '../support/standIns/authentication';
-import { disk } from '../support/standIns/sqlite';
-import { emitAppEvent, system } from '../support/standIns/system';
+} from '../../support/phone';
+import { authentication } from '../../support/standIns/authentication';
+import { disk } from '../../support/standIns/sqlite';
+import { emitAppEvent, system } from '../../support/standIns/system';
 
 const isCovered = () => !!screen.queryByTestId('privacy-cover', { includeHiddenElements: true });
 
@@ -97,3 +98,23 @@ if (ANDROID) {
     expect(system.navigationButtons).toBe('light');
   });
 }
+
+test.each(['inactive', 'background'])(
+  'when %s, an opaque cover is drawn last, over sheets too',
+  async (state) => {
+    await launchWith();
+    await tap('Confession Mode');
+    await holdDone();
+    await becomes(state);
+
+    const lastOf = (node) => (node.children ? lastOf(node.children.at(-1)) : node);
+    const last = lastOf([screen.toJSON()].flat().at(-1));
+    expect(last.props.testID).toBe('privacy-cover');
+    expect(StyleSheet.flatten(last.props.style)).toEqual({
+      ...StyleSheet.absoluteFill,
+      backgroundColor: expect.stringMatching(/^#[0-9A-F]{6}$/),
+    });
+    await becomes('active');
+    expect(screen.queryByTestId('privacy-cover', { includeHiddenElements: true })).toBeNull();
+  },
+);

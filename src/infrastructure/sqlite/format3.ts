@@ -1,0 +1,49 @@
+// Format 3 gives a record one draft, an unfinished item a position, After Confession its note of the
+// list, and Confession Mode a place. A row that is not JSON is left as it is, and reads as damaged.
+import { cleanText } from '@/domain/text';
+
+import type { Sql } from './sql';
+
+const field = (name: string): string => `iif(json_valid(form), form ->> '$.${name}', NULL)`;
+
+/** Format 2 covered only what had not changed since the draft was begun. */
+const NOTE_THE_LIST = `
+  WITH changes (id, at) AS (
+    SELECT id, updatedAt FROM listItems WHERE status = 'active'
+    UNION ALL SELECT coalesce(recordId, id), changedAt FROM drafts WHERE kind = 'item'
+  ), latest AS (SELECT id, max(at) AS at FROM changes GROUP BY id)
+  UPDATE drafts SET form = json_set(form, '$.unreadable', json_array(), '$.noted',
+    json((SELECT json_group_object(id, at) FROM latest WHERE at <= drafts.begunAt)))
+  WHERE kind = 'confession' AND json_valid(form)`;
+
+/** Such a draft would replace newer words, so it becomes that of a new record. */
+const DETACH_OVERTAKEN_DRAFTS = `
+  UPDATE drafts SET recordId = NULL WHERE id IN (
+    SELECT id FROM drafts AS draft WHERE
+      EXISTS (SELECT 1 FROM drafts AS other WHERE other.recordId = draft.recordId
+              AND (other.changedAt, other.rowid) > (draft.changedAt, draft.rowid))
+      OR changedAt < (SELECT updatedAt FROM listItems WHERE id = draft.recordId)
+      OR changedAt < (SELECT updatedAt FROM journalEntries WHERE id = draft.recordId))`;
+
+async function dropBlankItems(sql: Sql): Promise<void> {
+  const rows = await sql.all<{ id: string; form: string }>(
+    `SELECT id, form FROM drafts WHERE kind = 'item' AND recordId IS NULL
+     AND typeof(${field('text')}) = 'text'`,
+  );
+  for (const { id, form } of rows) {
+    const { text } = JSON.parse(form) as { text: string };
+    if (!cleanText(text)) await sql.run('DELETE FROM drafts WHERE id = ?', id);
+  }
+}
+
+export const FORMAT_3 = [
+  'CREATE TABLE modePlace (id INTEGER PRIMARY KEY, placeId TEXT, at INTEGER NOT NULL)',
+  `ALTER TABLE settings ADD COLUMN leftOn TEXT NOT NULL DEFAULT '{}'`,
+  NOTE_THE_LIST,
+  `UPDATE drafts SET recordId = 'estimate' WHERE kind = 'estimate'`,
+  DETACH_OVERTAKEN_DRAFTS,
+  dropBlankItems,
+  // Renamed and not added, so that it stands before the spacer. Unfinished items came last.
+  'ALTER TABLE drafts RENAME COLUMN begunAt TO position',
+  'UPDATE drafts SET position = rowid + (SELECT coalesce(max(position), 0) FROM listItems)',
+];

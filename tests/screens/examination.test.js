@@ -1,0 +1,29 @@
+import { launchWith, tap, title, visibleText, write } from '../support/phone';
+import { disk } from '../support/standIns/sqlite';
+
+test('each section leads to the next, and the last says that it is enough', async () => {
+  await launchWith();
+  await tap('Prepare', 'Relationship with God', 'Next section, Family', 'Next section, Honesty');
+  expect(title()).toBe('Unlock');
+  await tap('Buy', ...Array(6).fill('Next section'));
+  expect(title()).toBe('Desires of the Heart');
+  expect(visibleText()).toContain('That is enough');
+  await tap('Back');
+  expect(title()).toBe('Examination');
+});
+
+test('the editor shows the question above an empty field, and stores none of it', async () => {
+  const question = 'Have I neglected someone who depends on me?';
+  await launchWith();
+  await tap('Prepare', 'Family', question, 'Add to my list');
+  expect(visibleText()).toContain(`${question}\nIn your own words`);
+  await write('Mine');
+  await tap('Save');
+  expect(disk.holds('neglected')).toBe(false);
+});
+
+test('"What happens" is free, and opens from Prepare', async () => {
+  await launchWith();
+  await tap('Prepare', 'What happens');
+  expect(visibleText()).toMatch(/Sign of the Cross[^]*seal[^]*roughly how often/);
+});
