@@ -95,7 +95,7 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await stop('after-confession-cleanup', text('Saving keeps 2 items as confessed.'));
   await tap('Save');
   await stop('closing', 'Go in peace');
-  await tap('Close', 'Penance', 'Edit penance', 'More prayers');
+  await tap('Close', 'Penance', 'Actions for penance', 'Edit', 'More prayers');
   await stop('more-prayers', control('Memorare'));
   await tap('Each day', 'Remind me', 'Evening');
   await stop('penance-editor', 'Edit penance');

@@ -3,15 +3,12 @@ import { dayOf, latestCredibleDay, type Day } from '@/domain/day';
 import { isOfKind, isUnfinishedItem, lastChanges, type Draft } from '@/domain/draft';
 import { allows } from '@/domain/entitlement';
 import { byPosition, whyListIsFull, type ActiveItem, type ListRow } from '@/domain/list';
-import { penanceDay } from '@/domain/penanceDay';
 import { retentionInForce, type Retention } from '@/domain/retention';
 import { sinceLast, type SinceLast } from '@/domain/sinceLast';
 
 import type { State } from './state';
 
 export const selectToday = (state: State): Day => dayOf(state.now);
-
-export const selectPenanceDay = (state: State): Day => penanceDay(state.now);
 
 export const selectPurchased = (state: State): boolean => allows(state.entitlement);
 

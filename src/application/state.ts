@@ -4,6 +4,7 @@ import { FREE_TIER, type Entitlement } from '@/domain/entitlement';
 import type { EntryStub } from '@/domain/journal';
 import type { ActiveItem, ConfessedItem } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
+import type { Refusal } from '@/domain/refusal';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { UNBEGUN, type ModeProgress } from '@/domain/stepping';
 
@@ -13,7 +14,7 @@ import type { Permission } from './ports/reminders';
 import type { StorageFault } from './ports/storage';
 
 /** How an editor's Save stands. It is held here so that it outlasts the lock screen. */
-export type Submission = 'busy' | 'done' | { problem: string };
+export type Submission = 'busy' | 'done' | { problem: string; field?: Refusal['field'] };
 
 /**
  * Where the person is among the dark screens. Confession Mode is open in the first two: After

@@ -66,7 +66,7 @@ export const ABOUT: Note[] = [
   },
   {
     title: 'The psalms',
-    body: 'They are from the Douay-Rheims Bible in Bishop Challoner’s revision, without their headings. It numbers them 22 and 50, where most Bibles today have 23 and 51, so both numbers are shown.',
+    body: 'They are from the Douay-Rheims Bible in Bishop Challoner’s revision, without their headings. It numbers them 22 and 50, where most Bibles today have 23 and 51, so Pray now gives both numbers.',
   },
   {
     title: 'Credits',

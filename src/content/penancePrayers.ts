@@ -1,5 +1,7 @@
 import type { Prayer } from '@/domain/prayerBook';
 
+const verses = (...each: string[]): string => each.join('\n\n');
+
 /** Every prayer that a penance can name. The wording is public domain, credited in `ABOUT`. */
 export const PRAYERS: Prayer[] = [
   {
@@ -28,7 +30,7 @@ export const PRAYERS: Prayer[] = [
     name: 'Decade of the Rosary',
     noun: ['decade of the Rosary', 'decades of the Rosary'],
     quick: true,
-    parts: [
+    set: [
       ['ourFather', 1],
       ['hailMary', 10],
       ['gloryBe', 1],
@@ -50,45 +52,63 @@ export const PRAYERS: Prayer[] = [
     id: 'saintMichael',
     name: 'Prayer to Saint Michael',
     noun: ['Prayer to Saint Michael', 'Prayers to Saint Michael'],
-    text: 'Holy Michael Archangel, defend us in the day of battle; be our safeguard against the wickedness and snares of the devil.\n\nMay God rebuke him, we humbly pray: and do thou, prince of the heavenly host, by the power of God, thrust down to hell Satan and all wicked spirits, who wander through the world for the ruin of souls. Amen.',
+    text: 'St. Michael the archangel, defend us in battle; be our protection against the malice and snares of the devil.\n\nRebuke him, O God, we humbly pray; and do thou, O prince of the heavenly host, by the divine power, thrust into hell Satan and the other evil spirits who roam through the world seeking the ruin of souls. Amen.',
   },
   {
     id: 'psalm23',
-    name: 'Psalm 23 (22)',
-    noun: ['reading of Psalm 23 (22)', 'readings of Psalm 23 (22)'],
-    text: [
-      'The Lord ruleth me: and I shall want nothing.',
-      'He hath set me in a place of pasture. He hath brought me up, on the water of refreshment:',
-      'He hath converted my soul. He hath led me on the paths of justice, for his own name’s sake.',
-      'For though I should walk in the midst of the shadow of death, I will fear no evils, for thou art with me. Thy rod and thy staff, they have comforted me.',
-      'Thou hast prepared a table before me against them that afflict me. Thou hast anointed my head with oil; and my chalice which inebriateth me, how goodly is it!',
-      'And thy mercy will follow me all the days of my life. And that I may dwell in the house of the Lord unto length of days.',
-    ].join('\n\n'),
+    name: 'Psalm 23',
+    note: 'Known as “The Lord is my shepherd”. This is the Douay-Rheims Psalm 22. Your own Bible’s wording does as well.',
+    parts: [
+      verses(
+        'The Lord ruleth me: and I shall want nothing.',
+        'He hath set me in a place of pasture. He hath brought me up, on the water of refreshment:',
+      ),
+      verses(
+        'He hath converted my soul. He hath led me on the paths of justice, for his own name’s sake.',
+        'For though I should walk in the midst of the shadow of death, I will fear no evils, for thou art with me. Thy rod and thy staff, they have comforted me.',
+      ),
+      verses(
+        'Thou hast prepared a table before me against them that afflict me. Thou hast anointed my head with oil; and my chalice which inebriateth me, how goodly is it!',
+        'And thy mercy will follow me all the days of my life. And that I may dwell in the house of the Lord unto length of days.',
+      ),
+    ],
   },
   {
     id: 'psalm51',
-    name: 'Psalm 51 (50)',
-    noun: ['reading of Psalm 51 (50)', 'readings of Psalm 51 (50)'],
-    text: [
-      'Have mercy on me, O God, according to thy great mercy. And according to the multitude of thy tender mercies blot out my iniquity.',
-      'Wash me yet more from my iniquity, and cleanse me from my sin.',
-      'For I know my iniquity, and my sin is always before me.',
-      'To thee only have I sinned, and have done evil before thee: that thou mayst be justified in thy words, and mayst overcome when thou art judged.',
-      'For behold I was conceived in iniquities; and in sins did my mother conceive me.',
-      'For behold thou hast loved truth: the uncertain and hidden things of thy wisdom thou hast made manifest to me.',
-      'Thou shalt sprinkle me with hyssop, and I shall be cleansed: thou shalt wash me, and I shall be made whiter than snow.',
-      'To my hearing thou shalt give joy and gladness: and the bones that have been humbled shall rejoice.',
-      'Turn away thy face from my sins, and blot out all my iniquities.',
-      'Create a clean heart in me, O God: and renew a right spirit within my bowels.',
-      'Cast me not away from thy face; and take not thy holy spirit from me.',
-      'Restore unto me the joy of thy salvation, and strengthen me with a perfect spirit.',
-      'I will teach the unjust thy ways: and the wicked shall be converted to thee.',
-      'Deliver me from blood, O God, thou God of my salvation: and my tongue shall extol thy justice.',
-      'O Lord, thou wilt open my lips: and my mouth shall declare thy praise.',
-      'For if thou hadst desired sacrifice, I would indeed have given it: with burnt offerings thou wilt not be delighted.',
-      'A sacrifice to God is an afflicted spirit: a contrite and humbled heart, O God, thou wilt not despise.',
-      'Deal favourably, O Lord, in thy good will with Sion; that the walls of Jerusalem may be built up.',
-      'Then shalt thou accept the sacrifice of justice, oblations and whole burnt offerings: then shall they lay calves upon thy altar.',
-    ].join('\n\n'),
+    name: 'Psalm 51',
+    note: 'This is the Douay-Rheims Psalm 50. Your own Bible’s wording does as well.',
+    parts: [
+      verses(
+        'Have mercy on me, O God, according to thy great mercy. And according to the multitude of thy tender mercies blot out my iniquity.',
+        'Wash me yet more from my iniquity, and cleanse me from my sin.',
+        'For I know my iniquity, and my sin is always before me.',
+      ),
+      verses(
+        'To thee only have I sinned, and have done evil before thee: that thou mayst be justified in thy words, and mayst overcome when thou art judged.',
+        'For behold I was conceived in iniquities; and in sins did my mother conceive me.',
+        'For behold thou hast loved truth: the uncertain and hidden things of thy wisdom thou hast made manifest to me.',
+      ),
+      verses(
+        'Thou shalt sprinkle me with hyssop, and I shall be cleansed: thou shalt wash me, and I shall be made whiter than snow.',
+        'To my hearing thou shalt give joy and gladness: and the bones that have been humbled shall rejoice.',
+        'Turn away thy face from my sins, and blot out all my iniquities.',
+      ),
+      verses(
+        'Create a clean heart in me, O God: and renew a right spirit within my bowels.',
+        'Cast me not away from thy face; and take not thy holy spirit from me.',
+        'Restore unto me the joy of thy salvation, and strengthen me with a perfect spirit.',
+        'I will teach the unjust thy ways: and the wicked shall be converted to thee.',
+      ),
+      verses(
+        'Deliver me from blood, O God, thou God of my salvation: and my tongue shall extol thy justice.',
+        'O Lord, thou wilt open my lips: and my mouth shall declare thy praise.',
+        'For if thou hadst desired sacrifice, I would indeed have given it: with burnt offerings thou wilt not be delighted.',
+      ),
+      verses(
+        'A sacrifice to God is an afflicted spirit: a contrite and humbled heart, O God, thou wilt not despise.',
+        'Deal favourably, O Lord, in thy good will with Sion; that the walls of Jerusalem may be built up.',
+        'Then shalt thou accept the sacrifice of justice, oblations and whole burnt offerings: then shall they lay calves upon thy altar.',
+      ),
+    ],
   },
 ];

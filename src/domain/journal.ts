@@ -1,5 +1,5 @@
 import type { Day } from './day';
-import { acceptText, type TextRule } from './text';
+import { acceptText, opening, type TextRule } from './text';
 
 export const ENTRY_TITLE: TextRule = { max: 80, tooLong: 'The title is too long.' };
 export const ENTRY_BODY: TextRule = {
@@ -25,8 +25,5 @@ export function acceptEntry(form: EntryForm): EntryForm {
 }
 
 export function entryPreview({ title, body }: EntryForm): string {
-  const characters = Array.from(body);
-  const opening =
-    characters.length > PREVIEW_LENGTH ? `${characters.slice(0, PREVIEW_LENGTH).join('')}…` : body;
-  return title ? `${title}\n${opening}` : opening;
+  return [title, opening(body, PREVIEW_LENGTH)].filter(Boolean).join('\n');
 }

@@ -1,5 +1,13 @@
-import { DAY, MINUTE, type ClockTime, type Day, type Instant } from './day';
-import type { PrayerCounts } from './prayers';
+import {
+  DAY,
+  isFromWrongClock,
+  MINUTE,
+  shiftDay,
+  type ClockTime,
+  type Day,
+  type Instant,
+} from './day';
+import { isAllPrayed, type PrayerCounts } from './prayers';
 import { Refusal } from './refusal';
 
 const MAX_OPEN_PENANCES = 20;
@@ -19,10 +27,13 @@ export interface Penance {
   days: number;
   /** The penance day of each mark, in the order made. Null where it was not recorded. */
   marks: (Day | null)[];
-  lastMarkedAt: Instant | null;
-  /** How many prayers Pray now has moved past, and on which penance day. */
-  prayerIndex: number;
+  /** When its last mark finished it. */
+  doneAt: Instant | null;
+  /** How much of each prayer Pray now has moved past, and on which penance day. */
+  prayed: PrayerCounts;
   prayedOn: Day | null;
+  /** The penance days whose prayers were said to the end, marked or not. */
+  finishedOn: Day[];
   reminder: Reminder | null;
   /** Its words and prayers could not be read back. */
   damaged?: boolean;
@@ -36,9 +47,10 @@ export function blankPenance(id: string, assignedOn: Day): Penance {
     prayers: {},
     days: 1,
     marks: [],
-    lastMarkedAt: null,
-    prayerIndex: 0,
+    doneAt: null,
+    prayed: {},
     prayedOn: null,
+    finishedOn: [],
     reminder: null,
   };
 }
@@ -59,9 +71,28 @@ export function awaitsMark(penance: Penance, day: Day): boolean {
   return isOpen(penance) && !penance.marks.includes(day);
 }
 
-/** Where Pray now opens. Each day of a daily penance starts at the first prayer. */
-export function prayerIndexOn(penance: Penance, day: Day): number {
-  return isDaily(penance) && penance.prayedOn !== day ? 0 : penance.prayerIndex;
+/** Each day of a daily penance starts at the first prayer. */
+export function prayedSoFar(penance: Penance, day: Day): PrayerCounts {
+  return isDaily(penance) && penance.prayedOn !== day ? {} : penance.prayed;
+}
+
+export function prayersAreDone(penance: Penance, day: Day): boolean {
+  const { finishedOn, prayers } = penance;
+  const finished = isDaily(penance) ? finishedOn.includes(day) : finishedOn.length > 0;
+  return finished && isAllPrayed(prayers, prayedSoFar(penance, day));
+}
+
+/** Another day whose prayers were finished, and which has not been marked or answered for. */
+export function dayToAskAbout(penance: Penance, today: Day): Day | undefined {
+  if (!isDaily(penance)) return undefined;
+  return penance.finishedOn.find((day) => day !== today && awaitsMark(penance, day));
+}
+
+/** The day before this one, if the penance had been given by then and it has no mark. */
+export function markableDayBefore(penance: Penance, today: Day): Day | undefined {
+  const day = shiftDay(today, -1);
+  const wasGiven = penance.assignedOn <= day || isFromWrongClock(penance.assignedOn, today);
+  return isDaily(penance) && wasGiven && awaitsMark(penance, day) ? day : undefined;
 }
 
 export function requireRoomForPenance(penances: Penance[]): void {
@@ -75,18 +106,42 @@ export function requireRoomForPenance(penances: Penance[]): void {
 /** A mark touches neither the prayers nor the reminder, which is what lets Undo restore both. */
 export function withMark(penance: Penance, day: Day, now: Instant): Penance {
   if (!awaitsMark(penance, day)) return penance;
-  return { ...penance, marks: [...penance.marks, day], lastMarkedAt: now };
+  return {
+    ...penance,
+    marks: [...penance.marks, day],
+    doneAt: daysLeft(penance) === 1 ? now : null,
+  };
+}
+
+export function withFinishedDay(penance: Penance, day: Day): Penance {
+  return { ...penance, finishedOn: [...new Set([...penance.finishedOn, day])] };
+}
+
+export function withoutFinishedDay(penance: Penance, day: Day | null | undefined): Penance {
+  const finishedOn = penance.finishedOn.filter((other) => isDaily(penance) && other !== day);
+  return { ...penance, finishedOn };
+}
+
+/** "Amen" on the last prayer. With no words of one's own to see to, that is the penance done. */
+export function withAmen(penance: Penance, day: Day, now: Instant): Penance {
+  const finished = withFinishedDay({ ...penance, prayed: penance.prayers, prayedOn: day }, day);
+  return penance.text === '' ? withMark(finished, day, now) : finished;
 }
 
 /** Takes back the last mark. Beside "Done for today" it is this day's, which travel can make another. */
 export function withMarkUndone(penance: Penance, day: Day): Penance {
   const { marks } = penance;
   const undone = isOpen(penance) && marks.includes(day) ? marks.indexOf(day) : marks.length - 1;
-  return { ...penance, marks: marks.filter((_, index) => index !== undone), lastMarkedAt: null };
+  const unmarked = { ...penance, marks: marks.filter((_, n) => n !== undone), doneAt: null };
+  // Where "Amen" and the mark were two steps, this takes back only the second.
+  const keepsAmen = penance.text !== '' && (!isDaily(penance) || marks[undone] === day);
+  return keepsAmen ? unmarked : withoutFinishedDay(unmarked, marks[undone]);
 }
 
 /** A mark dated by a clock that was far ahead would otherwise keep the words for years. */
 export function isPastUndo(penance: Penance, now: Instant): boolean {
-  const elapsed = now - (penance.lastMarkedAt ?? 0);
-  return !isOpen(penance) && (elapsed >= UNDO_MINUTES * MINUTE || elapsed < -2 * DAY);
+  // Both must say so, since one damaged bit can make a penance look shorter than it is.
+  if (isOpen(penance) || penance.doneAt === null) return false;
+  const elapsed = now - penance.doneAt;
+  return elapsed >= UNDO_MINUTES * MINUTE || elapsed < -2 * DAY;
 }

@@ -1,7 +1,7 @@
 import type { Day, Instant } from './day';
-import { isDaily, prayerIndexOn, type Penance } from './penance';
-import { penanceDay } from './penanceDay';
-import { areSamePrayers, hasPrayers, MAX_PRAYER_COUNT, type PrayerCounts } from './prayers';
+import { isDaily, isOpen, prayedSoFar, withFinishedDay, type Penance } from './penance';
+import { dayOfPenance } from './penanceDay';
+import { hasPrayers, isAllPrayed, MAX_PRAYER_COUNT, type PrayerCounts } from './prayers';
 import { Refusal } from './refusal';
 import { reminderFromForm, type ReminderForm, type ReminderMeans } from './reminderForm';
 import { acceptText, cleanText, type TextRule } from './text';
@@ -36,9 +36,13 @@ export function isLeftBlank(form: PenanceForm): boolean {
   return !namesPenance(form) && !form.remind && !isDaily(form);
 }
 
-/** How many marks saving this form would drop, by turning "Each day" off. */
-export function marksDroppedBy(form: PenanceForm, penance: Penance): number {
-  return isDaily(penance) && !isDaily(form) ? penance.marks.length : 0;
+/** How many marked or prayed days saving this form would drop, by turning "Each day" off. */
+export function daysDroppedBy(form: PenanceForm, penance: Penance, today: Day): number {
+  if (!isDaily(penance) || isDaily(form)) return 0;
+  const unmarked = penance.finishedOn.filter(
+    (day) => day !== today && !penance.marks.includes(day),
+  );
+  return penance.marks.length + unmarked.length;
 }
 
 function isWithin(value: number, min: number, max: number): boolean {
@@ -63,24 +67,45 @@ function requireSoundForm(form: PenanceForm, penance: Penance): void {
   }
 }
 
-/** Applies the editor's form to a stored penance, or to a blank one. */
+/** A prayer that is added to a done penance opens it again, for that prayer alone. */
+function reopened(penance: Penance, day: Day): Penance {
+  const { marks, prayers } = penance;
+  const open = { ...penance, marks: marks.slice(0, -1), prayed: prayers, prayedOn: day };
+  return withFinishedDay(open, marks.at(-1) ?? day);
+}
+
+/** Applies the editor's form to a stored penance, or to a blank one. What was prayed stays prayed. */
 export function applyPenanceForm(
-  penance: Penance,
+  stored: Penance,
   form: PenanceForm,
   now: Instant,
   means: ReminderMeans,
 ): Penance {
-  requireSoundForm(form, penance);
-  const dropsMarks = marksDroppedBy(form, penance) > 0;
-  const startsOver = dropsMarks || !areSamePrayers(form.prayers, penance.prayers);
+  requireSoundForm(form, stored);
+  const { prayers, days } = form;
+  const day = dayOfPenance(stored, now);
+  let penance = stored;
+  if (isDaily(stored) && !isDaily(form)) {
+    const finishedOn = stored.finishedOn.filter((other) => other === day);
+    penance = { ...stored, marks: [], prayed: prayedSoFar(stored, day), finishedOn };
+  }
+  if (!isOpen({ ...penance, days })) {
+    if (isAllPrayed(prayers, stored.prayers)) {
+      throw new Refusal(
+        'This penance is done, and will soon be erased. To change it, first tap Undo on its card.',
+      );
+    }
+    penance = reopened(penance, day);
+  }
+  const prayed = prayedSoFar(penance, day);
+  const isCutToWhatWasPrayed =
+    hasPrayers(prayers) && isAllPrayed(prayers, prayed) && !isAllPrayed(stored.prayers, prayed);
   return {
-    ...penance,
-    ...(dropsMarks && { marks: [], lastMarkedAt: null }),
+    ...(isCutToWhatWasPrayed ? withFinishedDay(penance, day) : penance),
     text: acceptText(form.text, PENANCE_TEXT),
-    prayers: form.prayers,
-    days: form.days,
-    prayerIndex: startsOver ? 0 : prayerIndexOn(penance, penanceDay(now)),
-    prayedOn: penanceDay(now),
-    reminder: reminderFromForm(form, penance, now, means),
+    prayers,
+    days,
+    doneAt: null,
+    reminder: reminderFromForm(form, stored, now, means),
   };
 }

@@ -5,6 +5,7 @@ import { nextDailyInstant, reminderMoment } from './reminderPlan';
 import {
   acceptClockTime,
   acceptReminderTime,
+  EVENING,
   inOneHour,
   isClockTime,
   isComplete,
@@ -39,8 +40,8 @@ export function momentInForm(
   if (!isDaily(form)) return isComplete(chosen) ? momentAt(chosen.at) : chosen;
   const isUnchanged = !form.newTime && !!stored?.reminder && isDaily(stored);
   if (isUnchanged || !isClockTime(chosen.time)) return chosen;
-  const first = nextDailyInstant(chosen.time, stored?.marks ?? [], now);
-  return { ...momentAt(first), time: chosen.time };
+  const time = chosen.soon ? EVENING : chosen.time;
+  return { ...momentAt(nextDailyInstant({ time, notBefore: null }, stored, now)), time };
 }
 
 /** A stored time is offered again only while it is still ahead. */

@@ -21,33 +21,29 @@ export interface ReminderPlan {
 
 type DailyTime = Pick<Extract<Reminder, { time: ClockTime }>, 'time' | 'notBefore'>;
 
+type Marked = Pick<Penance, 'marks' | 'assignedOn'> | undefined;
+
 /** Today's, even if it has gone by, and then `count` that are ahead. Marked days have none. */
-function dailyInstants(
-  daily: DailyTime,
-  marks: Penance['marks'],
-  now: Instant,
-  count: number,
-): Instant[] {
+function dailyInstants(daily: DailyTime, penance: Marked, now: Instant, count: number): Instant[] {
   const instants: Instant[] = [];
   let ahead = 0;
   const today = penanceDay(now);
-  const first = daily.notBefore && daily.notBefore > today ? shiftDay(daily.notBefore, -1) : today;
+  // From the day before: when the clocks skip its time, that day's reminder falls into today.
+  const first = shiftDay(daily.notBefore && daily.notBefore > today ? daily.notBefore : today, -1);
   for (let day: Day = first; ahead < count; day = shiftDay(day, 1)) {
     const at = instantInPenanceDay(day, daily.time);
-    if (marks.includes(day) || (daily.notBefore && dayOf(at) < daily.notBefore)) continue;
+    const date = dayOf(at);
+    if (day < today && penanceDay(at) < today) continue;
+    if (daily.notBefore && date < daily.notBefore) continue;
+    if (penance?.marks.includes(date === penance.assignedOn ? date : day)) continue;
     instants.push(at);
     if (at > now) ahead++;
   }
   return instants;
 }
 
-export function nextDailyInstant(
-  time: ClockTime,
-  marks: Penance['marks'],
-  now: Instant,
-  notBefore: Day | null = null,
-): Instant {
-  return Math.max(...dailyInstants({ time, notBefore }, marks, now, 1));
+export function nextDailyInstant(daily: DailyTime, penance: Marked, now: Instant): Instant {
+  return Math.max(...dailyInstants(daily, penance, now, 1));
 }
 
 /** Says which reminders should exist now, in the phone's present time zone. */
@@ -55,14 +51,14 @@ export function planReminders(penances: Penance[], now: Instant): ReminderPlan {
   const single: Occurrence[] = [];
   const daily: Occurrence[] = [];
   for (const penance of penances.filter(isOpen)) {
-    const { reminder, marks } = penance;
+    const { reminder } = penance;
     if (!reminder) continue;
     const { notificationId } = reminder;
     if ('at' in reminder) single.push({ id: notificationId, at: reminder.at });
     else {
       const count = Math.max(FEWEST_DAILY, daysLeft(penance));
       // The instant is in the id, so one set in another zone is not taken for one that is late.
-      for (const at of dailyInstants(reminder, marks, now, count)) {
+      for (const at of dailyInstants(reminder, penance, now, count)) {
         daily.push({ id: `${notificationId}.${at}`, at });
       }
     }
@@ -75,9 +71,9 @@ export function planReminders(penances: Penance[], now: Instant): ReminderPlan {
 }
 
 /** The time to show for a stored reminder: a single one's own, or a daily one's next. */
-export function reminderMoment({ reminder, marks }: Penance, now: Instant): Moment | null {
+export function reminderMoment(penance: Penance, now: Instant): Moment | null {
+  const { reminder } = penance;
   if (!reminder) return null;
   if ('at' in reminder) return momentAt(reminder.at);
-  const { time, notBefore } = reminder;
-  return { ...momentAt(nextDailyInstant(time, marks, now, notBefore)), time };
+  return { ...momentAt(nextDailyInstant(reminder, penance, now)), time: reminder.time };
 }

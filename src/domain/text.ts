@@ -30,6 +30,12 @@ export function characterCount(raw: string): number {
   return Array.from(cleanText(raw)).length;
 }
 
+/** The text, or as much of it as fits and an ellipsis. */
+export function opening(text: string, length: number): string {
+  const characters = Array.from(text);
+  return characters.length > length ? `${characters.slice(0, length).join('')}…` : text;
+}
+
 export function pasteRefusal(raw: string, rule?: TextRule): string | null {
   if (raw.length <= FIELD_CAPACITY) return null;
   const limit = rule ? ` The limit is ${numeral(rule.max)} characters.` : '';

@@ -62,7 +62,7 @@ for (const [editor, way] of Object.entries(EDITORS)) {
 test('the pickers come into view after "Another time"', async ({ page, thumb, openWith }) => {
   const passed = { notificationId: 'passed', reminderAt: Date.now() - 86_400_000 };
   await openWith({ penances: [{ prayers: { memorare: 1 }, ...passed }] });
-  await thumb.tap('Penance', 'Remind me again', 'Another time');
+  await thumb.tap('Penance', 'Actions for penance', 'Remind me again', 'Another time');
   await expectWhole(page.getByLabel('Reminder day'));
   await expectWhole(page.getByLabel('Reminder time'));
 });

@@ -32,7 +32,10 @@ export function reminderCases({ at, reading, changes }, check, refusalOf) {
   }
   check(
     'prayers under way at 03:00 have an hour',
-    () => ['03:59', '04:00'].map((time) => dayBeingPrayed('2027-01-06', at(`2027-01-07T${time}`))),
+    () =>
+      ['03:59', '04:00'].map((time) =>
+        dayBeingPrayed(daily('20:00'), '2027-01-06', at(`2027-01-07T${time}`)),
+      ),
     ['2027-01-06', '2027-01-07'],
   );
 

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@/domain/day';
-import { blankPenance } from '@/domain/penance';
+import { blankPenance, prayedSoFar, prayersAreDone } from '@/domain/penance';
 import { applyPenanceForm } from '@/domain/penanceForm';
 import { planReminders } from '@/domain/reminderPlan';
 import { inOneHour, momentAt, momentOn } from '@/domain/reminderTime';
@@ -41,19 +41,21 @@ test('turning "Each day" on keeps a reminder’s clock time, and turning it off 
   expect(edit({ remind: true }, daily).reminder.at).toBe(at('2027-01-07T11:00'));
 });
 
-test('changing the prayers starts Pray now again, and changing the words does not', () => {
-  const stored = { prayers: { hailMary: 5 }, prayerIndex: 4 };
-  expect(edit({ prayers: stored.prayers }, stored).prayerIndex).toBe(4);
-  expect(edit({ prayers: { hailMary: 2 } }, stored).prayerIndex).toBe(0);
+test('an edit keeps what was prayed, and one that cuts the prayers to that finishes them', () => {
+  const stored = { prayers: { hailMary: 5 }, prayed: { hailMary: 4 } };
+  const after = (hailMary) => edit({ prayers: { hailMary } }, stored);
+  expect(prayedSoFar(after(7), '2027-01-06')).toEqual({ hailMary: 4 });
+  expect([7, 4, 2].map((count) => prayersAreDone(after(count), '2027-01-06'))).toEqual([
+    false,
+    true,
+    true,
+  ]);
 });
 
-test('an edit does not bring back yesterday’s place, nor keep the place of a dropped mark', () => {
+test.each([9, 1])('an edit to %i days does not bring back yesterday’s place', (days) => {
   const prayers = { hailMary: 5 };
-  const stored = { prayers, days: 9, prayerIndex: 5, prayedOn: '2027-01-05' };
-  expect(edit({ prayers, days: 9 }, stored).prayerIndex).toBe(0);
-  const markedToday = { ...stored, prayedOn: '2027-01-06', marks: ['2027-01-06'] };
-  expect(edit({ prayers, days: 9 }, markedToday).prayerIndex).toBe(5);
-  expect(edit({ prayers, days: 1 }, markedToday).prayerIndex).toBe(0);
+  const stored = { prayers, days: 9, prayed: { hailMary: 4 }, prayedOn: '2027-01-05' };
+  expect(prayedSoFar(edit({ prayers, days }, stored), '2027-01-06')).toEqual({});
 });
 
 test('"In 1 hour" is an hour even while the clocks go back', () => {

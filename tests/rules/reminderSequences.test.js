@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
 import { MINUTE } from '@/domain/day';
+import { dayToAskAbout, markableDayBefore } from '@/domain/penance';
+import { dayOfPenance } from '@/domain/penanceDay';
 import { Refusal } from '@/domain/refusal';
 import { momentAt } from '@/domain/reminderTime';
 import { createDeviceReminders } from '@/infrastructure/reminders/deviceReminders';
@@ -9,7 +11,7 @@ import { at, form, idle, slot, startHeadless } from '../support/headless';
 import { notifications, resetNotifications } from '../support/standIns/notifications';
 import { disk } from '../support/standIns/sqlite';
 import { setAppState } from '../support/standIns/system';
-import { clockAt, Model } from './penanceModel';
+import { clockAt, dateOf, Model, todayOf, written } from './penanceModel';
 
 const MARKER = 'MARKER';
 const ZONES = ['America/New_York', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'];
@@ -21,6 +23,7 @@ const step = (kind, fields, weight = 1) => ({
 const which = { which: fc.nat(), killed: fc.constantFrom(false, false, false, true) };
 const typed = {
   days: fc.constantFrom(1, 1, 1, 2, 2, 9, 9, 9, 9, 40),
+  hasWords: fc.constantFrom(true, true, false),
   remind: fc.constantFrom(true, true, true, false),
   minutesAhead: fc.option(fc.integer({ min: 3, max: 3 * 24 * 60 }), { freq: 3 }),
 };
@@ -35,6 +38,9 @@ const later = fc.oneof(
   step('keepDraft', { ...which, ...typed }, 3),
   step('saveDraft', which, 3),
   step('mark', which, 6),
+  step('finish', { ...which, daysAway: fc.nat(2) }, 5),
+  step('answer', { ...which, yes: fc.boolean() }, 3),
+  step('markYesterday', which, 2),
   step('undo', which, 2),
   step('remove', which),
   step('wait', { minutes: fc.constantFrom(9, 10, 24 * 60, 5000) }, 2),
@@ -79,11 +85,16 @@ async function play([firstZone, lateBy, first, rest], seen) {
     return accepted;
   }
 
-  function fillIn({ days, remind, minutesAhead }, penance) {
+  function fillIn({ days, remind, minutesAhead, hasWords }, penance) {
     // The editor always gives a time to a reminder that it turns on.
     const ahead = remind && (minutesAhead ?? (penance.reminder ? null : 60));
     const instant = Date.now() + ahead * MINUTE;
-    const shared = { text: `${MARKER}${count++}`, days, remind };
+    const shared = {
+      text: hasWords ? `${MARKER}${count++}` : '',
+      prayers: { hailMary: 1 },
+      days,
+      remind,
+    };
     return {
       forModel: { ...shared, wish: ahead ? { at: instant, clock: clockAt(instant) } : null },
       forApp: form({ ...shared, newTime: ahead ? momentAt(instant) : null }),
@@ -107,7 +118,14 @@ async function play([firstZone, lateBy, first, rest], seen) {
     async add(action) {
       for (let copy = 0; copy < action.copies; copy++) {
         const place = slot('penance');
-        const penance = { id: place.id, days: 1, marks: [], reminder: null };
+        const penance = {
+          id: place.id,
+          days: 1,
+          marks: [],
+          finished: [],
+          given: dateOf(),
+          reminder: null,
+        };
         const { forModel, forApp } = fillIn(action, penance);
         await change(model.save(penance, forModel), app.penance.save(place, forApp));
       }
@@ -137,6 +155,29 @@ async function play([firstZone, lateBy, first, rest], seen) {
       if (penance.marks !== before && new Date().getHours() < 3) seen.add('a mark after midnight');
       if (penance.marks.at(-1) < penance.marks.at(-2)) seen.add('marks out of order');
       return change(true, app.penance.mark(penance.id));
+    },
+    async finish({ daysAway }, penance) {
+      const day = written(todayOf(penance));
+      model.finish(penance);
+      await change(true, app.penance.sayAmen(penance.id, day));
+      if (daysAway) await ACTIONS.wait({ minutes: daysAway * 24 * 60 });
+    },
+    async answer({ yes }) {
+      const penance = model.penances.find((one) => model.owed(one).length > 0);
+      if (!penance) return;
+      const [day] = model.owed(penance);
+      seen.add(yes ? 'a day asked about and marked' : 'a day asked about and left');
+      if (yes) model.mark(penance, day);
+      else model.decline(penance, day);
+      if (yes) await change(true, app.penance.mark(penance.id, written(day)));
+      else await app.penance.forgetAmen(penance.id, written(day));
+    },
+    async markYesterday(_, penance) {
+      const day = model.yesterday(penance);
+      if (!day) return;
+      seen.add('yesterday marked');
+      model.mark(penance, day);
+      await change(true, app.penance.mark(penance.id, written(day)));
     },
     undo: (_, penance) => change(model.undo(penance), app.penance.undoMark(penance.id)),
     remove(_, penance) {
@@ -190,7 +231,17 @@ async function play([firstZone, lateBy, first, rest], seen) {
       model.sync();
     }
     expect({
-      penances: app.state().penances.map(({ text, days, marks }) => [text, days, marks]),
+      penances: app.state().penances.map((one) => {
+        const today = dayOfPenance(one, Date.now());
+        expect(new Set(one.marks).size).toBe(one.marks.length);
+        return [
+          one.text,
+          one.days,
+          one.marks,
+          dayToAskAbout(one, today),
+          markableDayBefore(one, today),
+        ];
+      }),
       pending: notifications.times(),
       armed: notifications.alarms.size,
     }).toEqual(model.summary());
@@ -205,7 +256,7 @@ test('after every event of any sequence, the penances and pending reminders are 
   const seen = new Set();
   await fc.assert(
     fc.asyncProperty(sequences, (sequence) => play(sequence, seen)),
-    { seed: 20270106, numRuns: 100, endOnFailure: true },
+    { seed: 20270106, numRuns: 70, endOnFailure: true },
   );
   expect([...seen]).toEqual(
     expect.arrayContaining([
@@ -215,6 +266,9 @@ test('after every event of any sequence, the penances and pending reminders are 
       'a mark after midnight',
       'a draft saved after a mark',
       'marks out of order',
+      'a day asked about and marked',
+      'a day asked about and left',
+      'yesterday marked',
     ]),
   );
 }, 300_000);

@@ -230,7 +230,7 @@ test('12. Airplane mode: every free feature works and no error appears', async (
   await write(BROTHER);
   await use('Save', 'Back', 'My List', 'Item 1', 'Confession Mode', 'Act of Contrition', 'Back');
   await holdDone();
-  await use('Yes', 'Glory Be', 'Keep for 7 days', 'Save', 'Pray now', 'Next', 'Mark done');
+  await use('Yes', 'Glory Be', 'Keep for 7 days', 'Save', 'Pray now', 'Amen', 'Close');
   expect(dump()).toMatchObject({
     listItems: [{ text: BROTHER, status: 'confessed' }],
     penances: [{ marks: '["2027-01-06"]' }],

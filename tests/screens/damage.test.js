@@ -112,6 +112,6 @@ test.each([
   await launch();
   await tap('Penance');
   expect(visibleText()).toContain('This penance is damaged');
-  await tap('Delete penance', 'Delete');
+  await tap('Actions for penance', 'Delete', 'Delete');
   expect(dump().penances).toEqual([]);
 });

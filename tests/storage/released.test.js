@@ -45,7 +45,7 @@ test('format 1 opens whole', async () => {
       assignedOn: '2027-01-06',
       days: 9,
       marks: ['2027-01-06'],
-      prayerIndex: 2,
+      prayed: { ourFather: 1, hailMary: 1 },
       prayedOn: '2027-01-06',
     },
   ]);
@@ -147,7 +147,7 @@ test('format 2 opens whole', async () => {
       prayers: { hailMary: 3, psalm51: 1 },
       days: 9,
       marks: ['2027-01-06'],
-      prayerIndex: 2,
+      prayed: { hailMary: 2 },
       reminder: { time: '22:00' },
     },
   ]);

@@ -20,6 +20,7 @@ async function upgraded(columns) {
 test.each([
   ['open, 3 of 9', { marks: 3 }, [null, null, '2027-01-06'], true],
   ['open, after an Undo', { marks: 2, lastMarkedOn: null }, [null, null], true],
+  ['open, with as many marks as days', { days: 2, marks: 2 }, ['2027-01-06'], true],
   ['done, 1 of 9', { status: 'done' }, ['2027-01-06'], true],
   ['done, 2 of 2', { status: 'done', days: 2, marks: 2 }, [null, '2027-01-06'], false],
   ['done with no mark', { status: 'done', days: 1, ...UNMARKED }, [null], false],

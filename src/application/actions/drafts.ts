@@ -6,6 +6,7 @@ import {
   type Forms,
 } from '@/domain/draft';
 import { changeMadeAt, positionAfter, type ItemForm } from '@/domain/list';
+import { Refusal } from '@/domain/refusal';
 import { cleanText } from '@/domain/text';
 
 import type { Context } from '../context';
@@ -99,7 +100,8 @@ export function draftActions({ memory, storage, transact, clock }: Context): Dra
         await work();
         setSubmission(id, 'done');
       } catch (error) {
-        setSubmission(id, { problem: failureMessage(error) });
+        const field = error instanceof Refusal ? error.field : undefined;
+        setSubmission(id, { problem: failureMessage(error), field });
       }
     },
 

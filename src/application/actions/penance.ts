@@ -1,15 +1,18 @@
-import type { Day } from '@/domain/day';
+import type { Day, Instant } from '@/domain/day';
 import { isOfKind, type DraftSlot } from '@/domain/draft';
 import {
   blankPenance,
   isOpen,
   requireRoomForPenance,
+  withAmen,
   withMark,
   withMarkUndone,
+  withoutFinishedDay,
   type Penance,
 } from '@/domain/penance';
-import { penanceDay } from '@/domain/penanceDay';
+import { dayOfPenance } from '@/domain/penanceDay';
 import { applyPenanceForm, penanceForm, type PenanceForm } from '@/domain/penanceForm';
+import type { PrayerCounts } from '@/domain/prayers';
 import { Refusal } from '@/domain/refusal';
 import type { ReminderMeans } from '@/domain/reminderForm';
 import type { Moment } from '@/domain/reminderTime';
@@ -73,8 +76,11 @@ export interface PenanceActions {
   remindAgain(penance: Penance, newTime: Moment): Promise<void>;
   /** Marks the present penance day, unless another is given. */
   mark(id: string, day?: Day): Promise<void>;
-  undoMark(id: string): Promise<void>;
-  goToPrayer(id: string, prayerIndex: number, day: Day): Promise<void>;
+  undoMark(id: string, day?: Day): Promise<void>;
+  notePrayed(id: string, prayed: PrayerCounts, day: Day): Promise<void>;
+  sayAmen(id: string, day: Day): Promise<void>;
+  /** Takes back an "Amen", or answers that a day whose prayers were said is not done. */
+  forgetAmen(id: string, day: Day): Promise<void>;
   remove(id: string): Promise<void>;
   /** The Penance screen has scrolled to the one just saved. */
   clearJustSaved(): void;
@@ -85,6 +91,15 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
 
   const update = (id: string, change: (penance: Penance) => Penance): Promise<void> =>
     transact((transaction) => putPenance(transaction, change(storedPenance(transaction, id))));
+
+  async function changeMarks(
+    id: string,
+    change: (penance: Penance, now: Instant) => Penance,
+  ): Promise<void> {
+    const now = clock.now();
+    await update(id, (penance) => change(penance, now));
+    reminders.followChange();
+  }
 
   const save: PenanceActions['save'] = async (slot, form) => {
     const mayNotify = await reminders.checkPermissionFor(form);
@@ -107,20 +122,21 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
         { ...penanceForm(penance), newTime },
       ),
 
-    async mark(id, day) {
-      const now = clock.now();
-      await update(id, (penance) => withMark(penance, day ?? penanceDay(now), now));
-      device.lightHaptic();
-      reminders.followChange();
-    },
+    mark: (id, day) =>
+      changeMarks(id, (penance, now) =>
+        withMark(penance, day ?? dayOfPenance(penance, now), now),
+      ).then(device.lightHaptic),
 
-    async undoMark(id) {
-      await update(id, (penance) => withMarkUndone(penance, penanceDay(clock.now())));
-      reminders.followChange();
-    },
+    undoMark: (id, day) =>
+      changeMarks(id, (penance, now) => withMarkUndone(penance, day ?? dayOfPenance(penance, now))),
 
-    goToPrayer: (id, prayerIndex, prayedOn) =>
-      update(id, (penance) => ({ ...penance, prayerIndex, prayedOn })),
+    sayAmen: (id, day) =>
+      changeMarks(id, (penance, now) => withAmen(penance, day, now)).then(device.lightHaptic),
+
+    forgetAmen: (id, day) => update(id, (penance) => withoutFinishedDay(penance, day)),
+
+    notePrayed: (id, prayed, prayedOn) =>
+      update(id, (penance) => ({ ...penance, prayed, prayedOn })),
 
     async remove(id) {
       await transact((transaction) => erasePenances(transaction, [id]));

@@ -1,5 +1,6 @@
 // Format 3 gives a record one draft, an unfinished item a position, After Confession its note of the
-// list, and Confession Mode a place. A row that is not JSON is left as it is, and reads as damaged.
+// list, Confession Mode a place, and a penance a count for each prayer in place of one index.
+// A row that is not JSON is left as it is, and reads as damaged.
 import { cleanText } from '@/domain/text';
 
 import type { Sql } from './sql';
@@ -36,6 +37,39 @@ async function dropBlankItems(sql: Sql): Promise<void> {
   }
 }
 
+/** The prayers of format 2 in their order, each with the number of screens that it then took. */
+const SCREENS = Object.entries({
+  ourFather: 1,
+  hailMary: 1,
+  gloryBe: 1,
+  decade: 12,
+  hailHolyQueen: 1,
+  memorare: 1,
+  saintMichael: 1,
+  psalm23: 1,
+  psalm51: 1,
+});
+
+async function countWhatWasPrayed(sql: Sql): Promise<void> {
+  const rows = await sql.all<{ id: string; prayers: string; passed: number; day: string }>(
+    `SELECT id, prayers, prayerIndex AS passed, coalesce(prayedOn, assignedOn) AS day
+     FROM penances WHERE prayerIndex > 0 AND json_valid(prayers)`,
+  );
+  for (const { id, prayers, passed, day } of rows) {
+    const counts = { ...(JSON.parse(prayers) as Record<string, number>) };
+    const prayed: Record<string, number> = {};
+    let before = 0;
+    for (const [prayer, each] of SCREENS) {
+      const screens = (counts[prayer] ?? 0) * each;
+      const said = Math.min(screens, passed - before);
+      if (said > 0) prayed[prayer] = Math.floor(said / each) + (said % each) / each;
+      before += screens;
+    }
+    const values = [prayed, passed >= before ? [day] : []].map((value) => JSON.stringify(value));
+    await sql.run('UPDATE penances SET prayed = ?, finishedOn = ? WHERE id = ?', ...values, id);
+  }
+}
+
 export const FORMAT_3 = [
   'CREATE TABLE modePlace (id INTEGER PRIMARY KEY, placeId TEXT, at INTEGER NOT NULL)',
   `ALTER TABLE settings ADD COLUMN leftOn TEXT NOT NULL DEFAULT '{}'`,
@@ -46,4 +80,10 @@ export const FORMAT_3 = [
   // Renamed and not added, so that it stands before the spacer. Unfinished items came last.
   'ALTER TABLE drafts RENAME COLUMN begunAt TO position',
   'UPDATE drafts SET position = rowid + (SELECT coalesce(max(position), 0) FROM listItems)',
+  `ALTER TABLE penances ADD COLUMN prayed TEXT NOT NULL DEFAULT '{}'`,
+  `ALTER TABLE penances ADD COLUMN finishedOn TEXT NOT NULL DEFAULT '[]'`,
+  countWhatWasPrayed,
+  'ALTER TABLE penances DROP COLUMN prayerIndex',
+  'ALTER TABLE penances RENAME COLUMN lastMarkedAt TO doneAt',
+  'UPDATE penances SET doneAt = NULL WHERE json_valid(marks) AND json_array_length(marks) < days',
 ];

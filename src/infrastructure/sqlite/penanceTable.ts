@@ -5,7 +5,7 @@ import { DAILY_RANGE } from '@/domain/penanceForm';
 import { isClockTime } from '@/domain/reminderTime';
 
 import { EACH_ID, upsert, type Sql } from './sql';
-import { holdsNul, MARKS, parseStored, PRAYER_COUNTS } from './stored';
+import { DAYS, holdsNul, MARKS, parseStored, PRAYER_COUNTS } from './stored';
 
 /** A single reminder has an instant, and a daily one a clock time. */
 interface ReminderColumns {
@@ -15,9 +15,10 @@ interface ReminderColumns {
   reminderNotBefore: Day | null;
 }
 
-interface Row extends Omit<Penance, 'prayers' | 'marks' | 'reminder' | 'damaged'>, ReminderColumns {
-  prayers: string;
-  marks: string;
+type Json = 'prayers' | 'marks' | 'prayed' | 'finishedOn';
+
+interface Row
+  extends Omit<Penance, Json | 'reminder' | 'damaged'>, Record<Json, string>, ReminderColumns {
   damaged: number;
 }
 
@@ -48,12 +49,15 @@ function isPlausible({ days, reminderTime, reminderNotBefore }: Row): boolean {
 }
 
 function fromRow(row: Row): Penance {
-  const { id, text, assignedOn, days, lastMarkedAt, prayerIndex, prayedOn } = row;
+  const { id, text, assignedOn, days, doneAt, prayedOn } = row;
   const prayers = parseStored(row.prayers, PRAYER_COUNTS);
   const marks = parseStored(row.marks, MARKS);
   if (row.damaged || !prayers || !marks || !isPlausible(row))
     return { ...blankPenance(id, assignedOn), damaged: true };
-  const progress = { days, marks, lastMarkedAt, prayerIndex, prayedOn };
+  // The place in the prayers is not worth calling the rest damaged for.
+  const prayed = parseStored(row.prayed, PRAYER_COUNTS) ?? {};
+  const finishedOn = parseStored(row.finishedOn, DAYS) ?? [];
+  const progress = { days, marks, doneAt, prayed, prayedOn, finishedOn };
   return { id, text, prayers, assignedOn, ...progress, reminder: reminderIn(row) };
 }
 
@@ -61,7 +65,7 @@ export function penanceTable(sql: Sql): PenanceTable {
   return {
     async all() {
       const rows = await sql.all<Row>(
-        `SELECT id, text, prayers, assignedOn, days, marks, lastMarkedAt, prayerIndex, prayedOn,
+        `SELECT id, text, prayers, assignedOn, days, marks, doneAt, prayed, prayedOn, finishedOn,
                 notificationId, reminderAt, reminderTime, reminderNotBefore,
                 ${holdsNul('text')} AS damaged
          FROM penances ORDER BY rowid DESC`,
@@ -69,12 +73,14 @@ export function penanceTable(sql: Sql): PenanceTable {
       return rows.map(fromRow);
     },
 
-    save: ({ prayers, marks, reminder, damaged: _, ...rest }) =>
+    save: ({ prayers, marks, prayed, finishedOn, reminder, damaged: _, ...rest }) =>
       upsert(sql, 'penances', {
         ...rest,
         ...columnsOf(reminder),
         prayers: JSON.stringify(prayers),
         marks: JSON.stringify(marks),
+        prayed: JSON.stringify(prayed),
+        finishedOn: JSON.stringify(finishedOn),
       }),
 
     async remove(ids) {

@@ -26,6 +26,7 @@ const count = refine(number(), 'count', (value) => value >= 0 && value <= MAX_PR
 
 export const PRAYER_COUNTS = record(string(), count);
 export const MARKS = array(nullable(day));
+export const DAYS = array(day);
 export const DAYS_BY_ID = record(string(), day);
 export const MANUAL_ESTIMATE = type({ value: number(), unit, enteredOn: day });
 

@@ -41,23 +41,31 @@ export function Title({ title, caption, intro, action }: TitleProps): ReactEleme
   );
 }
 
-export interface PageProps extends TitleProps, FrameProps {
+interface ScrollingProps extends FrameProps {
   /** Leaves room for the floating tab bar. */
   overTabs?: boolean;
 }
 
-/** A titled screen whose content scrolls. */
-export function Page({ back, footer, overTabs, children, ...title }: PageProps): ReactElement {
+export function ScrollingFrame({ back, footer, overTabs, children }: ScrollingProps): ReactElement {
   const scroller = useScroller(overTabs ? 'tabs' : footer ? 'footer' : 'nothing');
   return (
     <Frame back={back} footer={footer}>
       <ScrollView {...scroller.props} tabIndex={Platform.OS === 'web' ? 0 : undefined}>
         <View style={layout.stack}>
-          <Title {...title} />
           <ScrollerContext value={scroller}>{children}</ScrollerContext>
         </View>
       </ScrollView>
     </Frame>
+  );
+}
+
+/** A titled screen whose content scrolls. */
+export function Page(props: TitleProps & ScrollingProps): ReactElement {
+  return (
+    <ScrollingFrame {...props}>
+      <Title {...props} />
+      {props.children}
+    </ScrollingFrame>
   );
 }
 

@@ -9,35 +9,42 @@ import {
 } from 'react-native';
 
 import { useReduceMotion } from '../hooks/useAccessibilitySetting';
-import { isSlip, notePress, spotOf } from './press/tapRule';
+import { isSlip, notePress, spotOf, type Spot } from './press/tapRule';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
   /** A counter: quick taps on it all count. */
   repeatable?: boolean;
+  /** A thumb may rest on it, so only a brief press counts. */
+  restable?: boolean;
 }
+
+const RESTING_MS = 600;
 
 type Handler = TouchableProps['onPress'];
 
 /** Anything that can be tapped. It keeps the rule on taps, and shows a press or being disabled. */
 export function Touchable(props: TouchableProps): ReactElement {
-  const { style, repeatable, onPress, onLongPress, ...rest } = props;
+  const { style, repeatable, restable, onPress, onLongPress, ...rest } = props;
   const still = useReduceMotion();
   const label = rest['aria-label'];
-  /** The name that this control had when a finger landed on it, unless that was a slip. */
-  const landed = useRef<{ label?: string } | null>(null);
+  /** Where a finger landed on this control, and the name that it had then. */
+  const landing = useRef<{ spot: Spot; label?: string; slipped: boolean } | null>(null);
   const held = useRef(false);
 
   function onPressIn(event: GestureResponderEvent): void {
     const spot = spotOf(event);
-    landed.current = spot && !isSlip(spot, landed) ? { label } : null;
+    landing.current = spot && { spot, label, slipped: isSlip(spot, landing) };
   }
 
   function complete(event: GestureResponderEvent, handler: Handler): void {
-    const spot = spotOf(event);
-    const counts = !spot || (!!landed.current && (repeatable || landed.current.label === label));
-    landed.current = null;
-    if (spot) notePress(spot, repeatable && counts ? landed : null);
+    const [landed, lifted] = [landing.current, spotOf(event)];
+    landing.current = null;
+    if (!lifted) return handler?.(event);
+    if (!landed) return notePress(lifted, lifted, true);
+    const rested = restable && lifted.at - landed.spot.at > RESTING_MS;
+    const counts = !landed.slipped && !rested && (!!repeatable || landed.label === label);
+    notePress(landed.spot, lifted, !landed.slipped, repeatable ? landing : undefined);
     if (counts) handler?.(event);
   }
 
@@ -50,7 +57,7 @@ export function Touchable(props: TouchableProps): ReactElement {
   function onPressOut(event: GestureResponderEvent): void {
     const spot = held.current && spotOf(event);
     held.current = false;
-    if (spot) notePress(spot, null);
+    if (spot) notePress(spot, spot, true);
   }
 
   return (

@@ -10,6 +10,7 @@ import type { EditorParams } from '../navigation/routes';
 import { useApp, useAppState } from './useApp';
 
 export interface DraftForm<Form> {
+  slot: DraftSlot;
   form: Form;
   update(change: Partial<Form>): void;
 }

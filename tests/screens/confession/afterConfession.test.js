@@ -155,7 +155,7 @@ describe('After Confession', () => {
     await tap('I went to confession');
     expect(controls('Remind me')).toEqual([]);
     await tap('Hail Mary', 'Hail Mary', 'Hail Mary', 'Save');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n3 Hail Marys\nPray now/);
+    expect(visibleText()).toMatch(/^Go in peace\n.*\n3 Hail Marys\nGiven today\nPray now/);
   });
 });
 
@@ -197,10 +197,10 @@ describe('the closing page', () => {
     await launchWith((app) => app.addPenance({ text: 'An older one' }));
     await awayFor(DAY);
     await tap('I went to confession', 'Hail Mary', 'Save');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nPray now/);
+    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nGiven today\nPray now/);
     expect(visibleText()).not.toContain('An older one');
-    await tap('Pray now', 'Next', 'Mark done');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nDone\./);
+    await tap('Pray now', 'Amen', 'Close');
+    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nGiven today\nDone\./);
     await tap('Undo');
     expect(dump().penances).toMatchObject([{ marks: '[]' }, { marks: '[]' }]);
   });

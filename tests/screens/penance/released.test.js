@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
 import { DAY } from '@/domain/day';
 
 import { installFormat1 } from '../../support/format1';
@@ -17,7 +20,7 @@ import { notifications } from '../../support/standIns/notifications';
 import { disk } from '../../support/standIns/sqlite';
 
 const NOVENA =
-  '1 Our Father, 3 Hail Marys, 1 decade of the Rosary\nEach day, 祈り 🙏\nEach day for 9 days';
+  '1 Our Father, 3 Hail Marys, 1 decade of the Rosary\nEach day, 祈り 🙏\nGiven today\nEach day for 9 days';
 
 async function openPenance() {
   await launch();
@@ -29,8 +32,10 @@ test('the prayers, marks, place and reminders are the same, and an edit keeps th
   await openPenance();
   const card = `${NOVENA}, 1 done\nReminder each day around 8:00 PM, next one tomorrow\nDone for today.`;
   expect(visibleText()).toContain(card);
-  expect(visibleText()).toContain('Once\nReminder on January 9, 2027 around 9:00 AM\nMark done');
-  await tap('Edit penance');
+  expect(visibleText()).toContain(
+    'Once\nGiven today\nReminder on January 9, 2027 around 9:00 AM\nMark done',
+  );
+  await tap('Actions for penance', 'Edit');
   await write('Changed');
   await tap('Save', 'Undo', 'Pray now');
   expect(title()).toBe('Hail Mary, 2 of 3');
@@ -63,9 +68,7 @@ test('a draft of an edit opens on its penance, with its reminder', async () => {
   ]);
   await openPenance();
   await tap('Open the draft', 'Save');
-  expect(visibleText()).toContain(
-    'Edited\nEach day for 30 days, 1 done\nReminder each day around 9:00 PM',
-  );
+  expect(visibleText()).toContain('Each day for 30 days, 1 done\nReminder each day around 9:00 PM');
   await tap('Undo', 'Pray now');
   expect(title()).toBe('Hail Mary, 2 of 3');
 });
@@ -75,24 +78,56 @@ test('one that was stored as done with 8 of its 9 days left is open', async () =
   await openPenance();
   await awayFor(DAY);
   expect(visibleText()).toContain(
-    `${NOVENA}, 1 done\nReminder each day around 8:00 PM, next one today\nPray now`,
+    'Each day for 9 days, 1 done\nReminder each day around 8:00 PM, next one today\n',
   );
 });
 
 test('one that was done with no mark is done, and can be undone', async () => {
   installFormat1({ status: 'done', days: 1, marks: 0, lastMarkedOn: null });
   await openPenance();
-  expect(visibleText()).toContain('🙏\nDone.');
+  expect(visibleText()).toContain('🙏\nGiven today\nDone.');
   await tap('Undo');
   await awayFor(DAY);
-  expect(visibleText()).toContain('🙏\nRemind me again\nPray now');
+  expect(visibleText()).toContain('can set another.\nPray now');
 });
 
 test('a reminder that was to begin in five days says so, until a new time is chosen', async () => {
   installFormat1({ reminderDay: '2027-01-11' });
   await openPenance();
-  await tap('Edit penance', 'Hail Mary', 'Save');
+  await tap('Actions for penance', 'Edit', 'Hail Mary', 'Save');
   expect(visibleText()).toContain('around 8:00 PM, next one on January 11, 2027');
-  await tap('Edit penance', 'Bedtime', 'Save');
+  await tap('Actions for penance', 'Edit', 'Bedtime', 'Save');
   expect(visibleText()).toContain('around 10:00 PM, next one tomorrow');
+});
+
+describe('from format 2', () => {
+  const PRAYERS = '{"ourFather":1,"decade":2,"psalm23":2,"psalm51":1}';
+
+  function installFormat2(changes) {
+    fs.copyFileSync(path.join(__dirname, '../../storage/released/format-2.db'), disk.file);
+    disk.query(`DELETE FROM penances WHERE days = 1`);
+    disk.query(`UPDATE penances SET marks = '[]', prayers = '${PRAYERS}', ${changes}`);
+  }
+
+  test.each([
+    [0, 'Our Father'],
+    [17, 'Decade of the Rosary, 2 of 2\nHail Mary, 4 of 10'],
+    [25, 'Reading 1 of 2\nPsalm 23, 1 of 3'],
+    [26, 'Reading 2 of 2\nPsalm 23, 1 of 3'],
+    [27, 'Psalm 51, 1 of 6'],
+  ])('after %i prayers it resumes at the same one', async (index, opening) => {
+    installFormat2(`prayerIndex = ${index}`);
+    await openPenance();
+    await tap('Pray now');
+    expect(visibleText().slice(0, opening.length)).toBe(opening);
+  });
+
+  test('prayers that were finished stay so, and their day is asked about afterwards', async () => {
+    installFormat2('prayerIndex = 28');
+    await openPenance();
+    expect(visibleText()).toContain('The prayers are done.');
+    await awayFor(DAY);
+    await tap('Yes, mark it');
+    expect(dump().penances).toMatchObject([{ marks: '["2027-01-06"]' }]);
+  });
 });

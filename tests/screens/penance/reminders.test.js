@@ -1,4 +1,3 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Linking } from 'react-native';
 
 import { DAY, HOUR, MINUTE } from '@/domain/day';
@@ -8,6 +7,7 @@ import { at, dump, seed } from '../../support/headless';
 import {
   ANDROID,
   awayFor,
+  confessFromTheMode,
   control,
   controls,
   happen,
@@ -16,6 +16,7 @@ import {
   launch,
   launchUnlocked,
   launchWith,
+  openPicker,
   pick,
   restart,
   settle,
@@ -27,6 +28,7 @@ import {
   write,
 } from '../../support/phone';
 import { notifications } from '../../support/standIns/notifications';
+import { pickers } from '../../support/standIns/picker';
 import { system } from '../../support/standIns/system';
 
 async function beginPenance() {
@@ -69,6 +71,15 @@ describe('setting one', () => {
     expect(notifications.times()).toEqual([at(local)]);
   });
 
+  test('at 00:30 the morning is the coming one, and is named so', async () => {
+    jest.setSystemTime(at('2027-01-07T00:30'));
+    await beginPenance();
+    await tap('Remind me');
+    expect(controls('Tomorrow morning')).toEqual([]);
+    await tap('This morning', 'Save');
+    expect(notifications.times()).toEqual([at('2027-01-07T09:00')]);
+  });
+
   test('a preset that is too near is not offered, and times follow a 24-hour phone', async () => {
     system.uses24Hours = true;
     jest.setSystemTime(at('2027-01-06T18:56'));
@@ -97,7 +108,7 @@ describe('setting one', () => {
   test('editing only the words never trips that rule', async () => {
     await withReminderAtOne();
     await settle(58 * MINUTE);
-    await tap('Penance', 'Edit penance');
+    await tap('Penance', 'Actions for penance', 'Edit');
     await write('Two kindnesses');
     await tap('Save');
     expect(title()).toBe('Penance');
@@ -160,6 +171,8 @@ describe('when the phone says no', () => {
     await awayFor(5000);
     await tap('Penance');
     expect(visibleText()).toContain('Notifications are off');
+    await tap('Actions for penance', 'Open settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
     notifications.permission = 'granted';
     await awayFor(5000);
     expect(notifications.times()).toEqual([at('2027-01-06T13:00')]);
@@ -171,7 +184,7 @@ describe('when the phone says no', () => {
     await tap('Remind me', 'Save');
     await settle(10);
     expect(visibleText()).toContain('The penance is saved, but its reminder could not be set.');
-    expect(visibleText()).toMatch(/A kindness\nThe reminder could not be set/);
+    expect(visibleText()).toMatch(/A kindness\n.*\nThe reminder could not be set/);
     notifications.failing = false;
     await awayFor(5000);
     expect(visibleText()).toContain('Reminder today around 1:00 PM');
@@ -195,29 +208,49 @@ describe('when its time comes', () => {
     expect(visibleText()).toContain('Penance\nOpen');
     await tap('Penance');
     expect(visibleText()).toContain('A kindness');
-    await tap('Remind me again', 'This evening');
+    await tap('Actions for penance', 'Remind me again', 'This evening');
     expect(notifications.times()).toEqual([at('2027-01-07T19:00')]);
   });
 
-  test('for one that has passed, the picker shows its real day, and a new time means today', async () => {
+  test('"Another time" opens on one that is ahead, and Save alone sets it', async () => {
     await withReminderAtOne();
     await awayFor(2 * DAY);
-    await tap('Penance', 'Remind me again', 'Another time');
-    if (ANDROID) await tap('Reminder day');
-    const { value, minimumDate } = ANDROID
-      ? DateTimePickerAndroid.open.mock.lastCall[0]
-      : control('Reminder day').props;
+    await tap('Penance', 'Actions for penance', 'Remind me again', 'Another time', 'Save');
+    expect(notifications.times()).toEqual([at('2027-01-08T13:00')]);
+  });
+
+  test('a plain edit shows its real day, and a new time means today', async () => {
+    await withReminderAtOne();
+    await awayFor(2 * DAY);
+    await tap('Penance', 'Actions for penance', 'Edit');
+    const picker = await openPicker('Reminder day');
     // A system picker shows its minimum in place of a value below it, and reports no change.
-    expect(minimumDate.getTime()).toBeLessThanOrEqual(value.getTime());
-    await pick('Reminder time', '2001-01-10T20:00');
+    expect([pickers.shown(picker), pickers.bounds(picker)[0]]).toEqual([
+      '2027-01-06',
+      '2027-01-06',
+    ]);
+    await pick('Reminder time', '20:00');
     await tap('Save');
     expect(notifications.times()).toEqual([at('2027-01-08T20:00')]);
   });
 
   test.each([
+    ['After Confession', []],
+    ['the closing page', ['Glory Be', 'Save']],
+    ['its Pray now', ['Glory Be', 'Save', 'Pray now']],
+  ])('on %s, after the mode, it is shown', async (_, taps) => {
+    await withReminderAtOne();
+    await tap('Confession Mode');
+    await confessFromTheMode();
+    await tap(...taps);
+    await oneOClockComes();
+    expect(notifications.tray.size).toBe(1);
+  });
+
+  test.each([
     ['Mark done', ['Mark done']],
-    ['deleting', ['Delete penance', 'Delete']],
-    ['turning it off', ['Edit penance', 'Remind me', 'Save']],
+    ['deleting', ['Actions for penance', 'Delete', 'Delete']],
+    ['turning it off', ['Actions for penance', 'Edit', 'Remind me', 'Save']],
   ])('%s leaves nothing pending or in the tray', async (_, taps) => {
     await withReminderAtOne({ days: 2 });
     await oneOClockComes();

@@ -3,15 +3,19 @@ import type { GestureResponderEvent } from 'react-native';
 
 const SLIP_MS = 400;
 const FINGERTIP = 44;
+/** How long a tap usually stays down. A slower press is timed as if it had landed this late. */
+const TAP_MS = 150;
+/** A hand that shakes presses once. One that is still tapping after this long means it. */
+const SHAKE_MS = 1000;
 
-interface Spot {
+export interface Spot {
   x: number;
   y: number;
   at: number;
 }
 
-/** Where the last press ended, and its control if that one may be tapped again at once. */
-let last: (Spot & { repeatable: object | null }) | null = null;
+/** The last press, its control if that may be tapped again at once, and when one last counted. */
+let last: (Spot & { counter: object | null; countedAt: number }) | null = null;
 
 /** Null for a press made by a keyboard, a switch or a screen reader, which cannot slip. */
 export function spotOf({ nativeEvent, timeStamp }: GestureResponderEvent): Spot | null {
@@ -26,13 +30,14 @@ export function spotOf({ nativeEvent, timeStamp }: GestureResponderEvent): Spot 
 }
 
 /** Whether a finger that lands here, on this control, is only the last press bouncing. */
-export function isSlip(spot: Spot, control: object): boolean {
-  if (!last || last.repeatable === control) return false;
-  const elapsed = spot.at - last.at;
-  return Math.abs(elapsed) < SLIP_MS && Math.hypot(spot.x - last.x, spot.y - last.y) < FINGERTIP;
+export function isSlip({ x, y, at }: Spot, control: object): boolean {
+  if (!last || last.counter === control || at - last.countedAt >= SHAKE_MS) return false;
+  return Math.abs(at - last.at) < SLIP_MS && Math.hypot(x - last.x, y - last.y) < FINGERTIP;
 }
 
-/** A dropped press is noted too, so that a hand that shakes three times presses once. */
-export function notePress(spot: Spot, repeatable: object | null): void {
-  last = { ...spot, repeatable };
+/** A dropped press is noted too. Taps are timed from one landing to the next. */
+export function notePress(landed: Spot, lifted: Spot, counted: boolean, counter?: object): void {
+  const at = Math.max(landed.at, lifted.at - TAP_MS);
+  const countedAt = counted || !last ? at : last.countedAt;
+  last = { ...lifted, at, counter: counter ?? null, countedAt };
 }

@@ -20,7 +20,7 @@ export function useFieldTaps(takesFocusAnyway: boolean): FieldTaps {
       onStartShouldSetResponderCapture(event) {
         const spot = spotOf(event);
         slipped.current = !!spot && !takesFocusAnyway && isSlip(spot, ref);
-        if (spot) notePress(spot, slipped.current ? null : ref);
+        if (spot) notePress(spot, spot, !slipped.current, ref);
         return false;
       },
     },

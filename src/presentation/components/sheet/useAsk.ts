@@ -10,7 +10,7 @@ export interface Option {
   onChosen(): unknown;
 }
 
-/** A sheet's words are the app's own. They never quote what someone wrote. */
+/** A sheet never quotes what is masked. It may name a penance, whose card shows it. */
 export interface Question {
   title: string;
   message?: string;

@@ -20,7 +20,7 @@ export function ClosingScreen({ route, navigation }: ScreenProps<'Closing'>): Re
       footer={<Button label="Close" kind="tinted" onPress={close} />}
     >
       {given.map((penance) => (
-        <PenanceCard brief key={penance.id} penance={penance} />
+        <PenanceCard key={penance.id} penance={penance} />
       ))}
       <Button
         label={given.length > 0 ? 'Add another penance' : 'Add a penance'}

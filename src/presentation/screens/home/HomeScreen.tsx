@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { selectListRows, selectToday } from '@/application/selectors';
 import type { State } from '@/application/state';
-import { isOpen } from '@/domain/penance';
+import { awaitsMark, isOpen } from '@/domain/penance';
+import { dayOfPenance } from '@/domain/penanceDay';
 import { countWithNoun } from '@/domain/wording';
 
 import { Button, IconButton } from '../../components/Button';
@@ -23,11 +24,14 @@ function ListLink({ onPress }: { onPress(): void }): ReactElement {
   return <LinkCard icon="list-outline" title="My List" detail={detail} onPress={onPress} />;
 }
 
-function selectPenanceDetail({ penances, drafts }: State): string {
+function selectPenanceDetail({ penances, drafts, now }: State): string {
   const waits = Object.values(drafts).some(
     ({ kind }) => kind === 'penance' || kind === 'confession',
   );
-  const parts = [penances.some(isOpen) && 'Open', waits && 'Something is not saved yet'];
+  const today = penances.some((one) => awaitsMark(one, dayOfPenance(one, now)))
+    ? 'Open'
+    : 'Done for today';
+  const parts = [penances.some(isOpen) && today, waits && 'Something is not saved yet'];
   return parts.filter(Boolean).join('. ') || 'None';
 }
 

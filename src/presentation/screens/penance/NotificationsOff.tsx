@@ -5,17 +5,15 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useApp } from '../../hooks/useApp';
 
-export function NotificationsOff(props: { detail: string; announced?: boolean }): ReactElement {
+const STILL_SAVED = 'Your penance can still be saved without a reminder.';
+
+export function NotificationsOff(): ReactElement {
   const { reminders, attempt } = useApp();
   const { openSettings } = reminders;
   return (
-    <Notice
-      icon="notifications-off-outline"
-      text="Notifications are off"
-      announced={props.announced}
-    >
+    <Notice icon="notifications-off-outline" text="Notifications are off" announced>
       <Text variant="note" tone="dim">
-        {openSettings ? props.detail : `${props.detail} Allow them in the browser’s site settings.`}
+        {openSettings ? STILL_SAVED : `${STILL_SAVED} Allow them in the browser’s site settings.`}
       </Text>
       {openSettings && (
         <Button label="Open settings" kind="text" onPress={() => attempt(openSettings())} />

@@ -1,83 +1,70 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectToday } from '@/application/selectors';
 import { PRAYERS } from '@/content/penancePrayers';
 import { isDaily, isOpen, type Penance } from '@/domain/penance';
-import { hasPrayers, prayersInWords } from '@/domain/prayers';
+import { prayersInWords } from '@/domain/prayers';
+import { opening } from '@/domain/text';
 
-import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { useConfirmDelete } from '../../components/sheet/useAsk';
 import { Text } from '../../components/Text';
-import { useApp, useAppState } from '../../hooks/useApp';
+import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
-import { useOpen } from '../../navigation/useOpen';
-import { PenanceProgress } from './PenanceProgress';
+import { space } from '../../theme/scales';
+import { CardFoot } from './CardFoot';
+import { CardMenu } from './CardMenu';
 import { ReminderStatus } from './ReminderStatus';
 
 const DAMAGED = 'This penance is damaged and cannot be read. You can delete it and write it again.';
+const NAME_LENGTH = 40;
 
-function TopLine({ penance }: { penance: Penance }): ReactElement {
-  const { id, assignedOn, damaged } = penance;
-  const { penance: actions, attempt } = useApp();
-  const open = useOpen();
-  const dates = useDateWords();
-  const confirm = useConfirmDelete();
-  const today = useAppState(selectToday);
-
-  async function remove(): Promise<void> {
-    if (await confirm('Delete this penance?')) await attempt(actions.remove(id));
-  }
-
-  return (
-    <View style={layout.wrap}>
-      <Text variant="note" tone="dim" style={layout.fill}>
-        {`Given ${dates.onPastDay(assignedOn, today)}`}
-      </Text>
-      {isOpen(penance) && !damaged && (
-        <IconButton
-          bare
-          label="Edit penance"
-          icon="create-outline"
-          onPress={() => open.editor('penance', { recordId: id })}
-        />
-      )}
-      <IconButton bare label="Delete penance" icon="trash-outline" onPress={remove} />
-    </View>
-  );
-}
-
-interface Props {
+export const PenanceCard = memo(function PenanceCard({
+  penance,
+}: {
   penance: Penance;
-  /** Without its date and the means to edit or delete it. */
-  brief?: boolean;
-}
+}): ReactElement {
+  const { text, days, marks, assignedOn, damaged } = penance;
+  const dates = useDateWords();
+  const today = useAppState(selectToday);
+  const prayers = prayersInWords(PRAYERS, penance.prayers);
+  const name = [prayers, opening(text, NAME_LENGTH)].filter(Boolean).join(', ') || 'A penance';
+  const details = [
+    !damaged && `Given ${dates.onPastDay(assignedOn, today)}`,
+    isDaily(penance) &&
+      `Each day for ${days} days${marks.length > 0 ? `, ${marks.length} done` : ''}`,
+  ];
 
-export const PenanceCard = memo(function PenanceCard({ penance, brief }: Props): ReactElement {
-  const { text, prayers, days, marks, damaged } = penance;
   return (
     <Card>
-      <View style={layout.tight}>
-        {!brief && <TopLine penance={penance} />}
-        {hasPrayers(prayers) && <Text variant="heading">{prayersInWords(PRAYERS, prayers)}</Text>}
-        {text !== '' && <Text>{text}</Text>}
-        {isDaily(penance) && (
-          <Text variant="detail" tone="dim">
-            {marks.length > 0
-              ? `Each day for ${days} days, ${marks.length} done`
-              : `Each day for ${days} days`}
+      <View style={styles.top}>
+        <View style={[layout.tight, styles.words]}>
+          <Text variant={prayers ? 'heading' : 'label'} level={2}>
+            {prayers || text || name}
           </Text>
-        )}
+          {prayers !== '' && text !== '' && <Text>{text}</Text>}
+          <Text variant="detail" tone="dim">
+            {details.filter(Boolean).join('\n')}
+          </Text>
+        </View>
+        <View style={styles.menu}>
+          <CardMenu penance={penance} name={name} />
+        </View>
       </View>
       {isOpen(penance) && penance.reminder && <ReminderStatus penance={penance} />}
       {damaged ? (
         <Notice icon="alert-circle-outline" text={DAMAGED} />
       ) : (
-        <PenanceProgress penance={penance} />
+        <CardFoot penance={penance} name={name} />
       )}
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row' },
+  words: { flex: 1, minWidth: 0 },
+  menu: { marginTop: -space.s, marginRight: -space.s },
 });

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { marksDroppedBy, penanceForm } from '@/domain/penanceForm';
+import { daysDroppedBy, penanceForm, type PenanceForm } from '@/domain/penanceForm';
+import { dayOfPenance } from '@/domain/penanceDay';
+import { inOneHour } from '@/domain/reminderTime';
 import { countWithNoun } from '@/domain/wording';
 
 import { FormPage } from '../../components/form/FormPage';
@@ -11,27 +13,35 @@ import type { ScreenProps } from '../../navigation/routes';
 import { PenanceFields } from './PenanceFields';
 
 export function PenanceEditorScreen({ route }: ScreenProps<'PenanceEditor'>): ReactElement {
-  const { penance: actions } = useApp();
+  const { penance: actions, memory } = useApp();
   const confirm = useConfirm();
   const { recordId, givenOn, atReminder, night } = route.params;
   const stored = useAppState((state) => state.penances.find(({ id }) => id === recordId));
   const editor = useEditor('penance', route.params, { ...penanceForm(stored), givenOn });
+  const [offered] = useState(() => (atReminder ? inOneHour(memory.getState().now) : null));
+  /** After "Another time", the stored time is never the one that is shown or saved. */
+  const withTime = (form: PenanceForm): PenanceForm => ({
+    ...form,
+    newTime: form.newTime ?? offered,
+  });
 
   async function save(): Promise<void> {
-    const dropped = stored ? marksDroppedBy(editor.form, stored) : 0;
+    const dropped = stored
+      ? daysDroppedBy(editor.form, stored, dayOfPenance(stored, memory.getState().now))
+      : 0;
     const question = {
       title: 'Turn “Each day” off?',
-      message: `This drops the ${countWithNoun(dropped, 'day')} that you have marked.`,
+      message: `This drops the ${countWithNoun(dropped, 'day')} that you have marked or prayed.`,
       action: 'Turn off and drop the marks',
     };
     if (dropped > 0 && !(await confirm(question))) return;
-    editor.finish(actions.save);
+    editor.finish((slot, form) => actions.save(slot, withTime(form)));
   }
 
   return (
     <FormPage title={recordId ? 'Edit penance' : 'New penance'} editor={editor} onSave={save}>
       <PenanceFields
-        editor={editor}
+        editor={{ ...editor, form: withTime(editor.form) }}
         stored={stored}
         caption="Prayers"
         offersUnlock={!givenOn && !night}

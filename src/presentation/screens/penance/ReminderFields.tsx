@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { selectToday } from '@/application/selectors';
@@ -64,9 +64,11 @@ function TimeFields({ editor: { form, update }, stored }: Props): ReactElement {
         )}
         <Picker label="Reminder time" mode="time" value={moment.time} onChange={setTime} />
       </View>
-      {moment.at > now && (
-        <Footnote>{`${inWords(moment, daily)}. It never shows your penance.`}</Footnote>
-      )}
+      <Footnote>
+        {moment.at > now
+          ? `${inWords(moment, daily)}. It never shows your penance.`
+          : 'Choose a time that is still ahead.'}
+      </Footnote>
       {reminders.caveat && <Footnote>{reminders.caveat}</Footnote>}
     </>
   );
@@ -80,6 +82,13 @@ export function ReminderFields({ editor, stored, atReminder }: Props): ReactElem
   // An editor that merely opens with its reminder on stays at its top.
   const [isWanted, setWanted] = useState(!!atReminder);
   const on = editor.form.remind;
+  const refusal = useAppState(({ submissions }) => {
+    const submission = submissions[editor.slot.id];
+    return typeof submission === 'object' && submission.field === 'reminder' && submission;
+  });
+  useEffect(() => {
+    if (refusal) Keyboard.dismiss();
+  }, [refusal]);
 
   function turnOn(): void {
     Keyboard.dismiss();
@@ -97,15 +106,12 @@ export function ReminderFields({ editor, stored, atReminder }: Props): ReactElem
         onPress={on ? () => editor.update({ remind: false, newTime: null }) : gate.guard(turnOn)}
       />
       {on && (
-        <InView active={isWanted} style={styles.fields}>
+        <InView active={isWanted} cue={refusal} style={styles.fields}>
           <Problem text={asking.problem} />
           {permitted || asking.busy ? (
             <TimeFields editor={editor} stored={stored} />
           ) : (
-            <NotificationsOff
-              announced
-              detail="Your penance can still be saved without a reminder."
-            />
+            <NotificationsOff />
           )}
         </InView>
       )}

@@ -1,0 +1,36 @@
+import { selectToday } from '@/application/selectors';
+import { daysBetween, type Day } from '@/domain/day';
+import { isOpen, UNDO_MINUTES, type Penance } from '@/domain/penance';
+import { dayOfPenance } from '@/domain/penanceDay';
+
+import { useAppState } from '../../hooks/useApp';
+import { useDateWords } from '../../hooks/useDateWords';
+
+const FINISHED = `Done. You can undo this for ${UNDO_MINUTES} minutes, and after that the app erases it.`;
+
+interface PenanceDay {
+  /** The day that a mark made now counts for. */
+  day: Day;
+  isPastMidnight: boolean;
+  /** "today", "Wednesday", or a date for one that is not of this week. */
+  nameOf(day: Day): string;
+  doneFor(day: Day): string;
+}
+
+export function usePenanceDay(penance: Penance): PenanceDay {
+  const dates = useDateWords();
+  const today = useAppState(selectToday);
+  const day = useAppState(({ now }) => dayOfPenance(penance, now));
+
+  function nameOf(other: Day): string {
+    if (other === today) return 'today';
+    return Math.abs(daysBetween(other, today)) < 7 ? dates.weekday(other) : dates.inFull(other);
+  }
+
+  return {
+    day,
+    isPastMidnight: day !== today,
+    nameOf,
+    doneFor: (marked) => (isOpen(penance) ? `Done for ${nameOf(marked)}.` : FINISHED),
+  };
+}
