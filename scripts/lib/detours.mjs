@@ -63,7 +63,7 @@ export async function detours(page, url, look) {
   await tap('Penance');
   await sheet('delete-sheet', 'Delete penance');
   await tap('Home', 'Settings');
-  await sheet('kept-date-sheet', 'Clear the kept date');
+  await sheet('kept-date-sheet', 'Clear last confession');
   await sheet('retention-sheet', 'Delete after confession');
   await sheet('history-off-sheet', 'Date-only history');
   await tap('History');

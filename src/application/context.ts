@@ -38,17 +38,14 @@ export interface Context extends Ports {
 
 export function createContext(ports: Ports, memory: StoreApi<State>): Context {
   function transact(work: (transaction: Transaction) => Promise<void>): Promise<void> {
-    let changes: Partial<State>;
-    let erasedIds: Set<string>;
+    const changes: Partial<State> = {};
+    const erasedIds = new Set<string>();
     let now: Instant;
     const state = (): State => ({ ...memory.getState(), ...changes, now });
     const set = (change: Partial<State>): void => void Object.assign(changes, change);
 
     return ports.storage.write(
       (tables) => {
-        // Storage runs the work a second time after it has mended a damaged file.
-        changes = {};
-        erasedIds = new Set();
         now = ports.clock.now();
         function eraseDrafts(ids: string[]): Promise<void> {
           ids.forEach((id) => erasedIds.add(id));
@@ -59,7 +56,7 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
           state,
           set,
           async saveSettings(change) {
-            set({ settings: { ...state().settings, ...change } });
+            set({ settings: { ...state().settings, ...change, inDoubt: false } });
             await tables.settings.save(state().settings);
           },
           saveDraft(draft) {

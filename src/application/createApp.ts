@@ -14,7 +14,7 @@ import { purchaseActions, type PurchaseActions } from './actions/purchase';
 import { reminderActions, type ReminderActions } from './actions/reminders';
 import { revealActions, type RevealActions } from './actions/reveal';
 import { settingsActions, type SettingsActions } from './actions/settings';
-import { timeZoneActions, type TimeZoneActions } from './actions/timeZone';
+import { timeZoneActions } from './actions/timeZone';
 import { createContext, type Context } from './context';
 import type { Ports } from './ports';
 import { initialState } from './state';
@@ -39,7 +39,6 @@ export interface Application extends Pick<
   reminders: ReminderActions;
   reveal: RevealActions;
   settings: SettingsActions;
-  timeZone: TimeZoneActions;
 }
 
 export function createApp(ports: Ports): Application {
@@ -47,7 +46,7 @@ export function createApp(ports: Ports): Application {
   const memory = createStore(() => initialState(clock.now(), device.phase()));
   const context = createContext(ports, memory);
   const drafts = draftActions(context);
-  const timeZone = timeZoneActions(context, drafts);
+  const timeZone = timeZoneActions(context);
   const lock = lockActions(context);
   const purchase = purchaseActions(context);
   const reminders = reminderActions(context);
@@ -63,7 +62,6 @@ export function createApp(ports: Ports): Application {
     attempt: context.attempt,
     dayFirst: clock.writesDayFirst(),
     drafts,
-    timeZone,
     lock,
     mode,
     purchase,

@@ -2,6 +2,8 @@ import { Refusal } from '@/domain/refusal';
 
 import { StorageFailure } from './ports/storage';
 
+export const DAMAGED_RECORD = 'This is damaged and cannot be read. You can delete it.';
+
 /** The one way an error becomes words. A foreign error's own message is never shown. */
 export function failureMessage(error: unknown): string {
   if (error instanceof Refusal) return error.message;
@@ -10,7 +12,7 @@ export function failureMessage(error: unknown): string {
     case 'full':
       return 'The device’s storage is full, so this was not saved. Free some space and try again.';
     case 'damaged':
-      return 'This is damaged and cannot be read. You can delete it. If that fails, Delete everything in Settings will work.';
+      return 'Part of your notes could not be read, and may be damaged. Nothing has been changed. If it happens again, choose Repair on Home.';
     default:
       return 'The device’s storage failed, so nothing was changed. Check that it is not full, and try again.';
   }

@@ -83,3 +83,6 @@ export function selectCleanupFacts(state: State): CleanupFacts {
     leftOn: state.settings.leftOn,
   };
 }
+
+export const selectHasUnstoredTyping = (state: State): boolean =>
+  Object.keys(state.draftProblems).length > 0;

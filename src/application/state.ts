@@ -37,13 +37,15 @@ export interface PersonalState {
   /** For each draft whose last change is only in memory, the reason. */
   draftProblems: Record<string, string>;
   hasDamagedDraft: boolean;
+  /** A read or a write has met damage since the file was opened. */
+  metDamage: boolean;
   submissions: Record<string, Submission>;
   /** Records deleted since the app started. An editor that is still open on one stores nothing. */
   deletedIds: ReadonlySet<string>;
   modeProgress: ModeProgress;
   /** The key of the revealed row, if its end is out of view in Confession Mode. */
   cutShortKey: string | null;
-  /** The date that After Confession last saved, for its closing loaded. */
+  /** The date that After Confession last saved, for its closing page. */
   lastRecordedDay: Day | null;
   /** Until the Penance screen has scrolled to it. */
   justSavedPenanceId: string | null;
@@ -68,8 +70,8 @@ export interface State extends PersonalState {
   permission: Permission;
   schedulingFailed: boolean;
   reminderTapped: boolean;
-  /** Why the app has not yet reloaded into a new time zone. */
-  reloadProblem: string | null;
+  /** The phone has changed time zone, and the app has not yet reloaded into it. */
+  zoneIsBehind: boolean;
   /** A short message for a toast. Never holds anyone's words. */
   toast: { text: string } | null;
 }
@@ -82,6 +84,7 @@ export const EMPTY: PersonalState = {
   drafts: {},
   draftProblems: {},
   hasDamagedDraft: false,
+  metDamage: false,
   submissions: {},
   deletedIds: new Set(),
   modeProgress: UNBEGUN,
@@ -107,7 +110,7 @@ export function initialState(now: Instant, phase: Phase): State {
     permission: 'granted',
     schedulingFailed: false,
     reminderTapped: false,
-    reloadProblem: null,
+    zoneIsBehind: false,
     toast: null,
   };
 }

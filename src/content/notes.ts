@@ -5,7 +5,7 @@ export interface Note {
 
 export const PRIVACY: Note = {
   title: 'What you write stays here',
-  body: 'There is no account, no cloud and no advertising. The app keeps your words on this device and never uploads them. You can erase them at any time.',
+  body: 'There is no account, no cloud and no advertising. The app keeps your words on this device and never uploads them. You can erase them at any time. They are in no backup, so your list and journal will not move to a new phone, and go if you remove the app.',
 };
 
 export const DISCLAIMER: Note = {
@@ -17,6 +17,9 @@ export const LOCK: Note = {
   title: 'If others use this phone',
   body: 'You can turn on an app lock in Settings. It asks for a face, fingerprint or passcode that unlocks this phone.',
 };
+
+export const NOT_THE_WHOLE =
+  'The two free sections are not a whole examination. Any sound examination of conscience can cover the rest, and your list takes anything you write.';
 
 export const FORGOTTEN_PENANCE: Note = {
   title: 'If you forgot your penance',
@@ -34,7 +37,7 @@ export const HELP: Note[] = [
   },
   {
     title: 'If you are unsure, or it comes back to mind',
-    body: 'You need not confess a doubt, such as whether something was a sin or whether you chose it. A sin already confessed and absolved is forgiven, and need not be confessed again.',
+    body: 'You need not confess a doubt, such as whether something was a sin or whether you chose it. You can always ask the priest. A sin already confessed and absolved is forgiven, and need not be confessed again.',
   },
   FORGOTTEN_PENANCE,
   {
@@ -62,7 +65,7 @@ export const ABOUT: Note[] = [
   },
   {
     title: 'The prayers',
-    body: 'All are in the public domain, with their punctuation lightly changed. The Our Father, Hail Mary, Glory Be and Act of Contrition follow the Baltimore Catechism (1891), with “Holy Spirit” for “Holy Ghost”. The Hail Holy Queen, the Memorare and the Prayer to Saint Michael follow F. X. Lasance’s Prayer-Book for Religious (1904).',
+    body: 'All are in the public domain, with their punctuation lightly changed. The Our Father, Hail Mary, Glory Be and Act of Contrition follow the Baltimore Catechism No. 1 (1885), with “Holy Spirit” for “Holy Ghost” and a closing “Amen”. The Hail Holy Queen, the Memorare and the Prayer to Saint Michael follow F. X. Lasance’s Prayer-Book for Religious (1904).',
   },
   {
     title: 'The psalms',

@@ -1,4 +1,4 @@
-// The wording of the Baltimore Catechism (1891, public domain), with "Holy Spirit" for "Holy Ghost".
+// The Act of Contrition is that of the Baltimore Catechism No. 1 (1885, public domain).
 
 export const OPENING_WORDS = 'Bless me, Father, for I have sinned.';
 

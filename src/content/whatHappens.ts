@@ -33,7 +33,7 @@ export const WHAT_HAPPENS: Note[] = [
   },
   {
     title: 'What a serious sin is',
-    body: 'It takes three things together: the matter was grave, you knew that it was, and you freely chose it. Tell each one that you remember and have not yet confessed: what kind of sin it was, and roughly how often. An honest guess, such as “about once a month”, is enough. Everyday faults are good to mention too, but need not all be told.',
+    body: 'A priest calls it a mortal sin. It takes three things together: the matter was grave, you knew that it was, and you freely chose it. Tell each one that you remember and have not yet confessed: what kind of sin it was, and roughly how often. An honest guess, such as “about once a month”, is enough. Everyday faults are good to mention too, but need not all be told.',
   },
   {
     title: 'If you once held one back',

@@ -12,6 +12,8 @@ export interface Settings {
   lastConfessionMarkedAt: Day | null;
   /** The day on which each item was last left for next time. */
   leftOn: Record<string, Day>;
+  /** The stored settings were damaged. Until they are saved again, nothing is swept. */
+  inDoubt: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -22,4 +24,5 @@ export const DEFAULT_SETTINGS: Settings = {
   appLock: false,
   lastConfessionMarkedAt: null,
   leftOn: {},
+  inDoubt: false,
 };

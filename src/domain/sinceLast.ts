@@ -1,5 +1,5 @@
 import { daysBetween, latestCredibleDay, type Day } from './day';
-import { estimatedDay } from './estimate';
+import { estimatedDay, type ManualEstimate } from './estimate';
 import type { Settings } from './settings';
 import { countWithNoun } from './wording';
 
@@ -28,6 +28,14 @@ export function roughly(days: number): string {
   if (days < 2 * 365)
     return `About ${countWithNoun(Math.round((days * 12) / DAYS_A_YEAR), 'month')}`;
   return `About ${countWithNoun(Math.round(days / DAYS_A_YEAR), 'year')}`;
+}
+
+/** In the unit that it was given in, until enough days have passed to change what Home says. */
+export function estimateInWords(estimate: ManualEstimate, today: Day): string {
+  const on = (day: Day): string =>
+    roughly(Math.max(0, daysBetween(estimatedDay(estimate, day), day)));
+  if (on(today) !== on(estimate.enteredOn)) return on(today);
+  return `About ${countWithNoun(estimate.value, estimate.unit.slice(0, -1))}`;
 }
 
 export function sinceLastSentence(since: SinceLast | null): string {

@@ -46,7 +46,7 @@ test.each([
   expect(sinceLast(kept(day), null, dayOf(at(local))).days).toBe(days);
 });
 
-test('the later of the history date and the kept date counts, and either beats an estimate', () => {
+test('the later of the history date and the last confession counts, and either beats an estimate', () => {
   expect(sinceLast(kept('2027-01-01'), '2027-01-04', TODAY)).toEqual({ days: 2, exact: true });
   expect(sinceLast(kept('2027-01-05'), '2027-01-04', TODAY)).toEqual({ days: 1, exact: true });
   const manualEstimate = { value: 3, unit: 'weeks', enteredOn: '2026-12-23' };

@@ -262,13 +262,13 @@ describe.each([
 });
 
 test.each([
-  ['its JSON', '"text":"Lost', '"text"!"Lost'],
-  ['its shape', '"text":"Lost', '"texx":"Lost'],
-  ['its kind', 'harmeditem', 'harmeditex'],
-  ['its key', 'harmeditem', 'har\xffeditem'],
+  ['its JSON', '"text":"Lost', '"text"!"Lost', []],
+  ['its shape', '"text":"Lost', '"texx":"Lost', []],
+  ['its kind', 'harmeditem', 'harmeditex', []],
+  ['its key', 'harmeditem', 'har\xffeditem', ['Repair', 'Discard the draft', 'Discard']],
 ])(
   'a draft with one bad byte in %s costs only that draft, and the person is told',
-  async (_, from, to) => {
+  async (_, from, to, repairing) => {
     await seed(async (app) => {
       await app.addItem('Alpha');
       app.drafts.write({ id: 'harmed', kind: 'item' }, { text: 'Lost words', promptId: null });
@@ -277,7 +277,7 @@ test.each([
     fs.writeFileSync(disk.file, fs.readFileSync(disk.file, 'latin1').replace(from, to), 'latin1');
     await launch();
     expect(visibleText()).toContain('An unsaved draft is damaged');
-    await tap('Discard the draft', 'Discard', 'Add to my list');
+    await tap('Discard the draft', 'Discard', ...repairing, 'Add to my list');
     await write('Beta');
     await tap('Save');
     await restart();
@@ -287,6 +287,19 @@ test.each([
     expect(disk.holds('Lost words')).toBe(false);
   },
 );
+
+test('the intact draft of a damaged item opens, and saving it mends the item', async () => {
+  await seed(async (app) => {
+    await app.addItem('Alpha');
+    app.drafts.write(slot('item', app.state().active[0].id), { text: 'Intact', promptId: null });
+  });
+  disk.query(`UPDATE listItems SET text = 'Al' || char(0, 0, 0)`);
+  await launch();
+  await tap('My List', 'Actions for Item 1', 'Edit', 'Continue the draft');
+  expect(valueOf(WORDS)).toBe('Intact');
+  await tap('Save');
+  expect(await revealedList()).toEqual(['Intact']);
+});
 
 test('text that shows nothing is blank in every field', async () => {
   const NOTHING = '\u200b\u00ad\ufe0f\u3164\u200e\u202b';

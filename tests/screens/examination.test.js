@@ -3,7 +3,9 @@ import { disk } from '../support/standIns/sqlite';
 
 test('each section leads to the next, and the last says that it is enough', async () => {
   await launchWith();
-  await tap('Prepare', 'Relationship with God', 'Next section, Family', 'Next section, Honesty');
+  await tap('Prepare', 'Relationship with God', 'Next section, Family');
+  expect(visibleText()).toContain('not a whole examination');
+  await tap('Next section, Honesty');
   expect(title()).toBe('Unlock');
   await tap('Buy', ...Array(6).fill('Next section'));
   expect(title()).toBe('Desires of the Heart');

@@ -9,6 +9,7 @@ import {
   settle,
   skip,
   tap,
+  title,
   type,
   valueOf,
   visibleText,
@@ -52,6 +53,36 @@ describe('the journal', () => {
       expect(valueOf('Entry')).toBe(body);
     }
     expect(dump().journalEntries).toEqual([]);
+  });
+
+  test('an entry that is cut short offers the rest, and a whole one does not', async () => {
+    const long = `${'A long thought. '.repeat(200)}The end`;
+    await launchUnlocked(async (app) => {
+      await app.addEntry('', long);
+      skip(DAY);
+      await app.addEntry('', 'Short');
+    });
+    await tap('Journal', 'Entry, tap to reveal, January 7, 2027');
+    expect(visibleText()).not.toContain('Read the rest');
+    await tap('Entry, tap to reveal, January 6, 2027');
+    expect(visibleText()).not.toContain('The end');
+    await tap('Read the rest');
+    expect(valueOf('Entry')).toBe(long);
+  });
+
+  test('the first screen, Unlock and the empty Journal say that it will not reach a new phone', async () => {
+    await launch();
+    for (const [next, screen] of [
+      [[], 'Welcome'],
+      [['Continue', 'Journal'], 'Unlock'],
+      [['Buy', 'Journal'], 'Journal'],
+    ]) {
+      await tap(...next);
+      expect([title(), visibleText()]).toEqual([
+        screen,
+        expect.stringMatching(/to a new (phone|one)/),
+      ]);
+    }
   });
 
   test('it is paged', async () => {

@@ -14,7 +14,6 @@ import {
   tap,
   title,
   visibleText,
-  wholeTree,
   write,
 } from '../support/phone';
 import { authentication } from '../support/standIns/authentication';
@@ -74,30 +73,47 @@ test('the reload waits for a draft that is still being written', async () => {
   expect(disk.holds('Two kindnesses')).toBe(true);
 });
 
-test('a draft that cannot be stored holds the reload up, says so, and is stored once it can be', async () => {
-  await beginPenance();
-  disk.beforeStatement = () => Promise.reject(new Error('database or disk is full'));
+test('while a full disk cannot take a draft the app stays in use, and follows once it can', async () => {
+  await beginPenance((app) => app.addItem('Alpha'));
+  disk.setFull(true);
   await write('Two kindnesses');
   const flight = flyTo(ROME);
   await awayFor(HOUR);
-  await tap('Try again');
+  await tap('Cancel', 'Keep as a draft', 'My List', 'Item 1');
+  expect(visibleText()).toContain('Alpha');
+  await tap('Home');
+  expect(visibleText()).toContain('This phone is in a new time zone');
   expect(flight.reloads).toBe(0);
-  expect(visibleText()).toMatch(/^A new time zone[^]*could not be stored/);
-  expect(wholeTree()).not.toContain('kindness');
-  disk.beforeStatement = null;
-  await awayFor(MINUTE);
+
+  disk.setFull(false);
+  await settle(2 * MINUTE);
   await flight.finishReload();
   expect(disk.holds('Two kindnesses')).toBe(true);
 });
 
-test('a reload that fails can be tried again', async () => {
+test('on a full disk, discarding typing that was never stored lets the app follow', async () => {
   await launchWith();
+  disk.setFull(true);
+  await tap('Add to my list');
+  await write('Alpha');
+  const flight = flyTo(ROME);
+  await awayFor(HOUR);
+  await tap('Cancel', 'Discard');
+  await settle(MINUTE);
+  expect(flight.reloads).toBe(1);
+});
+
+test('after a reload that fails the app still works, and tries again', async () => {
+  await launchWith((app) => app.addItem('Alpha'));
   flyTo(ROME);
   system.onReload = () => Promise.reject(new Error('No activity'));
   await awayFor(HOUR);
-  expect(visibleText()).toContain('That did not work');
+  await settle(10);
+  expect(visibleText()).toContain('could not follow the new time zone');
+  await tap('My List', 'Item 1');
+  expect(visibleText()).toContain('Alpha');
   const flight = flyTo(ROME);
-  await tap('Try again');
+  await settle(MINUTE);
   await flight.finishReload();
   expect(title()).toBe('Peace be with you');
 });

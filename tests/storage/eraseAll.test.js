@@ -20,6 +20,12 @@ const erase = (app) => app.erase.everything('DELETE');
 /** As a release that kept no copy of the unlock left it. */
 const withoutTheCopy = () => fs.rmSync(disk.path('unlock.db'));
 
+function misnameAColumn() {
+  const copy = disk.files()['unlock.db'];
+  copy.write('k', copy.indexOf('json TEXT'));
+  fs.writeFileSync(disk.path('unlock.db'), copy);
+}
+
 async function newUnlockedPhone() {
   await seed((app) => app.unlock());
   const files = disk.files();
@@ -32,6 +38,7 @@ test.each([
   ['on a full disk', () => disk.setFull(true)],
   ['with no copy of the unlock', withoutTheCopy],
   ['with a damaged copy of the unlock', () => fs.writeFileSync(disk.path('unlock.db'), MARKER)],
+  ['with a column of that copy misnamed', misnameAColumn],
   ['with no copy, on a full disk', () => [withoutTheCopy(), disk.setFull(true)]],
   ['with its header gone', () => fs.writeFileSync(disk.file, Buffer.alloc(100), { flag: 'r+' })],
   ['with half of it gone', () => fs.truncateSync(disk.file, fs.statSync(disk.file).size >> 1)],
@@ -106,6 +113,15 @@ test.each([
     outcomes.add(survived);
   }
   expect([...outcomes]).toEqual([true, false]);
+});
+
+test('a journal that no opening played back goes first, so no kill leaves it alone', async () => {
+  await seed(filledWith(1));
+  const app = await startHeadless();
+  fs.writeFileSync(`${disk.file}-journal`, MARKER);
+  disk.beforeFileStep = (step) => step === 'open quiet-prep.db' && Promise.reject(new Error('?'));
+  await erase(app);
+  expect(Object.keys(disk.files())).toEqual(['unlock.db']);
 });
 
 test('if the file cannot be deleted, it says so and everything is still in use', async () => {

@@ -78,6 +78,7 @@ test('format 1 opens whole', async () => {
     appLock: true,
     lastConfessionMarkedAt: null,
     leftOn: {},
+    inDoubt: false,
   });
   expect(entitlement).toMatchObject({ unlocked: true, purchaseToken: 'token-1' });
 });
@@ -162,4 +163,44 @@ test('format 2 opens whole', async () => {
   expect(recentDates).toEqual(['2027-01-06']);
   expect(settings).toMatchObject({ retention: 'days7', lastConfessionMarkedAt: '2027-01-06' });
   expect(entitlement).toMatchObject({ unlocked: true, purchaseToken: 'token-1' });
+});
+
+test('format 3 opens whole', async () => {
+  fs.copyFileSync(fixture(3), disk.file);
+  const app = await startHeadless();
+  await app.journal.load();
+  const { active, confessed, journal, drafts } = app.state();
+  const [{ id }] = active;
+
+  expect(await Promise.all([id, confessed[0].id].map(app.list.read))).toEqual([
+    { text: 'First\nline 🙏', promptId: 'family.words' },
+    { text: 'A confessed item', promptId: null },
+  ]);
+  expect(await app.journal.read(journal.rows[0].id)).toEqual({ title: 'A title', body: 'A body' });
+  expect(Object.values(drafts)).toMatchObject([
+    { kind: 'item', form: { text: 'Unfinished' } },
+    { kind: 'item', recordId: id, form: { text: 'Being edited' } },
+    { kind: 'entry', form: { title: 'Unsaved' } },
+    { kind: 'penance', form: { text: 'Half entered', givenOn: '2027-01-05' } },
+    { kind: 'estimate', form: { value: '2', unit: 'years' } },
+    { kind: 'confession', form: { day: '2027-01-05', noted: { [id]: expect.any(Number) } } },
+  ]);
+  expect(app.state()).toMatchObject({
+    penances: [
+      { text: 'Once', reminder: { at: at('2027-01-09T09:00') } },
+      {
+        text: 'Each day',
+        days: 9,
+        marks: ['2027-01-05'],
+        finishedOn: ['2027-01-04'],
+        prayed: { hailMary: 3, psalm51: 0.5 },
+        reminder: { time: '22:00' },
+      },
+    ],
+    recentDates: ['2027-01-06'],
+    settings: { appLock: true, retention: 'days7', leftOn: { [id]: '2027-01-06' } },
+    entitlement: { unlocked: true },
+    darkStage: 'mode',
+    modeProgress: { place: id },
+  });
 });

@@ -63,3 +63,31 @@ export function watchKills() {
   };
   return kills;
 }
+
+export function flipBit(files, name, offset, bit) {
+  const bytes = Buffer.from(files[name]);
+  bytes[offset] ^= 1 << bit;
+  disk.format({ ...files, [name]: bytes });
+}
+
+/** Where a table's first page begins in the main file. */
+export const rootOf = (table) =>
+  (disk.query('SELECT rootpage FROM sqlite_schema WHERE name = ?', [table])[0].rootpage - 1) *
+  PAGE_BYTES;
+
+/** Repairs as a person who agrees to the question does. Resolves to the number of records lost. */
+export async function repairAgreeing(app) {
+  const unreadable = await app.lifecycle.repair([]);
+  if (unreadable) expect(await app.lifecycle.repair(unreadable)).toBeNull();
+  return unreadable?.length ?? 0;
+}
+
+/** After `skipped` statements, fails the next `count` as SQLite does at a passing read error. */
+export function failReads(count, skipped = 0) {
+  let seen = 0;
+  disk.beforeStatement = () => {
+    if (++seen > skipped && seen <= skipped + count) {
+      throw new Error('database disk image is malformed');
+    }
+  };
+}

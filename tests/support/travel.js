@@ -1,6 +1,7 @@
 // Hermes keeps the time zone that it started in. `global.setTimeZone` moves the engine at once, and
 // these move only the phone, until the app reloads.
 import { kill, launch } from './phone';
+import { connections } from './standIns/disk';
 import { clearLastNotificationResponse } from './standIns/notifications';
 import { disk } from './standIns/sqlite';
 import { system } from './standIns/system';
@@ -10,7 +11,7 @@ export function flyTo(zone) {
     reloads: 0,
     /** Starts the new engine, once the app has asked for it. */
     async finishReload() {
-      expect(flight.reloads).toBe(1);
+      expect(flight).toMatchObject({ reloads: 1, leftOpen: [] });
       await kill();
       clearLastNotificationResponse();
       global.setTimeZone(zone);
@@ -20,6 +21,8 @@ export function flyTo(zone) {
   system.zone = zone;
   system.onReload = async () => {
     flight.reloads++;
+    // Android's reload does not close these.
+    flight.leftOpen = [...connections.values()];
     // Whatever is not stored by now is gone.
     disk.crash();
   };

@@ -1,42 +1,16 @@
 import { MINUTE } from '@/domain/day';
 
 import type { Context } from '../context';
-import { BATCH_SIZE } from '../paging';
 import type { Phase } from '../ports/device';
-import { StorageFailure, type Tables } from '../ports/storage';
-import type { State } from '../state';
 import type { DraftActions } from './drafts';
 import type { LockActions } from './lock';
 import type { ModeActions } from './mode';
+import { openingActions } from './opening';
 import type { PurchaseActions } from './purchase';
 import type { ReminderActions } from './reminders';
 import type { RevealActions } from './reveal';
 import { sweep } from './sweep';
 import type { TimeZoneActions } from './timeZone';
-
-async function readStored(tables: Tables): Promise<Partial<State>> {
-  const [settings, entitlement, active, confessed, penances, drafts, recentDates] =
-    await Promise.all([
-      tables.settings.get(),
-      tables.entitlement.get(),
-      tables.items.active(),
-      tables.items.confessed(),
-      tables.penances.all(),
-      tables.drafts.all(),
-      tables.history.newest(BATCH_SIZE, 0),
-    ]);
-  return {
-    settings,
-    entitlement,
-    active,
-    confessed,
-    penances,
-    drafts: Object.fromEntries(drafts.readable.map((draft) => [draft.id, draft])),
-    hasDamagedDraft: drafts.anyDamaged,
-    recentDates,
-    locked: settings.appLock,
-  };
-}
 
 interface Collaborators {
   drafts: DraftActions;
@@ -52,6 +26,8 @@ export interface LifecycleActions {
   /** Returns the way to stop. */
   start(): () => void;
   open(): Promise<void>;
+  /** Resolves to null once repaired, or to the records that it would first need leave to lose. */
+  repair(mayLose: string[]): Promise<string[] | null>;
 }
 
 export function lifecycleActions(
@@ -59,6 +35,7 @@ export function lifecycleActions(
   { drafts, lock, mode, purchase, reminders, reveal, timeZone }: Collaborators,
 ): LifecycleActions {
   const { memory, storage, device, clock, attempt } = context;
+  const opening = openingActions(context, lock);
   let wasAway = false;
   let nextTick: ReturnType<typeof setTimeout>;
 
@@ -86,12 +63,9 @@ export function lifecycleActions(
 
   async function open(): Promise<void> {
     const shielded = shield();
-    try {
-      await storage.open();
-      memory.setState({ ...(await storage.read(readStored)), now: clock.now() });
-    } catch (error) {
-      return memory.setState({ status: error instanceof StorageFailure ? error.fault : 'unknown' });
-    }
+    const fault = await opening.load();
+    memory.setState({ now: clock.now(), ...(fault && { status: fault }) });
+    if (fault) return attempt(lock.promptOnce());
     await Promise.all([shielded, mode.resume(), attempt(sweep(context))]);
     memory.setState({ status: 'ready' });
     catchUp();
@@ -121,6 +95,15 @@ export function lifecycleActions(
 
   return {
     open,
+
+    async repair(mayLose) {
+      const unreadable = await opening.repair(mayLose);
+      if (unreadable) return unreadable;
+      // The screens are closed meanwhile, so each reads its rows again.
+      memory.setState({ status: 'opening', revealed: null });
+      await open();
+      return null;
+    },
 
     start() {
       void open();

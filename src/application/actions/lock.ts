@@ -18,6 +18,7 @@ export interface LockActions {
 export function lockActions(context: Context): LockActions {
   const { memory, lock, clock, device, transact, patiently } = context;
   const readClocks = (): ClockPair => ({ wall: clock.now(), monotonic: device.monotonicNow() });
+  const isCovered = (): boolean => memory.getState().phase !== 'active';
   let leftAt: ClockPair | null = null;
   let prompting = false;
   let offered = false;
@@ -40,9 +41,10 @@ export function lockActions(context: Context): LockActions {
       throw new Refusal('The phone could not ask who you are. Please try again.');
     } finally {
       prompting = false;
+      if (isCovered()) leftAt ??= readClocks();
     }
     // Android's passcode prompt is a trip to the background, whose time must not count.
-    leftAt = memory.getState().phase === 'background' ? readClocks() : null;
+    leftAt = isCovered() ? readClocks() : null;
     offered = false;
     memory.setState({ locked: false });
     return true;
@@ -54,7 +56,8 @@ export function lockActions(context: Context): LockActions {
 
     trackPhase(phase) {
       const { locked, settings } = memory.getState();
-      if (phase === 'background') leftAt ??= readClocks();
+      // `inactive` is also the other pane of a split screen, where anyone may be at work.
+      if (phase === 'background' || (phase === 'inactive' && !prompting)) leftAt ??= readClocks();
       if (phase === 'background' || leftAt === null) return locked;
       const ended = graceHasEnded(leftAt, readClocks());
       if (phase === 'active') leftAt = null;

@@ -1,10 +1,12 @@
 import { requireAccess } from '@/domain/entitlement';
 import { entryPreview } from '@/domain/journal';
 import type { ItemForm } from '@/domain/list';
+import { Refusal } from '@/domain/refusal';
 import { cleanText } from '@/domain/text';
 
 import type { Context } from '../context';
-import { StorageFailure, type Tables } from '../ports/storage';
+import { DAMAGED_RECORD } from '../failure';
+import type { Tables } from '../ports/storage';
 import { selectDraftOf } from '../selectors';
 import type { State } from '../state';
 
@@ -54,7 +56,7 @@ export function revealActions({ memory, storage, device }: Context): RevealActio
     const request = (wanted = { ...record });
     try {
       const text = await storage.read((tables) => wordsOf(record, tables));
-      if (text === undefined) throw new StorageFailure('damaged');
+      if (text === undefined) throw new Refusal(DAMAGED_RECORD);
       // The person may have left, or touched another row, while the database was busy.
       if (wanted !== request) return;
       memory.setState({ revealed: { key: rowKey(record), text }, ...also });

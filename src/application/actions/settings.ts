@@ -10,8 +10,8 @@ import { eraseExpiredItems } from './sweep';
 export interface SettingsActions {
   finishOnboarding(): Promise<void>;
   setEstimate(slot: DraftSlot<'estimate'>, form: EstimateForm): Promise<void>;
-  /** Clears the kept date or the estimate. There is never more than one of the two. */
-  forgetLastConfession(): Promise<void>;
+  /** Saves the settings as they stand, which ends any doubt about them. */
+  keep(): Promise<void>;
   setRetention(retention: Retention): Promise<void>;
 }
 
@@ -31,10 +31,7 @@ export function settingsActions({ transact }: Context): SettingsActions {
         await eraseDraft(slot.id);
       }),
 
-    forgetLastConfession: () =>
-      transact(({ saveSettings }) =>
-        saveSettings({ manualEstimate: null, lastConfessionMarkedAt: null }),
-      ),
+    keep: () => transact(({ saveSettings }) => saveSettings({})),
 
     setRetention: (retention) =>
       transact(async (transaction) => {

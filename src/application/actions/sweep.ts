@@ -22,8 +22,10 @@ export function eraseExpiredItems(transaction: Transaction): Promise<void> {
 /** Erases confessed items that are past their keeping time, and done penances past their Undo. */
 export async function sweep({ memory, transact }: Context): Promise<void> {
   const state = memory.getState();
-  if (expiredItemIds(state).length + donePenanceIds(state).length === 0) return;
+  const due = expiredItemIds(state).length + donePenanceIds(state).length;
+  if (due === 0 || state.settings.inDoubt) return;
   await transact(async (transaction) => {
+    await transaction.tables.requireSound();
     await eraseExpiredItems(transaction);
     await erasePenances(transaction, donePenanceIds(transaction.state()));
   });

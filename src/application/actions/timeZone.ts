@@ -1,58 +1,66 @@
 import { DAY } from '@/domain/day';
 
 import type { Context } from '../context';
-import { failureMessage } from '../failure';
-import type { DraftActions } from './drafts';
+import { selectHasUnstoredTyping } from '../selectors';
+import type { State } from '../state';
 
 /** Never due: it is a note to the next start, whose first sync cancels it. */
 const CARRIED_TAP_ID = 'carried-tap';
 
 /** A phone's JavaScript engine stays in the time zone that it started in, until it is reloaded. */
 export interface TimeZoneActions {
-  /** If the phone has changed zone, closes every screen, and reloads once all is stored. */
+  /**
+   * If the phone has changed zone, closes every screen and reloads. While any typing is not stored
+   * the app stays in use, in the old zone.
+   */
   follow(): void;
   /** Resolves to whether a reminder was tapped just before the last reload. */
   hasCarriedTap(): Promise<boolean>;
 }
 
-export function timeZoneActions(context: Context, drafts: DraftActions): TimeZoneActions {
-  const { memory, patiently, storage, device, notifier, clock } = context;
-  let closedForReload = false;
+export function timeZoneActions(context: Context): TimeZoneActions {
+  const { memory, patiently, storage, device, notifier, clock, showToast } = context;
+  const hasUnstoredTyping = (): boolean => selectHasUnstoredTyping(memory.getState());
+  /** What the app was showing, while its screens are closed for a reload. */
+  let closedOver: State['status'] | null = null;
   let reloading = false;
 
   async function reload(): Promise<void> {
-    drafts.retry();
-    // A read waits its turn behind every write.
-    await Promise.allSettled([storage.read(async () => {})]);
-    const { draftProblems, reminderTapped } = memory.getState();
-    if (Object.keys(draftProblems).length > 0) {
-      return memory.setState({
-        reloadProblem:
-          'Your latest typing could not be stored, and closing the app would lose it. Free some space on this device, then come back.',
-      });
-    }
-    if (reminderTapped) {
+    if (memory.getState().reminderTapped) {
       // The system forgets a tap at a reload, but not what is scheduled.
       await Promise.allSettled([notifier.schedule(clock.now() + 365 * DAY, CARRIED_TAP_ID)]);
     }
     await device.reload();
   }
 
+  async function reloadOrGoOn(status: State['status']): Promise<void> {
+    reloading = true;
+    // Closing waits its turn behind every write. Android's reload would leave the file open.
+    await storage.close();
+    try {
+      if (!hasUnstoredTyping()) return await reload();
+    } catch {
+      showToast('The app could not follow the new time zone. It will try again.');
+    }
+    await Promise.allSettled([storage.open()]);
+    reloading = false;
+    closedOver = null;
+    memory.setState({ status });
+  }
+
   return {
     follow() {
-      if (!closedForReload) {
-        const { status, darkStage } = memory.getState();
-        // Nobody is put out of Confession Mode, or what follows it, for this.
-        if (status === 'opening' || darkStage || !device.zoneHasChanged()) return;
-        closedForReload = true;
+      const { status, darkStage, phase } = memory.getState();
+      // Nobody is put out of Confession Mode, or what follows it, for this.
+      if (status !== 'opening' && !darkStage) {
+        const zoneIsBehind = device.zoneHasChanged();
+        memory.setState({ zoneIsBehind });
+        if (!zoneIsBehind || hasUnstoredTyping()) return;
+        closedOver = status;
         // Until it is ready again nothing is drawn, swept or scheduled.
         memory.setState({ status: 'opening' });
       }
-      if (reloading || memory.getState().phase !== 'active') return;
-      reloading = true;
-      reload()
-        .catch((error: unknown) => memory.setState({ reloadProblem: failureMessage(error) }))
-        .finally(() => (reloading = false));
+      if (closedOver && !reloading && phase === 'active') void reloadOrGoOn(closedOver);
     },
 
     async hasCarriedTap() {

@@ -7,6 +7,7 @@ import type { Penance } from '@/domain/penance';
 import type { Settings } from '@/domain/settings';
 import type { StoredPlace } from '@/domain/stepping';
 
+/** `damaged` is SQLite's word on the file's structure. It says the same of a passing read error. */
 export type StorageFault = 'full' | 'damaged' | 'newer' | 'elsewhere' | 'unknown';
 
 /** Carries only the kind of fault: a driver's own message could quote what was being saved. */
@@ -76,15 +77,21 @@ export interface Tables {
   settings: SingleRow<Settings>;
   entitlement: SingleRow<Entitlement>;
   modePlace: SingleRow<StoredPlace | null>;
+  /** Reads the whole file, and fails if its structure is broken anywhere. */
+  requireSound(): Promise<void>;
 }
 
-/**
- * Every call waits its turn in one queue. Work that meets damage is run a second time, once the
- * file has been rebuilt.
- */
+/** Every call waits its turn in one queue. */
 export interface Storage {
   open(): Promise<void>;
   close(): Promise<void>;
+  /** The listener hears of each read or write that meets damage. */
+  onDamage(listener: () => void): void;
+  /**
+   * Rewrites the file from the records that can be read, if all the others are among `mayLose`.
+   * Otherwise it changes nothing, and resolves to keys for those that cannot.
+   */
+  repair(mayLose: string[]): Promise<string[] | null>;
   /**
    * Deletes everything but the entitlement, whether or not the database will open. `onErased` runs
    * before the next call's turn. A write that was asked for before then counts as erased with the

@@ -7,15 +7,15 @@ export const CHASTITY: SectionText = {
   prompts: {
     faithfulness: [
       'Have I been unfaithful to marriage vows or a promise of celibacy, my own or someone else’s?',
-      'This means an affair, in person or online, when either of you was married or had promised God to stay single. Tell the priest which it was and roughly how often, without names.',
+      'This means an affair, in person or online, when you or the other person was married or had promised God to stay single. Tell the priest which promise was broken and roughly how often, without names.',
     ],
     intimacy: [
       'Have I chosen sexual intimacy outside marriage?',
-      'This asks only about what you freely chose. Say what kind of act it was, roughly how often, and whether either of you was married, but give no names and no description.',
+      'This asks only about what you freely chose. Say what kind of act it was, roughly how often, and whether you or the other person was married, but give no names and no description.',
     ],
     media: [
       'Have I sought out or shared pornography?',
-      'Coming across something is not seeking it. If it has become a habit, you are far from alone, and there is help.',
+      'Coming across something is not seeking it. If seeking it has become a habit, you are far from alone, and there is help.',
     ],
     alone: [
       'Have I chosen to be unchaste when alone?',

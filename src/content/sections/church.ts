@@ -19,7 +19,7 @@ export const CHURCH: SectionText = {
     ],
     easter: [
       'Have I chosen to let the Easter season pass without receiving Communion?',
-      'The Church asks this once a year of those who are able to receive. If something stands in the way, a priest will gladly talk it over.',
+      'The Church asks those who are able to receive Communion to do so at least once a year, in this season. If something stands in the way, a priest will gladly talk it over.',
     ],
     communion: [
       'Have I received Communion while certain of a serious sin that I had not confessed?',

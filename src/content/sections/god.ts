@@ -19,11 +19,11 @@ export const GOD: SectionText = {
     ],
     superstition: [
       'Have I turned to fortune-telling, charms or the occult for guidance or power?',
-      'The wish to know or steer the future is very human. God asks to be trusted with it.',
+      'The wish to know or steer the future is very human. God asks you to trust him with your future.',
     ],
     mercy: [
       'Have I deliberately given up on God’s mercy, or counted on it as a reason to do wrong?',
-      'Fearing that you have refused his mercy is not refusing it, and neither are low spirits or depression. It is larger than anything you could bring to it.',
+      'Fearing that you have refused God’s mercy is not refusing it, and neither are low spirits or depression. His mercy is larger than anything you could bring to him.',
     ],
     name: [
       'Have I used God’s name with contempt, or treated holy things with scorn?',
@@ -31,7 +31,7 @@ export const GOD: SectionText = {
     ],
     mass: [
       'Have I chosen not to go to Mass on a Sunday without a serious reason?',
-      'Illness, caring for someone, or having no way to get there are serious reasons. Think of the times when you were free to go.',
+      'Mass on Saturday evening counts for Sunday. Illness, caring for someone, work that you cannot avoid, or having no way to get there are serious reasons.',
     ],
     rest: [
       'Have I let needless work or busyness crowd out the Lord’s Day?',

@@ -7,7 +7,7 @@ export const HONESTY: SectionText = {
   prompts: {
     lies: [
       'Have I said what I knew to be false in order to deceive?',
-      'Being mistaken is not lying, and neither is keeping something private. Think of whom it affected.',
+      'Being mistaken is not lying, and neither is keeping something private. If you did lie, think of who was affected.',
     ],
     gossip: [
       'Have I passed on another person’s faults without good reason?',
@@ -23,7 +23,7 @@ export const HONESTY: SectionText = {
     ],
     promises: [
       'Have I broken a promise or an oath that I could have kept?',
-      'Circumstances sometimes release us from our word. Think of one that you gave falsely or simply set aside.',
+      'Circumstances sometimes release us from our word. Think of a promise that you made falsely or simply set aside.',
     ],
     confidence: [
       'Have I betrayed a confidence, or pried into what was private?',

@@ -23,7 +23,7 @@ export const LIFE: SectionText = {
     ],
     substances: [
       'Have I chosen to misuse alcohol or drugs?',
-      'Addiction can take away much of a person’s freedom. It deserves care, and a doctor or a support group can give it.',
+      'Addiction can take away much of a person’s freedom. Anyone living with addiction deserves care, which a doctor or a support group can give.',
     ],
     health: [
       'Have I freely chosen to be careless with my own life or health?',
@@ -35,7 +35,7 @@ export const LIFE: SectionText = {
     ],
     influence: [
       'Have I led someone else to do wrong, or sought out an occasion of sin myself?',
-      'An occasion of sin is a person, place or thing that you know easily leads you into it. Keep to what you intended or could plainly see, and leave aside what ordinary life puts in your way.',
+      'An occasion of sin is a person, place or thing that you know easily leads you to do wrong. Keep to what you intended or could plainly see, and leave aside what ordinary life puts in your way.',
     ],
   },
 };

@@ -7,6 +7,13 @@ import type { Sql } from './sql';
 
 const field = (name: string): string => `iif(json_valid(form), form ->> '$.${name}', NULL)`;
 
+/** A file with records and no settings has lost them, and defaults would unlock and sweep it. */
+const GIVE_A_NEW_FILE_ITS_SETTINGS = `
+  INSERT INTO settings (id, onboardingDone, historyEnabled, retention, appLock)
+  SELECT 1, 0, 0, 'deleteAfterConfession', 0 WHERE NOT EXISTS (
+    SELECT 1 FROM settings UNION ALL SELECT 1 FROM listItems UNION ALL SELECT 1 FROM penances
+    UNION ALL SELECT 1 FROM journalEntries UNION ALL SELECT 1 FROM drafts)`;
+
 /** Format 2 covered only what had not changed since the draft was begun. */
 const NOTE_THE_LIST = `
   WITH changes (id, at) AS (
@@ -73,6 +80,8 @@ async function countWhatWasPrayed(sql: Sql): Promise<void> {
 export const FORMAT_3 = [
   'CREATE TABLE modePlace (id INTEGER PRIMARY KEY, placeId TEXT, at INTEGER NOT NULL)',
   `ALTER TABLE settings ADD COLUMN leftOn TEXT NOT NULL DEFAULT '{}'`,
+  'UPDATE settings SET appLock = 255 WHERE appLock',
+  GIVE_A_NEW_FILE_ITS_SETTINGS,
   NOTE_THE_LIST,
   `UPDATE drafts SET recordId = 'estimate' WHERE kind = 'estimate'`,
   DETACH_OVERTAKEN_DRAFTS,

@@ -1,5 +1,6 @@
 import type { JournalTable } from '@/application/ports/storage';
 import type { EntryForm } from '@/domain/journal';
+import { Refusal } from '@/domain/refusal';
 
 import { upsert, type Sql } from './sql';
 import { holdsNul, requireIntact } from './stored';
@@ -27,13 +28,14 @@ export function journalTable(sql: Sql): JournalTable {
       upsert(sql, 'journalEntries', { ...stub, createdAt: now, updatedAt: now, title, body }),
 
     async rewrite(id, { title, body }, now) {
-      await sql.run(
+      const changed = await sql.run(
         'UPDATE journalEntries SET updatedAt = ?, title = ?, body = ? WHERE id = ?',
         now,
         title,
         body,
         id,
       );
+      if (changed === 0) throw new Refusal('This entry has been deleted.');
     },
 
     async remove(id) {

@@ -2,7 +2,7 @@ import { StorageFailure } from '@/application/ports/storage';
 
 import { FORMAT_2 } from './format2';
 import { FORMAT_3 } from './format3';
-import { inTransaction, type Sql } from './sql';
+import { inTransaction, pragma, requireSound, type Sql } from './sql';
 
 /*
  * Why `spacer`: when SQLite 3.50 rebalances a table it can leave a stale copy of a row in the unused
@@ -80,14 +80,17 @@ export const MIGRATIONS: (string | ((sql: Sql) => Promise<void>))[][] = [
   FORMAT_3,
 ];
 
-export async function migrate(sql: Sql): Promise<void> {
-  const row = await sql.first<{ user_version: number }>('PRAGMA user_version');
-  const version = row?.user_version ?? 0;
+/** Resolves to whether there was anything to do. */
+export async function migrate(sql: Sql): Promise<boolean> {
+  const version = (await pragma(sql, 'user_version')) ?? 0;
+  if (version === MIGRATIONS.length) return false;
   if (version > MIGRATIONS.length) throw new StorageFailure('newer');
+  await requireSound(sql);
   for (const [index, steps] of MIGRATIONS.slice(version).entries()) {
     await inTransaction(sql, async () => {
       for (const step of steps) await (typeof step === 'string' ? sql.script(step) : step(sql));
       await sql.script(`PRAGMA user_version = ${version + index + 1}`);
     });
   }
+  return true;
 }

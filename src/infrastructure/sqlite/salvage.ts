@@ -1,92 +1,66 @@
-// Copies what can be read of one table from `main` into `rebuilt`. No row is ever left out: one
-// whose words are lost is kept with a NUL in each private column, which marks it as damaged.
-import { Corruption, EACH_ID, unlessCorrupt, type Sql } from './sql';
+// Copies what can be read of one table from `main` into `rebuilt`.
+import { StorageFailure } from '@/application/ports/storage';
 
-interface Column {
-  name: string;
-  required: number;
-  isPrivate: number;
+import type { Sql } from './sql';
+
+/** Worked out again, so that one garbled letter does not fail a whole row at its table's check. */
+const DERIVED: Record<string, string> = {
+  'listItems.status': `iif(confessedAt IS NULL, 'active', 'confessed')`,
+};
+
+/** Resolves to null where the file is too damaged to answer. */
+function unlessDamaged<T>(reading: Promise<T>): Promise<T | null> {
+  return reading.catch((error: unknown) => {
+    if (error instanceof StorageFailure && error.fault === 'damaged') return null;
+    throw error;
+  });
 }
 
-export interface Survey {
-  table: string;
-  /** All but the spacer, which has a default. */
-  columns: Column[];
-  rowids: number[];
-  /** For each column that an intact index holds, that index. */
-  indexes: Map<string, string>;
+async function rowids(sql: Sql, source: string): Promise<number[]> {
+  const rows = await sql.all<{ n: number }>(`SELECT rowid AS n FROM ${source}`);
+  return rows.map(({ n }) => n);
 }
 
-/** Fails if it cannot tell which rows the table had. */
-export async function surveyTable(sql: Sql, table: string): Promise<Survey> {
-  const columns = await sql.all<Column>(
-    `SELECT name, "notnull" OR pk AS required,
-            cid > (SELECT cid FROM pragma_table_info(?1) WHERE name = 'spacer') AS isPrivate
-     FROM pragma_table_info(?1) WHERE name != 'spacer'`,
+/** The rows that the table, and each of its indexes, says that it has. */
+async function rollCalls(sql: Sql, table: string): Promise<number[][]> {
+  const indexes = await sql.all<{ name: string }>(
+    `SELECT name FROM pragma_index_list(?, 'main')`,
     table,
   );
-  const indexed = await sql.all<{ indexName: string; column: string }>(
-    `SELECT list.name AS indexName, info.name AS column
-     FROM pragma_index_list(?) AS list, pragma_index_info(list.name) AS info WHERE NOT partial`,
+  const calls = [];
+  for (const by of ['NOT INDEXED', ...indexes.map(({ name }) => `INDEXED BY ${name}`)]) {
+    const found = await unlessDamaged(rowids(sql, `main.${table} ${by}`));
+    if (found) calls.push(found);
+  }
+  if (calls.length > 0) return calls;
+  // Only the tables of one row have no index. Of any other, nobody could say how much is lost.
+  if (indexes.length > 0) throw new StorageFailure('damaged');
+  return [[1]];
+}
+
+/** Resolves to a key for each row that was left behind. */
+export async function copyTable(sql: Sql, table: string): Promise<string[]> {
+  const columns = await sql.all<{ name: string }>(
+    `SELECT name FROM pragma_table_info(?, 'main') WHERE name != 'spacer'`,
     table,
   );
-  const scan = (by: string): Promise<{ n: number }[] | null> =>
-    unlessCorrupt(sql.all(`SELECT rowid AS n FROM main.${table} ${by}`));
+  const names = columns.map(({ name }) => name);
+  const values = names.map((name) => DERIVED[`${table}.${name}`] ?? name);
+  const copy = `INSERT OR IGNORE INTO rebuilt.${table} (rowid, ${names.join()})
+                SELECT rowid, ${values.join()} FROM main.${table} NOT INDEXED`;
+  const calls = await rollCalls(sql, table);
 
-  const scans = [await scan('NOT INDEXED')];
-  const indexes = new Map<string, string>();
-  for (const { indexName, column } of indexed) {
-    const rows = await scan(`INDEXED BY ${indexName}`);
-    if (rows) indexes.set(column, indexName);
-    scans.push(rows);
-  }
-  if (scans.every((rows) => rows === null)) throw new Corruption();
-  const rowids = new Set(scans.flatMap((rows) => rows ?? []).map(({ n }) => n));
-  return { table, columns, indexes, rowids: [...rowids] };
-}
-
-/** A column of a row that only the indexes remember. A lost time or day becomes the present one. */
-function recalled({ table, columns, indexes }: Survey, { name, required }: Column): string {
-  const index = indexes.get(name);
-  if (index) return `(SELECT ${name} FROM main.${table} INDEXED BY ${index} WHERE +rowid = ?1)`;
-  // With no private column to mark it as damaged, a row with a made-up value would pass for whole.
-  if (!columns.some(({ isPrivate }) => isPrivate)) throw new Corruption();
-  if (!required) return 'NULL';
-  if (name.endsWith('At')) return 'unixepoch() * 1000';
-  return name.endsWith('On') ? `date('now', 'localtime')` : 'char(0)';
-}
-
-export async function copyTable(sql: Sql, survey: Survey): Promise<void> {
-  const { table, columns } = survey;
-  const names = columns.map(({ name }) => name).join();
-  const insert = `INSERT OR REPLACE INTO rebuilt.${table} (rowid, ${names})`;
-  const withoutWords = (valueOf: (column: Column) => string): string =>
-    columns.map((column) => (column.isPrivate ? 'char(0)' : valueOf(column))).join();
-
-  async function copied(values: string, rowids: number[]): Promise<boolean> {
-    const copying = sql.run(
-      `${insert} SELECT rowid, ${values} FROM main.${table} NOT INDEXED WHERE rowid IN ${EACH_ID}`,
-      JSON.stringify(rowids),
-    );
-    return (await unlessCorrupt(copying)) === rowids.length;
+  async function leftBehind(): Promise<number[]> {
+    const copied = new Set(await rowids(sql, `rebuilt.${table}`));
+    // A row whose number is garbled comes across under that number, and is not lost.
+    if (calls.every(({ length }) => length <= copied.size)) return [];
+    return [...new Set(calls.flat())].filter((rowid) => !copied.has(rowid));
   }
 
-  /** Halves a batch that fails, until the rows at fault stand alone. */
-  async function copy(rowids: number[]): Promise<void> {
-    if (await copied(names, rowids)) return;
-    if (rowids.length > 1) {
-      const middle = Math.floor(rowids.length / 2);
-      await copy(rowids.slice(0, middle));
-      return copy(rowids.slice(middle));
-    }
-    const ownValues = withoutWords(({ name }) => name);
-    if (await copied(ownValues, rowids)) return;
-    const recalledValues = withoutWords((column) => recalled(survey, column));
-    await sql.run(`${insert} VALUES (?1, ${recalledValues})`, ...rowids);
+  // A scan reaches rows that a search cannot, but it stops at the first broken one.
+  await unlessDamaged(sql.run(copy));
+  for (const rowid of await leftBehind()) {
+    await unlessDamaged(sql.run(`${copy} WHERE rowid = ?`, rowid));
   }
-
-  if (survey.rowids.length > 0) await copy(survey.rowids);
-  // A garbled id could have replaced another row.
-  const held = await sql.first<{ n: number }>(`SELECT count(*) AS n FROM rebuilt.${table}`);
-  if (held?.n !== survey.rowids.length) throw new Corruption();
+  return (await leftBehind()).map((rowid) => `${table} ${rowid}`);
 }

@@ -1,54 +1,47 @@
 import type { SingleRow } from '@/application/ports/storage';
-import { FREE_TIER, type Entitlement } from '@/domain/entitlement';
+import { isDay } from '@/domain/day';
 import { RETENTIONS } from '@/domain/retention';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings';
 import type { StoredPlace } from '@/domain/stepping';
 
 import { upsert, type Sql } from './sql';
 import { DAYS_BY_ID, MANUAL_ESTIMATE, parseStored } from './stored';
 
-/** SQLite gives booleans back as 0 and 1. */
-type Stored<T> = { [K in keyof T]: T[K] extends boolean ? number : T[K] };
+/** Eight bits, so that no single damaged one turns the lock off. */
+const LOCK_ON = 255;
 
-export function settingsRow(sql: Sql): SingleRow<Settings> {
-  type Json = 'manualEstimate' | 'leftOn';
-  type Row = Stored<Omit<Settings, Json>> & Record<Json, string | null>;
+type Flag = 'onboardingDone' | 'historyEnabled' | 'appLock';
+type Json = 'manualEstimate' | 'leftOn';
+type Row = Omit<Settings, Flag | Json> & Record<Flag, number> & Record<Json, string | null>;
+
+/** Every file is made with this row, so a missing one is in doubt too. */
+function settingsIn(row: Partial<Row>): Settings {
+  const { retention, appLock, lastConfessionMarkedAt: day } = row;
+  const knowsRetention = !!retention && Object.hasOwn(RETENTIONS, retention);
   return {
-    async get() {
-      const row = await sql.first<Row>('SELECT * FROM settings');
-      if (!row) return DEFAULT_SETTINGS;
-      return {
-        onboardingDone: !!row.onboardingDone,
-        historyEnabled: !!row.historyEnabled,
-        manualEstimate: parseStored(row.manualEstimate, MANUAL_ESTIMATE),
-        // A damaged setting must not be read as one that deletes sooner.
-        retention: Object.hasOwn(RETENTIONS, row.retention) ? row.retention : 'untilDeleted',
-        appLock: !!row.appLock,
-        lastConfessionMarkedAt: row.lastConfessionMarkedAt,
-        leftOn: parseStored(row.leftOn, DAYS_BY_ID) ?? {},
-      };
-    },
-
-    save: ({ manualEstimate, leftOn, ...rest }) =>
-      upsert(sql, 'settings', {
-        id: 1,
-        ...rest,
-        manualEstimate: manualEstimate && JSON.stringify(manualEstimate),
-        leftOn: JSON.stringify(leftOn),
-      }),
+    onboardingDone: row.onboardingDone !== 0,
+    historyEnabled: !!row.historyEnabled,
+    manualEstimate: parseStored(row.manualEstimate ?? null, MANUAL_ESTIMATE),
+    retention: knowsRetention ? retention : 'untilDeleted',
+    appLock: appLock === LOCK_ON,
+    lastConfessionMarkedAt: day && isDay(day) ? day : null,
+    leftOn: parseStored(row.leftOn ?? null, DAYS_BY_ID) ?? {},
+    inDoubt: !knowsRetention || (appLock !== 0 && appLock !== LOCK_ON),
   };
 }
 
-export function entitlementRow(sql: Sql): SingleRow<Entitlement> {
+export function settingsRow(sql: Sql): SingleRow<Settings> {
   return {
-    async get() {
-      const row = await sql.first<Stored<Entitlement>>(
-        'SELECT unlocked, productId, purchaseToken, verifiedAt, unfinishedSince FROM entitlement',
-      );
-      return row ? { ...row, unlocked: !!row.unlocked } : FREE_TIER;
-    },
+    get: async () => settingsIn((await sql.first<Row>('SELECT * FROM settings')) ?? {}),
 
-    save: (entitlement) => upsert(sql, 'entitlement', { id: 1, ...entitlement }),
+    save: ({ manualEstimate, leftOn, appLock, inDoubt: _, ...rest }) =>
+      upsert(sql, 'settings', {
+        id: 1,
+        ...rest,
+        appLock: appLock ? LOCK_ON : 0,
+        manualEstimate: manualEstimate && JSON.stringify(manualEstimate),
+        leftOn: JSON.stringify(leftOn),
+      }),
   };
 }
 

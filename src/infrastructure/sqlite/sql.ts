@@ -12,13 +12,6 @@ export interface Sql {
   first<Row>(source: string, ...values: Value[]): Promise<Row | null>;
 }
 
-/** SQLite itself found the file's structure broken. A record that reads as nonsense is not this. */
-export class Corruption extends StorageFailure {
-  constructor() {
-    super('damaged');
-  }
-}
-
 // Told by the words: `execAsync` gives no code, and Android writes a code as one character.
 const CORRUPT = /disk image is malformed|malformed database schema|not a database|file format/i;
 const FULL = /disk is full|QuotaExceeded/i;
@@ -26,16 +19,19 @@ const FULL = /disk is full|QuotaExceeded/i;
 /** Keeps the kind of fault and drops the driver's message. */
 export function asStorageFailure(error: unknown): never {
   if (error instanceof StorageFailure) throw error;
-  if (CORRUPT.test(String(error))) throw new Corruption();
+  if (CORRUPT.test(String(error))) throw new StorageFailure('damaged');
   throw new StorageFailure(FULL.test(String(error)) ? 'full' : 'unknown');
 }
 
-/** Resolves to null where the file is too damaged to answer. */
-export function unlessCorrupt<T>(reading: Promise<T>): Promise<T | null> {
-  return reading.catch((error: unknown) => {
-    if (error instanceof Corruption) return null;
-    throw error;
-  });
+export async function pragma<T = number>(sql: Sql, name: string): Promise<T | undefined> {
+  return Object.values((await sql.first<Record<string, T>>(`PRAGMA ${name}`)) ?? {})[0];
+}
+
+/** Comes before any change that nobody asked for: in a damaged file, one can erase other rows. */
+export async function requireSound(sql: Sql): Promise<void> {
+  if ((await pragma<string>(sql, 'integrity_check(1)')) !== 'ok') {
+    throw new StorageFailure('damaged');
+  }
 }
 
 export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {

@@ -3,10 +3,10 @@ import { createQueue } from '@/application/queue';
 import type { Entitlement } from '@/domain/entitlement';
 
 import type { Connection } from './connection';
-import { updateEntitlementCopy } from './entitlementCopy';
+import { updateEntitlementCopy } from './entitlement';
 import { eraseMainFile, MAIN_FILE, openMainFile } from './mainFile';
 import { rebuild } from './rebuild';
-import { Corruption, inTransaction, type Sql } from './sql';
+import { inTransaction, type Sql } from './sql';
 import { createTables } from './tables';
 
 /** Ends a write that was waiting while everything was erased. */
@@ -17,6 +17,7 @@ const ERASED: Sql = { script: overtake, run: overtake, all: overtake, first: ove
 export function createSqliteStorage(): Storage {
   const inTurn = createQueue();
   let inUse = false;
+  let onDamage: (() => void) | undefined;
   let connection: Connection | null = null;
   let erasures = 0;
 
@@ -32,20 +33,11 @@ export function createSqliteStorage(): Storage {
       connection ??= await openMainFile();
       return await work(connection);
     } catch (error) {
+      const fault = error instanceof StorageFailure && error.fault;
+      if (fault === 'damaged') onDamage?.();
       // A browser's quota error is thrown through SQLite, which leaves the connection unusable.
-      if (error instanceof StorageFailure && error.fault === 'full') await disconnect();
+      if (fault === 'full') await disconnect();
       throw error;
-    }
-  }
-
-  async function withRepair<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    try {
-      return await connected(work);
-    } catch (error) {
-      if (!(error instanceof Corruption)) throw error;
-      await disconnect();
-      await rebuild(MAIN_FILE);
-      return connected(work);
     }
   }
 
@@ -67,7 +59,7 @@ export function createSqliteStorage(): Storage {
 
     return inTurn(async () => {
       try {
-        onDurable(await withRepair((sql) => inTransaction(sql, () => work(writableTables(sql)))));
+        onDurable(await connected((sql) => inTransaction(sql, () => work(writableTables(sql)))));
       } catch (error) {
         if (error instanceof Overtaken) return;
         throw error;
@@ -77,11 +69,19 @@ export function createSqliteStorage(): Storage {
   }
 
   return {
+    onDamage: (listener) => void (onDamage = listener),
+
     open: () =>
       inTurn(async () => {
         await disconnect();
         inUse = true;
-        await withRepair(async () => {});
+        await connected(async () => {});
+      }),
+
+    repair: (mayLose) =>
+      inTurn(async () => {
+        await disconnect();
+        return rebuild(MAIN_FILE, mayLose);
       }),
 
     close: () =>
@@ -98,7 +98,7 @@ export function createSqliteStorage(): Storage {
         onErased();
       }),
 
-    read: (work) => inTurn(() => withRepair((sql) => work(createTables(sql)))),
+    read: (work) => inTurn(() => connected((sql) => work(createTables(sql)))),
     write,
   };
 }

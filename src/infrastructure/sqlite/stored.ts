@@ -14,11 +14,12 @@ import {
   type Struct,
 } from 'superstruct';
 
-import { StorageFailure } from '@/application/ports/storage';
+import { DAMAGED_RECORD } from '@/application/failure';
 import { isDay } from '@/domain/day';
 import type { DraftKind, Forms } from '@/domain/draft';
 import { ESTIMATE_UNITS, type EstimateUnit } from '@/domain/estimate';
 import { MAX_PRAYER_COUNT } from '@/domain/prayers';
+import { Refusal } from '@/domain/refusal';
 
 const day = refine(string(), 'day', isDay);
 const unit = enums(Object.keys(ESTIMATE_UNITS) as EstimateUnit[]);
@@ -29,6 +30,14 @@ export const MARKS = array(nullable(day));
 export const DAYS = array(day);
 export const DAYS_BY_ID = record(string(), day);
 export const MANUAL_ESTIMATE = type({ value: number(), unit, enteredOn: day });
+
+export const ENTITLEMENT = type({
+  unlocked: boolean(),
+  productId: string(),
+  purchaseToken: string(),
+  verifiedAt: nullable(number()),
+  unfinishedSince: nullable(number()),
+});
 
 const PENANCE_FIELDS = {
   text: string(),
@@ -76,6 +85,6 @@ export function holdsNul(...columns: string[]): string {
 export function requireIntact<Row>(found: (Row & { damaged: number }) | null): Row | null {
   if (!found) return null;
   const { damaged, ...row } = found;
-  if (damaged) throw new StorageFailure('damaged');
+  if (damaged) throw new Refusal(DAMAGED_RECORD);
   return row as Row;
 }

@@ -1,12 +1,13 @@
 import type { Tables } from '@/application/ports/storage';
 
 import { draftTable } from './draftTable';
+import { entitlementRow } from './entitlement';
 import { historyTable } from './historyTable';
 import { itemTable } from './itemTable';
 import { journalTable } from './journalTable';
 import { penanceTable } from './penanceTable';
-import { entitlementRow, modePlaceRow, settingsRow } from './singleRows';
-import type { Sql } from './sql';
+import { modePlaceRow, settingsRow } from './singleRows';
+import { requireSound, type Sql } from './sql';
 
 export function createTables(sql: Sql): Tables {
   return {
@@ -18,5 +19,6 @@ export function createTables(sql: Sql): Tables {
     settings: settingsRow(sql),
     entitlement: entitlementRow(sql),
     modePlace: modePlaceRow(sql),
+    requireSound: () => requireSound(sql),
   };
 }

@@ -34,7 +34,6 @@ function Admitted(): ReactElement | null {
   const [screenMemory] = useState(() => new Map<string, number>());
 
   if (status === 'opening') return null;
-  if (status !== 'ready') return <StorageTroubleScreen fault={status} />;
   if (locked) {
     return (
       <NightTheme on={lockedInConfession}>
@@ -42,11 +41,11 @@ function Admitted(): ReactElement | null {
       </NightTheme>
     );
   }
-  if (!welcomed) return <WelcomeScreen />;
+  if (status === 'ready' && !welcomed) return <WelcomeScreen />;
   return (
     <ScreenMemoryContext value={screenMemory}>
       <SheetHost>
-        <Navigator saved={saved} />
+        {status === 'ready' ? <Navigator saved={saved} /> : <StorageTroubleScreen fault={status} />}
       </SheetHost>
     </ScreenMemoryContext>
   );

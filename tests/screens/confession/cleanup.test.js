@@ -243,7 +243,7 @@ test('one put back on Friday was not part of a confession on Thursday', async ()
 });
 
 describe('the date', () => {
-  const withHistory = (app) => app.history.turnOn();
+  const withHistory = (app) => app.history.take({ historyEnabled: true });
 
   test('after one recorded with the clock at 2031, the count runs from the next', async () => {
     jest.setSystemTime(at('2031-05-05T12:00'));
@@ -281,7 +281,7 @@ describe('the date', () => {
       await app.confess('2026-12-01', 'delete', form({ text: 'Older' }));
       await app.confess('2027-01-05', 'delete', form({ text: 'Given with it' }));
       app.drafts.write(slot('penance'), form({ text: 'Unsaved', givenOn: '2027-01-05' }));
-      await app.history.turnOff('keep');
+      await app.history.take({ historyEnabled: false });
     });
     await recordOn('2027-01-03', 'Yes, correct it');
     await restart();

@@ -101,8 +101,6 @@ describe('Confession Mode', () => {
 const withItems = (items) => async (app) => {
   for (const words of items) await app.addItem(words);
 };
-const showing = () =>
-  screen.queryAllByRole('button', { expanded: true }).map(({ props }) => props.accessibilityLabel);
 const EIGHTEEN = Array.from({ length: 18 }, (_, n) =>
   `Words of number ${n + 1}.`.padEnd(n % 4 === 2 ? 500 : 0, ' and more.').trim(),
 );

@@ -67,6 +67,17 @@ test.each([
   expect(pickers.bounds(onlyToday)).toEqual([today, today]);
 });
 
+test('in Sydney on 1 October 2028, the minimum is in one month by either of that day’s offsets', () => {
+  live('Australia/Sydney', 'Australia/Sydney');
+  for (const time of ['00:30', '15:00']) {
+    const props = { mode: 'date', value: '2028-10-01', earliest: '2028-10-01' };
+    const { minimumDate } = nativeOptions(props, at(`2028-10-01T${time}`));
+    for (const timeZone of ['Australia/Sydney', 'Etc/GMT-10', 'Etc/GMT-11']) {
+      expect(minimumDate.toLocaleDateString('sv', { timeZone })).toBe('2028-10-01');
+    }
+  }
+});
+
 if (ANDROID) {
   const withLock = (app) => app.lock.setEnabled(true);
 

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@/domain/day';
 
-import { dump, seed } from '../../support/headless';
+import { seed } from '../../support/headless';
 import {
   awayFor,
   becomes,
@@ -10,6 +10,7 @@ import {
   launchUnlocked,
   launchWith,
   pressBack,
+  restart,
   settle,
   skip,
   tap,
@@ -45,6 +46,12 @@ async function awakeAndAway(ms, clockChange) {
   await becomes('background');
   await settle(ms);
   skip(clockChange);
+  await becomes('active');
+}
+
+async function coveredFor(ms) {
+  await becomes('inactive');
+  skip(ms);
   await becomes('active');
 }
 
@@ -88,15 +95,8 @@ test.each([
   ['an hour away, and the clock set back 59 minutes', () => awakeAndAway(HOUR, -59 * MINUTE), true],
   ['a minute away, and the clock set back 30 seconds', () => awakeAndAway(MINUTE, -30_000), true],
   ['a minute away, and the clock corrected by a second', () => awakeAndAway(MINUTE, -1000), false],
-  [
-    'ten minutes inactive but not away',
-    async () => {
-      await becomes('inactive');
-      skip(10 * MINUTE);
-      await becomes('active');
-    },
-    false,
-  ],
+  ['half an hour in the other pane of a split screen', () => coveredFor(30 * MINUTE), true],
+  ['a minute under the notification shade', () => coveredFor(MINUTE), false],
 ])('after %s', async (_, event, locks) => {
   await launchWith(withLock);
   authentication.answer = 'cancel';
@@ -190,7 +190,8 @@ test('a passcode-only phone can turn it on, and turning it off needs the passcod
   authentication.answer = 'cancel';
   await tap('App lock');
   expect(visibleText()).toContain('the lock is unchanged');
-  expect(dump().settings[0].appLock).toBe(1);
+  await restart();
+  expect(visibleText()).toContain(LOCKED);
 });
 
 test('with no passcode or biometric the toggle is disabled, with the reason', async () => {

@@ -15,10 +15,12 @@ import {
 import { batchesOfTheList } from '../../support/scrolling';
 import { system } from '../../support/standIns/system';
 
+const FORGETS = 'Home will no longer know when your last confession was.';
+
 const withDates =
   (...days) =>
   async (app) => {
-    await app.history.turnOn();
+    await app.history.take({ historyEnabled: true });
     for (const day of days) await app.confess(day);
   };
 
@@ -50,18 +52,18 @@ describe('the manual estimate', () => {
     expect(dump().settings).toEqual(settings);
   });
 
-  test('the kept date is shown, and can be cleared', async () => {
+  test('the last confession is shown, and can be cleared', async () => {
     await launchWith((app) => app.confess('2027-01-01'));
     await tap('Settings');
-    expect(visibleText()).toMatch(/Kept date\nJanuary 1, 2027[^]*even with history off/);
-    await tap('Clear the kept date', 'Clear', 'Back');
+    expect(visibleText()).toMatch(/Last confession\nJanuary 1, 2027[^]*even with history off/);
+    await tap('Clear last confession', 'Clear', 'Back');
     expect(visibleText()).toContain('Not set');
   });
 
-  test('with dates in history, clearing the kept date says that those still count', async () => {
+  test('with dates in history, clearing the last confession says that those stay', async () => {
     await launchUnlocked(withDates('2027-01-01'));
-    await tap('Settings', 'Clear the kept date');
-    expect(visibleText()).toContain('the app will count from those');
+    await tap('Settings', 'Clear last confession');
+    expect(visibleText()).toContain('Your history keeps its own dates');
     await tap('Clear', 'Back');
     expect(visibleText()).toContain('Days since last confession\n5 days');
   });
@@ -74,7 +76,7 @@ describe('history', () => {
     expect(dump().confessionDates).toEqual([]);
   });
 
-  test('it holds a date once, counts 12 months, and forgets the kept date with its own', async () => {
+  test('it holds a date once, counts 12 months, and forgets the last confession with its date', async () => {
     await launchUnlocked(withDates('2026-01-06', '2026-01-07', '2027-01-01', '2027-01-01'));
     await tap('Settings');
     expect(controls('Manual estimate')).toEqual([]);
@@ -108,22 +110,22 @@ describe('history', () => {
 
   test('with 27 December deleted and last March recorded, Home counts from November', async () => {
     await launchUnlocked(async (app) => {
-      await app.history.turnOn();
+      await app.history.take({ historyEnabled: true });
       for (const day of ['2026-11-22', '2026-12-27']) await app.confess(day);
-      await app.history.remove('2026-12-27');
+      await app.history.take({ erase: '2026-12-27' });
       await app.confess('2026-03-14');
     });
     await tap('Settings', 'Date-only history', 'Turn off and keep the dates', 'Back');
     expect(visibleText()).toContain('Days since last confession\n45 days');
   });
 
-  test('deleting the kept date’s own puts the latest one left in its place', async () => {
+  test('deleting the last confession’s date puts the latest one left in its place', async () => {
     await launchUnlocked(async (app) => {
-      await app.history.turnOn();
+      await app.history.take({ historyEnabled: true });
       for (const day of ['2026-11-22', '2026-12-27']) await app.confess(day);
     });
     await tap('Settings', 'History', 'Delete December 27, 2026', 'Delete', 'Back');
-    expect(visibleText()).toContain('Kept date\nNovember 22, 2026');
+    expect(visibleText()).toContain('Last confession\nNovember 22, 2026');
   });
 
   test('turning it on takes in the date that Home counts from', async () => {
@@ -131,21 +133,77 @@ describe('history', () => {
     await tap('Settings', 'Date-only history', 'History');
     expect(visibleText()).toContain('January 1, 2027');
     await tap('Clear all');
-    expect(visibleText()).toContain('also clears the one that Home counts from');
+    expect(visibleText()).toContain(FORGETS);
   });
 
-  test('"Clear all" says when the kept date stays, and it does', async () => {
+  test('"Clear all" leaves a last confession that history never held', async () => {
     await launchUnlocked(async (app) => {
-      await app.history.turnOn();
+      await app.history.take({ historyEnabled: true });
       await app.confess('2026-11-22');
-      await app.history.turnOff('keep');
+      await app.history.take({ historyEnabled: false });
       await app.confess('2027-01-01');
     });
     await tap('Settings', 'History', 'Clear all');
-    expect(visibleText()).toContain('The kept date of your last confession stays');
+    expect(visibleText()).not.toContain('Home will');
     await tap('Clear all', 'Back', 'Back');
     expect(visibleText()).toContain('5 days');
   });
+});
+
+describe('a step that changes what Home counts from says so first', () => {
+  test('deleting the only date in history', async () => {
+    await launchUnlocked(withDates('2027-01-01'));
+    await tap('Settings', 'History', 'Delete January 1, 2027');
+    expect(visibleText()).toContain(FORGETS);
+    await tap('Delete', 'Back', 'Back');
+    expect(visibleText()).toContain('Not set');
+  });
+
+  test('deleting the later of two dates, but not the earlier', async () => {
+    await launchUnlocked(withDates('2026-11-22', '2027-01-01'));
+    await tap('Settings', 'History', 'Delete November 22, 2026');
+    expect(visibleText()).not.toContain('Home will');
+    await tap('Cancel', 'Delete January 1, 2027');
+    expect(visibleText()).toContain('Home will count from November 22, 2026.');
+  });
+
+  test('turning history off once the last confession is cleared, and History says that it is off', async () => {
+    await launchUnlocked(withDates('2027-01-01'));
+    await tap('Settings', 'Clear last confession', 'Clear', 'Date-only history');
+    expect(visibleText()).toContain(`If you keep them, ${FORGETS}`);
+    await tap('Turn off and keep the dates', 'History');
+    expect(visibleText()).toContain('History is off');
+    await tap('Back', 'Back');
+    expect(visibleText()).toContain('Not set');
+  });
+
+  test('turning history on over an estimate, whose draft is then no longer offered', async () => {
+    await launchUnlocked(async (app) => {
+      await withDates('2026-11-22')(app);
+      await app.history.take({ historyEnabled: false });
+      await app.setEstimate('1', 'weeks');
+    });
+    await tap('Settings', 'Manual estimate');
+    await type('How many', '4');
+    await tap('Cancel', 'Keep as a draft');
+    expect(visibleText()).toMatch(/draft/i);
+    await tap('Date-only history');
+    expect(visibleText()).toContain('Home will count from November 22, 2026.');
+    await tap('Turn on');
+    expect(visibleText()).not.toMatch(/draft/i);
+    await tap('Back');
+    expect(visibleText()).toContain('45 days');
+  });
+});
+
+test('Settings shows an estimate as it was given until it has aged, and Home’s opens it', async () => {
+  await launchWith((app) => app.setEstimate('2', 'months'));
+  await tap('Settings');
+  expect(visibleText()).toContain('Manual estimate\nAbout 2 months');
+  await awayFor(30 * DAY);
+  expect(visibleText()).toContain('Manual estimate\nAbout 3 months');
+  await tap('Back', 'About 3 months');
+  expect(valueOf('How many')).toBe('3');
 });
 
 test('the estimate reopens as it has aged, and saving it so changes nothing', async () => {
@@ -179,5 +237,5 @@ test.each([
   await launchWith((app) => app.confess('2027-01-01'));
   expect(visibleText()).toContain(today);
   await tap('Settings');
-  expect(visibleText()).toContain(`Kept date\n${kept}`);
+  expect(visibleText()).toContain(`Last confession\n${kept}`);
 });

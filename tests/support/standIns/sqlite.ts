@@ -124,8 +124,8 @@ type Backup = Omit<Parameters<typeof Library.backupDatabaseAsync>[0], `${string}
   Record<'sourceDatabase' | 'destDatabase', Opened>;
 
 /**
- * This SQLite has no backup call, so the file is overwritten in one step. The real one is a
- * transaction, with a journal as large as the file, and tests/browser/erase.spec.mjs runs it.
+ * This SQLite has no backup call, so the pages are overwritten in one step, and then the file is cut
+ * to their number. The real one is a transaction, which tests/browser/erase.spec.mjs runs.
  */
 export async function backupDatabaseAsync(backup: Backup): Promise<void> {
   const { sourceDatabase, sourceDatabaseName = 'main', destDatabase } = backup;
@@ -133,7 +133,17 @@ export async function backupDatabaseAsync(backup: Backup): Promise<void> {
   if (sourceDatabase === destDatabase) throw new Error('source and destination must be distinct');
   if (!hasRoomFor(fs.statSync(destDatabase.databasePath).size)) throw new Error(DISK_FULL);
   const copy = disk.path('backup');
-  onDisk(() => drivers.get(sourceDatabase)?.run(`VACUUM ${sourceDatabaseName} INTO ?`, copy));
-  fs.writeFileSync(destDatabase.databasePath, fs.readFileSync(copy));
+  const source = drivers.get(sourceDatabase);
+  const setting = (name: string): number =>
+    Number(source?.get(`PRAGMA ${sourceDatabaseName}.${name}`)?.[name]);
+  onDisk(() => source?.run(`VACUUM ${sourceDatabaseName} INTO ?`, copy));
+  // A backup copies free pages too, which VACUUM leaves out.
+  const pages = Buffer.concat(
+    [fs.readFileSync(copy)],
+    setting('page_count') * setting('page_size'),
+  );
   fs.rmSync(copy);
+  fs.writeFileSync(destDatabase.databasePath, pages, { flag: 'r+' });
+  await disk.beforeFileStep?.('truncate');
+  fs.truncateSync(destDatabase.databasePath, pages.length);
 }

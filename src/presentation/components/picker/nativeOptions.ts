@@ -24,8 +24,9 @@ export function nativeOptions(
     timeZoneName: `GMT${format(now, 'xx')}`,
     value: mode === 'date' ? dateAt(value) : dateAt(dayOf(now), value),
     // The bounds stretch to the value, or the picker would show a day that the form does not hold.
-    minimumDate: earliest ? dateAt(value < earliest ? value : earliest, '00:00') : undefined,
-    maximumDate: latest ? dateAt(value > latest ? value : latest, '23:59') : undefined,
+    // They stand at noon: iOS is reported to crash on a minimum that two zones put in different months.
+    minimumDate: earliest ? dateAt(value < earliest ? value : earliest) : undefined,
+    maximumDate: latest ? dateAt(value > latest ? value : latest) : undefined,
     onValueChange(_, picked) {
       const reading = new Date(picked.getTime() + offset).toISOString();
       onChange(mode === 'date' ? reading.slice(0, 10) : reading.slice(11, 16));

@@ -34,7 +34,7 @@ export function useAsk(): (question: Question) => void {
   return (question) => show({ ...question, theme });
 }
 
-interface Confirmation extends Pick<Question, 'title' | 'message'> {
+export interface Confirmation extends Pick<Question, 'title' | 'message'> {
   action: string;
   kind?: ButtonKind;
 }

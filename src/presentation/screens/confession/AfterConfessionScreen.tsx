@@ -11,6 +11,7 @@ import { FormPage } from '../../components/form/FormPage';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Picker } from '../../components/picker/Picker';
+import { RepairNotice } from '../../components/Repair';
 import { InView } from '../../components/scroll/InView';
 import { useAsk } from '../../components/sheet/useAsk';
 import { Text } from '../../components/Text';
@@ -87,6 +88,7 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
       onSaved={close}
       consequence={wayToTheChoice}
     >
+      <RepairNotice />
       <View style={[layout.row, styles.date]}>
         <Text variant="footMinor">Date</Text>
         <Picker

@@ -4,6 +4,7 @@ import type { StorageFault } from '@/application/ports/storage';
 
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
+import { RepairButton } from '../../components/Repair';
 import { Text } from '../../components/Text';
 import { useApp } from '../../hooks/useApp';
 import { useTask } from '../../hooks/useTask';
@@ -24,7 +25,7 @@ const WORDS: Record<StorageFault, [title: string, text: string]> = {
   ],
   damaged: [
     'Your notes are damaged',
-    'The file that holds them cannot be read. If trying again does not help, you can erase it and start again.',
+    'The file that holds them cannot be read. It has not been changed. If trying again does not help, a repair keeps all that can be read.',
   ],
   unknown: [
     'Your notes could not be opened',
@@ -59,6 +60,7 @@ export function StorageTroubleScreen({ fault }: { fault: StorageFault }): ReactE
       footer={
         <>
           <Button label="Try again" waiting={task.busy} onPress={() => task.run(lifecycle.open)} />
+          {fault === 'damaged' && <RepairButton />}
           {fault !== 'elsewhere' && (
             <Button label="Erase and start again" kind="danger" onPress={() => setErasing(true)} />
           )}

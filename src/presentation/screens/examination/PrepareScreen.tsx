@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SECTIONS, type Section } from '@/content/examination';
+import { NOT_THE_WHOLE } from '@/content/notes';
 
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
@@ -24,9 +25,6 @@ function SectionRow({ section }: { section: Section }): ReactElement {
     />
   );
 }
-
-const NOT_THE_WHOLE =
-  'The two free sections are not a whole examination. Any sound examination of conscience can cover the rest, and your list takes anything you write.';
 
 export function PrepareScreen(): ReactElement {
   const { navigate } = useNavigation();

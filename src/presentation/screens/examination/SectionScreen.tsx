@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SECTIONS, type Prompt, type Section } from '@/content/examination';
+import { NOT_THE_WHOLE } from '@/content/notes';
 
 import { Button } from '../../components/Button';
 import { Card, LinkCard, NoteCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
+import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { InView } from '../../components/scroll/InView';
 import { Text } from '../../components/Text';
@@ -52,13 +54,16 @@ function NextSection({ section }: { section: Section }): ReactElement {
   const open = useOpen();
   const gate = useGate(section);
   return (
-    <LinkCard
-      icon="compass-outline"
-      title="Next section"
-      detail={section.title}
-      paywalled={gate.paywalled}
-      onPress={gate.guard(() => open.screen('Section', { id: section.id }, 'instead'))}
-    />
+    <>
+      {gate.paywalled && <Footnote>{NOT_THE_WHOLE}</Footnote>}
+      <LinkCard
+        icon="compass-outline"
+        title="Next section"
+        detail={section.title}
+        paywalled={gate.paywalled}
+        onPress={gate.guard(() => open.screen('Section', { id: section.id }, 'instead'))}
+      />
+    </>
   );
 }
 

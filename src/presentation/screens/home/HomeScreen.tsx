@@ -9,13 +9,13 @@ import { countWithNoun } from '@/domain/wording';
 
 import { Button, IconButton } from '../../components/Button';
 import { LinkCard } from '../../components/Card';
-import { DamagedDraftNotice } from '../../components/form/DraftNotices';
 import { Page } from '../../components/Page';
 import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
 import { useGate } from '../../hooks/useGate';
 import type { TabRoutes } from '../../navigation/routes';
 import { useOpen } from '../../navigation/useOpen';
+import { HomeNotices } from './HomeNotices';
 import { SinceLastHero } from './SinceLastHero';
 
 function ListLink({ onPress }: { onPress(): void }): ReactElement {
@@ -46,7 +46,6 @@ export function HomeScreen(): ReactElement {
   const dates = useDateWords();
   const gate = useGate();
   const today = useAppState(selectToday);
-  const hasDamagedDraft = useAppState((state) => state.hasDamagedDraft);
   const toTab = (screen: keyof TabRoutes) => () => navigate('Tabs', { screen });
 
   return (
@@ -59,7 +58,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <SinceLastHero />
-      {hasDamagedDraft && <DamagedDraftNotice />}
+      <HomeNotices />
       <Button label="Add to my list" icon="add" onPress={() => open.editor('item', {})} />
       <Button
         label="I went to confession"

@@ -30,23 +30,24 @@ function Figure({ days }: { days: number }): ReactElement {
 export function SinceLastHero(): ReactElement {
   const open = useOpen();
   const since = useAppState(useShallow(selectSinceLast));
+  const estimate = since ? roughly(since.days) : 'Not set';
 
   return (
     <View style={styles.hero}>
       <Text variant="detail" tone="primary">
         {since && !since.exact ? 'Since last confession' : 'Days since last confession'}
       </Text>
-      {since?.exact && <Figure days={since.days} />}
-      {since?.exact === false && <Text variant="title">{roughly(since.days)}</Text>}
-      {!since && (
+      {since?.exact ? (
+        <Figure days={since.days} />
+      ) : (
         <Touchable
-          aria-label="Not set"
+          aria-label={estimate}
           accessibilityHint="Sets the time since your last confession"
-          style={[layout.row, styles.notSet]}
+          style={[layout.row, styles.estimate]}
           onPress={() => open.editor('estimate', { recordId: THE_ESTIMATE })}
         >
-          <Text variant="title" tone="dim">
-            Not set
+          <Text variant="title" tone={since ? 'text' : 'dim'} style={layout.shrink}>
+            {estimate}
           </Text>
           <Icon name="create-outline" />
         </Touchable>
@@ -62,5 +63,5 @@ export function SinceLastHero(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { paddingVertical: space.s },
-  notSet: { minHeight: size.target, alignSelf: 'flex-start' },
+  estimate: { minHeight: size.target, alignSelf: 'flex-start' },
 });

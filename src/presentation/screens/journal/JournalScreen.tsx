@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 
+import { rowKey } from '@/application/actions/reveal';
 import type { EntryStub } from '@/domain/journal';
 
-import { IconButton } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { CollectionHeader } from '../../components/CollectionHeader';
 import { MaskedRow } from '../../components/MaskedRow';
 import { PagedScreen } from '../../components/PagedScreen';
@@ -14,7 +15,7 @@ import { useOpen } from '../../navigation/useOpen';
 const EMPTY = {
   icon: 'book-outline',
   headline: 'No entries',
-  text: 'A place for what you want to keep. Entries stay until you delete them.',
+  text: 'A place for what you want to keep. Entries stay on this phone only. They are in no backup, and will not move to a new phone.',
 } as const;
 
 const Header = memo(function Header(): ReactElement {
@@ -27,15 +28,18 @@ const Header = memo(function Header(): ReactElement {
 const EntryRow = memo(function EntryRow({ id, writtenOn }: EntryStub): ReactElement {
   const open = useOpen();
   const day = useDateWords().inFull(writtenOn);
-  const edit = (
-    <IconButton
-      bare
-      label={`Open the entry of ${day}`}
-      icon="create-outline"
-      onPress={() => open.editor('entry', { recordId: id })}
-    />
+  const key = rowKey({ screen: 'journal', id });
+  const isCut = useAppState(({ revealed }) => revealed?.key === key && revealed.text.endsWith('…'));
+  const edit = (): void => open.editor('entry', { recordId: id });
+  const pencil = (
+    <IconButton bare label={`Open the entry of ${day}`} icon="create-outline" onPress={edit} />
   );
-  return <MaskedRow screen="journal" id={id} name="Entry" caption={day} trailing={edit} />;
+  return (
+    <>
+      <MaskedRow screen="journal" id={id} name="Entry" caption={day} trailing={pencil} />
+      {isCut && <Button label="Read the rest" kind="text" onPress={edit} />}
+    </>
+  );
 });
 
 const renderItem = ({ item }: ListRenderItemInfo<EntryStub>): ReactElement => (

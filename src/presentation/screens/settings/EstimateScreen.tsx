@@ -8,6 +8,7 @@ import { FormPage } from '../../components/form/FormPage';
 import { Footnote } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { useApp, useAppState } from '../../hooks/useApp';
+import { useDateWords } from '../../hooks/useDateWords';
 import { useEditor } from '../../hooks/useEditor';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -19,7 +20,8 @@ export function EstimateScreen({ route }: ScreenProps<'Estimate'>): ReactElement
     route.params,
     estimateForm(stored, useAppState(selectToday)),
   );
-  const hasKeptDate = useAppState((state) => state.settings.lastConfessionMarkedAt !== null);
+  const last = useAppState((state) => state.settings.lastConfessionMarkedAt);
+  const dates = useDateWords();
 
   return (
     <FormPage
@@ -27,7 +29,11 @@ export function EstimateScreen({ route }: ScreenProps<'Estimate'>): ReactElement
       intro="Roughly how long ago was it? A guess is enough, and the app counts on from here."
       editor={editor}
       onSave={() => editor.finish(settings.setEstimate)}
-      consequence={hasKeptDate && <Footnote>Saving replaces the kept date.</Footnote>}
+      consequence={
+        last && (
+          <Footnote>{`Home will count from this, and forget your last confession on ${dates.inFull(last)}.`}</Footnote>
+        )
+      }
     >
       <TextField
         autoFocus

@@ -9,38 +9,39 @@ import { numeral } from '@/domain/wording';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Group } from '../../components/Group';
+import { Notice } from '../../components/Notice';
 import { Title } from '../../components/Page';
 import { PagedScreen } from '../../components/PagedScreen';
 import { Row } from '../../components/Row';
-import { useConfirm, useConfirmDelete } from '../../components/sheet/useAsk';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
 import { space } from '../../theme/scales';
-import { whatClearingLeaves } from './whatClearingLeaves';
+import { useDateStep } from './useDateStep';
+
+const FOR_GOOD = 'This cannot be undone.';
 
 const Header = memo(function Header(): ReactElement {
-  const { history, memory, attempt } = useApp();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const { confirmAndTake } = useDateStep();
   const on = useAppState(selectHistoryOn);
   const loaded = useAppState((state) => state.history);
 
-  async function clear(): Promise<void> {
-    if (
-      await confirm({
-        title: 'Clear all dates?',
-        message: whatClearingLeaves(memory.getState()),
-        action: 'Clear all',
-      })
-    ) {
-      await attempt(history.clear());
-    }
-  }
+  const clear = (): Promise<void> =>
+    confirmAndTake(
+      { erase: 'all' },
+      { title: 'Clear all dates?', message: FOR_GOOD, action: 'Clear all' },
+    );
 
   if (loaded && loaded.rows.length > 0) {
     return (
       <>
         <Title title="History" intro={`${numeral(loaded.inLastYear)} in the last 12 months`} />
+        {!on && (
+          <Notice
+            icon="information-circle-outline"
+            text="History is off. No dates are added, and Home does not count from these."
+          />
+        )}
         <Button label="Clear all" kind="danger" style={styles.clear} onPress={clear} />
       </>
     );
@@ -62,12 +63,12 @@ const Header = memo(function Header(): ReactElement {
 });
 
 function DateRow({ day }: { day: Day }): ReactElement {
-  const { history, attempt } = useApp();
-  const confirm = useConfirmDelete();
-
-  async function remove(): Promise<void> {
-    if (await confirm('Delete this date?')) await attempt(history.remove(day));
-  }
+  const { confirmAndTake } = useDateStep();
+  const remove = (): Promise<void> =>
+    confirmAndTake(
+      { erase: day },
+      { title: 'Delete this date?', message: FOR_GOOD, action: 'Delete' },
+    );
 
   const label = useDateWords().inFull(day);
   const bin = <IconButton bare label={`Delete ${label}`} icon="trash-outline" onPress={remove} />;

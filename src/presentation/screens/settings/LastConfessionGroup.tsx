@@ -1,57 +1,53 @@
 import type { ReactElement } from 'react';
 
-import { selectHistoryDate, selectSinceLast } from '@/application/selectors';
+import { selectHistoryDate, selectToday } from '@/application/selectors';
 import { THE_ESTIMATE } from '@/domain/draft';
-import { roughly } from '@/domain/sinceLast';
+import { estimateInWords } from '@/domain/sinceLast';
 
+import { DraftNotices } from '../../components/form/DraftNotices';
 import { Group } from '../../components/Group';
 import { Row } from '../../components/Row';
-import { useConfirm } from '../../components/sheet/useAsk';
-import { useApp, useAppState } from '../../hooks/useApp';
+import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
 import { useOpen } from '../../navigation/useOpen';
+import { useDateStep } from './useDateStep';
 
 export function LastConfessionGroup(): ReactElement {
-  const { settings, attempt } = useApp();
   const open = useOpen();
   const dates = useDateWords();
-  const confirm = useConfirm();
-  const keptDate = useAppState((state) => state.settings.lastConfessionMarkedAt);
+  const { confirmAndTake } = useDateStep();
+  const last = useAppState((state) => state.settings.lastConfessionMarkedAt);
+  const estimate = useAppState((state) => state.settings.manualEstimate);
   const fromHistory = useAppState((state) => selectHistoryDate(state) !== null);
-  const hasEstimate = useAppState((state) => state.settings.manualEstimate !== null);
-  const estimate = useAppState((state) => {
-    const since = selectSinceLast(state);
-    return since && !since.exact ? roughly(since.days) : 'Not set';
-  });
-  const clearing = keptDate ? 'Clear the kept date' : 'Clear the estimate';
+  const today = useAppState(selectToday);
+  const clearing = last ? 'Clear last confession' : 'Clear the estimate';
 
-  async function clear(): Promise<void> {
-    const message = fromHistory
-      ? 'Your history keeps its own dates, and the app will count from those.'
-      : 'The app will no longer count from it.';
-    if (await confirm({ title: `${clearing}?`, message, action: 'Clear' })) {
-      await attempt(settings.forgetLastConfession());
-    }
+  function clear(): Promise<void> {
+    const message = fromHistory ? 'Your history keeps its own dates.' : 'This cannot be undone.';
+    return confirmAndTake({ forget: true }, { title: `${clearing}?`, message, action: 'Clear' });
   }
 
   return (
-    <Group
-      caption="Last confession"
-      note="When you record a confession, that one date is kept, even with history off."
-    >
-      {keptDate && <Row label="Kept date" detail={dates.inFull(keptDate)} />}
-      {fromHistory ? (
-        <Row label="Manual estimate" detail="Not used while your history holds dates" />
-      ) : (
-        <Row
-          label="Manual estimate"
-          detail={estimate}
-          onPress={() => open.editor('estimate', { recordId: THE_ESTIMATE })}
-        />
-      )}
-      {(keptDate || hasEstimate) && (
-        <Row label={clearing} tone="danger" trailing={null} onPress={clear} />
-      )}
-    </Group>
+    <>
+      {!fromHistory && <DraftNotices kind="estimate" />}
+      <Group
+        caption="Time since confession"
+        note="When you record a confession, that one date is kept, even with history off."
+      >
+        {last && <Row label="Last confession" detail={dates.inFull(last)} />}
+        {fromHistory ? (
+          <Row label="Manual estimate" detail="Not used while your history holds dates" />
+        ) : (
+          <Row
+            label="Manual estimate"
+            detail={estimate ? estimateInWords(estimate, today) : 'Not set'}
+            onPress={() => open.editor('estimate', { recordId: THE_ESTIMATE })}
+          />
+        )}
+        {(last || estimate) && (
+          <Row label={clearing} tone="danger" trailing={null} onPress={clear} />
+        )}
+      </Group>
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DraftNotices } from '../../components/form/DraftNotices';
 import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
@@ -19,7 +18,6 @@ import { RetentionGroup } from './RetentionGroup';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   return (
     <Page back title="Settings">
-      <DraftNotices kind="estimate" />
       <LastConfessionGroup />
       <RetentionGroup />
       <HistoryGroup />

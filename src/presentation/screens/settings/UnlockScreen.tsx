@@ -17,7 +17,7 @@ const BENEFITS: [icon: IconName, label: string, detail: string][] = [
   ['compass-outline', 'The complete examination', 'All eight sections'],
   ['checkmark-done-outline', 'Guided Final Review', 'Your list, one item at a time'],
   ['notifications-outline', 'Penance reminders', 'Discreet, and only on this device'],
-  ['book-outline', 'Private journal', 'Hidden until you tap'],
+  ['book-outline', 'Private journal', 'On this phone only: it will not move to a new one'],
   ['calendar-outline', 'History', 'Dates only, if you turn it on'],
   ['time-outline', 'Longer keeping', 'Confessed items for 30 or 90 days, or until deleted'],
 ];

@@ -1,0 +1,58 @@
+// The entitlement is also kept in a small file of its own. So erasing is one deletion of the main
+// file, which needs no free space, reads none of its pages, and cannot be half done.
+import type { SingleRow } from '@/application/ports/storage';
+import { FREE_TIER, type Entitlement } from '@/domain/entitlement';
+
+import { deleteFile, withConnection } from './connection';
+import { inTransaction, upsert, type Sql } from './sql';
+import { ENTITLEMENT, parseStored } from './stored';
+
+const COPY_FILE = 'unlock.db';
+
+/** Null if there is no copy, or if it cannot be read for any reason. */
+function readCopy(): Promise<Entitlement | null> {
+  return withConnection(COPY_FILE, async (sql) => {
+    const row = await sql.first<{ json: string }>('SELECT json FROM entitlement WHERE id = 1');
+    return parseStored(row?.json ?? null, ENTITLEMENT);
+  }).catch(() => null);
+}
+
+async function writeCopy(entitlement: Entitlement): Promise<void> {
+  const json = JSON.stringify({ ...FREE_TIER, ...entitlement });
+  const copy = await readCopy();
+  if (JSON.stringify(copy) === json) return;
+  if (!copy) await deleteFile(COPY_FILE);
+  await withConnection(COPY_FILE, (sql) =>
+    inTransaction(sql, async () => {
+      await sql.script(
+        'CREATE TABLE IF NOT EXISTS entitlement (id INTEGER PRIMARY KEY, json TEXT)',
+      );
+      await upsert(sql, 'entitlement', { id: 1, json });
+    }),
+  );
+}
+
+/** Never fails: the main file has the entitlement too, and erasing tries this again. */
+export async function updateEntitlementCopy(entitlement: Entitlement): Promise<void> {
+  await Promise.allSettled([writeCopy(entitlement)]);
+}
+
+/** An unlock in either file counts, since losing it would shorten how long items are kept. */
+export async function storedEntitlement(sql: Sql): Promise<Entitlement | null> {
+  const reading = sql
+    .first<Entitlement>(
+      'SELECT unlocked, productId, purchaseToken, verifiedAt, unfinishedSince FROM entitlement',
+    )
+    .then((row) => row && { ...row, unlocked: !!row.unlocked });
+  const own = await reading.catch(() => null);
+  if (own?.unlocked) return own;
+  const copy = await readCopy();
+  return copy?.unlocked ? copy : ((await reading) ?? copy);
+}
+
+export function entitlementRow(sql: Sql): SingleRow<Entitlement> {
+  return {
+    get: async () => (await storedEntitlement(sql)) ?? FREE_TIER,
+    save: (entitlement) => upsert(sql, 'entitlement', { id: 1, ...entitlement }),
+  };
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { countWithNoun } from '@/domain/wording';
+
+import { useApp, useAppState } from '../hooks/useApp';
+import { useTask } from '../hooks/useTask';
+import { Button } from './Button';
+import { Notice, Problem } from './Notice';
+import { useConfirm } from './sheet/useAsk';
+
+/** Gives up no record without asking, and asks again if others have become unreadable meanwhile. */
+export function RepairButton(): ReactElement {
+  const { lifecycle, showToast } = useApp();
+  const confirm = useConfirm();
+  const task = useTask();
+
+  async function repair(mayLose: string[]): Promise<void> {
+    await task.run(async () => {
+      const unreadable = await lifecycle.repair(mayLose);
+      if (unreadable) void askAbout(unreadable);
+      else showToast('Your notes have been repaired.');
+    });
+  }
+
+  async function askAbout(unreadable: string[]): Promise<void> {
+    const records = countWithNoun(unreadable.length, 'record');
+    const agreed = await confirm({
+      title: `${records} cannot be read`,
+      message:
+        'A repair erases what cannot be read, for good, and keeps the rest. The fault may pass, so you can restart the phone and look again first.',
+      action: `Repair and erase ${records}`,
+    });
+    if (agreed) await repair(unreadable);
+  }
+
+  return (
+    <>
+      <Problem text={task.problem} />
+      <Button label="Repair" kind="text" waiting={task.busy} onPress={() => repair([])} />
+    </>
+  );
+}
+
+export function RepairNotice(): ReactElement | null {
+  if (!useAppState((state) => state.metDamage)) return null;
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      text="Part of your notes could not be read. A repair keeps all that can be, and asks before it gives up anything."
+    >
+      <RepairButton />
+    </Notice>
+  );
+}
