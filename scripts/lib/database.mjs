@@ -22,6 +22,17 @@ export function changedDatabase(bytes, change) {
   return changed;
 }
 
+/** @type {(table: string, bytes: Buffer) => Buffer} */
+export function withoutFirstPageOf(table, bytes) {
+  const pageBytes = bytes.readUInt16BE(16);
+  let end = 0;
+  const copy = changedDatabase(bytes, (database) => {
+    const row = database.get('SELECT rootpage FROM sqlite_schema WHERE name = ?', table);
+    end = Number(row?.rootpage) * pageBytes;
+  });
+  return copy.fill(0, end - pageBytes, end);
+}
+
 /**
  * Runs in the page. It takes and gives base64.
  * @param {string | undefined} replacement

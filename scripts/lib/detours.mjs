@@ -1,4 +1,4 @@
-import { browserDatabase, changedDatabase } from './database.mjs';
+import { browserDatabase, changedDatabase, withoutFirstPageOf } from './database.mjs';
 import { personAt } from './person.mjs';
 import { stopsAt } from './tour.mjs';
 
@@ -12,21 +12,21 @@ export const PROVOKED_ERROR = 'Invalid time value';
  * @param {(name: string) => Promise<unknown>} look Called at each stop.
  */
 export async function detours(page, url, look) {
-  const { begin, buyUnlock, tap, press, field, text, heading, dialog, control, addItem } =
+  const { begin, buyUnlock, tap, readOnTo, press, field, text, heading, dialog, control, addItem } =
     personAt(page);
   const stop = stopsAt(page, look);
   const context = page.context();
 
-  /** @param {string} sql */
-  async function reopenAfter(sql) {
+  /** @param {(bytes: Buffer) => Buffer} change */
+  async function reopenWith(change) {
     await page.goto('about:blank');
-    const before = await browserDatabase({ context, url });
-    await browserDatabase(
-      { context, url },
-      changedDatabase(before, (database) => database.exec(sql)),
-    );
+    await browserDatabase({ context, url }, change(await browserDatabase({ context, url })));
     await page.goto(url);
   }
+
+  /** @param {string} sql */
+  const reopenAfter = (sql) =>
+    reopenWith((bytes) => changedDatabase(bytes, (database) => database.exec(sql)));
 
   /** @type {(name: string, opener: string) => Promise<void>} */
   async function sheet(name, opener) {
@@ -61,26 +61,29 @@ export async function detours(page, url, look) {
   await tap('Cancel', 'Discard', 'My List');
   await stop('unfinished-item', text('Unfinished'));
   await tap('Penance');
-  await sheet('delete-sheet', 'Delete penance');
+  await sheet('penance-menu', 'Actions for penance');
+  await tap('Actions for penance');
+  await sheet('delete-sheet', 'Delete');
   await tap('Home', 'Settings');
-  await sheet('kept-date-sheet', 'Clear last confession');
+  await sheet('last-confession-sheet', 'Clear last confession');
   await sheet('retention-sheet', 'Delete after confession');
   await sheet('history-off-sheet', 'Date-only history');
   await tap('History');
   await sheet('clear-dates-sheet', 'Clear all');
 
   await reopenAfter('UPDATE penances SET reminderAt = 0');
-  await tap('Penance');
+  await tap('Penance', 'Actions for penance');
   await sheet('remind-again-sheet', 'Remind me again');
   await context.clearPermissions();
   await reopenAfter('UPDATE penances SET reminderAt = unixepoch() * 1000 + 3600000');
   await tap('Penance');
-  await stop('notifications-off', text('Notifications are off'));
+  await stop('notifications-off', text(/^Notifications are off/));
 
   await reopenAfter(`UPDATE penances SET notificationId = NULL, prayers = '{"decade":1}'`);
-  await tap('Penance', 'Pray now', 'Next', 'Next', 'Next');
+  await tap('Penance', 'Pray now');
+  for (let prayed = 0; prayed < 3; prayed++) await readOnTo('Next');
   await stop('decade', 'Hail Mary, 3 of 10');
-  await reopenAfter(`UPDATE penances SET prayerIndex = 0, prayers = '{"psalm51":1}', days = 9`);
+  await reopenAfter(`UPDATE penances SET prayers = '{"psalm51":1}', days = 9`);
   await tap('Penance', 'Pray now');
   await stop('psalm', heading(/^Psalm 51/));
 
@@ -93,7 +96,7 @@ export async function detours(page, url, look) {
   await stop('open-elsewhere', 'The app is open elsewhere');
   await other.close();
 
-  await reopenAfter('UPDATE settings SET appLock = 1');
+  await reopenAfter('UPDATE settings SET appLock = 255');
   await stop('locked', text(/no longer has a passcode/));
 
   await reopenAfter(
@@ -117,6 +120,18 @@ export async function detours(page, url, look) {
   await reopenAfter(`UPDATE penances SET days = 1, notificationId = 'a', reminderAt = 'never'`);
   await tap('Penance');
   await stop('screen-failed', 'Something went wrong');
+
+  await reopenAfter('DELETE FROM penances; DELETE FROM settings');
+  await stop('settings-in-doubt', control('Keep these settings'));
+  await tap('Keep these settings');
+  await control('Keep these settings').waitFor({ state: 'hidden' });
+
+  await reopenWith((bytes) => withoutFirstPageOf('journalEntries', bytes));
+  await tap('Journal');
+  await stop('damaged-journal', text(/damaged/));
+  await tap('Back');
+  await stop('repair', control('Repair'));
+  await sheet('repair-sheet', 'Repair');
 
   await reopenAfter('PRAGMA user_version = 99');
   await stop('needs-update', 'This app needs an update');

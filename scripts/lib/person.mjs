@@ -57,6 +57,18 @@ export function personAt(page) {
     for (const name of names) await press(control(name));
   }
 
+  /**
+   * Presses a button that leads through text, after as many "Read on" as come before it.
+   * @param {string} name
+   */
+  async function readOnTo(name) {
+    const leading = control(name).or(control('Read on')).last();
+    for (let label; label !== name; await press(leading)) {
+      await restBefore(leading);
+      label = await leading.getAttribute('aria-label');
+    }
+  }
+
   /** @param {string} label */
   const field = (label) => page.getByRole('textbox', { name: label, exact: true });
 
@@ -71,6 +83,7 @@ export function personAt(page) {
     control,
     press,
     tap,
+    readOnTo,
     field,
     text,
     heading,

@@ -27,7 +27,7 @@ export const stopsAt = (page, look) => async (name, sign) => {
  * @param {typeof SAMPLE_WORDS} [words] What is typed on the way.
  */
 export async function tour(page, url, look, words = SAMPLE_WORDS) {
-  const { tap, field, text, heading, dialog, control, addItem } = personAt(page);
+  const { tap, readOnTo, field, text, heading, dialog, control, addItem } = personAt(page);
   const stop = stopsAt(page, look);
 
   await page.goto(url);
@@ -72,7 +72,7 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await heading('Bless me, Father, for I have sinned.').waitFor();
   await tap('Next item');
   await text(words.items[0]).waitFor();
-  await tap('Next item');
+  await readOnTo('Next item');
   await stop('confession-mode', text(words.items[2]));
   await tap('Add');
   await stop('mode-editor', 'New item');
@@ -83,7 +83,7 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await tap('Act of Contrition');
   await stop('act-of-contrition', 'Act of Contrition');
   await tap('Back', 'Done');
-  await stop('confession-hint', text('Press and hold'));
+  await stop('confession-hint', text('Press and hold Done'));
   await tap('Done', 'Leave Confession Mode');
   await stop('confession-sheet', dialog);
   await tap('Yes', 'Hail Mary', 'Hail Mary', 'Hail Mary');
@@ -101,14 +101,15 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await stop('penance-editor', 'Edit penance');
   await tap('Save');
   await stop('penance', control('Pray now'));
-  await tap('Pray now', 'Next');
+  await tap('Pray now');
+  await readOnTo('Next');
   await stop('pray-now', 'Hail Mary, 2 of 3');
-  await tap('Next');
+  await readOnTo('Next');
   await heading('Hail Mary, 3 of 3').waitFor();
-  await tap('Next');
+  await readOnTo('Amen');
   await stop('pray-end', 'Amen');
   await tap('Mark done');
-  await stop('penance-marked', control('Undo'));
+  await stop('penance-marked', control('Undo, 3 Hail Marys'));
   await tap('My List');
   await stop('list-kept', 'Confessed');
   await tap('Home');

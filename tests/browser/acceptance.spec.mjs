@@ -98,6 +98,7 @@ test('7. A reminder 10 minutes ahead fires without the penance text', async ({ p
       tag: expect.stringMatching(/^[\da-f-]+$/),
     },
   ]);
+  await person.tap('Actions for penance');
   await expect(person.control('Remind me again')).toBeVisible();
 });
 
@@ -177,7 +178,7 @@ test('12. With the network off, every free feature works', async ({ page, person
   await person.tap('Save', 'Back', 'My List');
   await person.tap('Item 1', 'Confession Mode', 'Act of Contrition', 'Back');
   await person.holdDone();
-  await person.tap('Yes', 'Glory Be', 'Save', 'Pray now', 'Next', 'Mark done');
+  await person.tap('Yes', 'Glory Be', 'Save', 'Pray now', 'Amen', 'Close');
   await person.control('Undo').waitFor();
   await person.tap('Close', 'Penance');
   await awayAndBack(page);

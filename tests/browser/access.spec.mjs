@@ -19,12 +19,9 @@ function layoutFaults() {
     if (Math.min(width, height) < 43.5) faults.push(`too small: ${name(control)}`);
     if (left < -0.5 || right > innerWidth + 0.5) faults.push(`off the side: ${name(control)}`);
     const middle = (Math.max(top, 0) + Math.min(bottom, innerHeight)) / 2;
-    const reachable = [middle, top + 8, bottom - 8].some((y) => {
-      const layers = document.elementsFromPoint((left + right) / 2, y);
-      // The hint floats over the list, and goes by itself.
-      const lasting = layers.find((layer) => !layer.closest('[data-testid=hold-hint]'));
-      return control.contains(layers[0]) || control.contains(lasting);
-    });
+    const reachable = [middle, top + 8, bottom - 8].some((y) =>
+      control.contains(document.elementFromPoint((left + right) / 2, y)),
+    );
     if (!reachable && control.ariaDisabled !== 'true') faults.push(`covered: ${name(control)}`);
   }
 
@@ -77,7 +74,9 @@ for (const [screens, route] of Object.entries(ROUTES)) {
       await page.emulateMedia({ colorScheme });
       const faults = await faultsOnRoute({ page, url, activity }, async () => {
         await page.locator('#toasts').waitFor({ state: 'hidden' });
-        const { violations, passes } = await new AxeBuilder({ page }).analyze();
+        const { violations, passes } = await new AxeBuilder({ page })
+          .options({ rules: { 'label-content-name-mismatch': { enabled: true } } })
+          .analyze();
         // axe passes over the contrast of any text that has something drawn above it.
         const measured = [...passes, ...violations].some(({ id }) => id === 'color-contrast');
         if (!measured) return ['contrast was not measured'];

@@ -1,6 +1,10 @@
 // Erasing and repair, on the SQLite and the file layer that expo-sqlite ships for browsers.
 import { chromiumOptions } from '../../scripts/lib/chromium.mjs';
-import { browserDatabase, changedDatabase } from '../../scripts/lib/database.mjs';
+import {
+  browserDatabase,
+  changedDatabase,
+  withoutFirstPageOf,
+} from '../../scripts/lib/database.mjs';
 import { expect, stored, test as base } from './fixtures.mjs';
 
 // A profile on disk, as people have. A private one keeps its files in memory, and fails otherwise.
@@ -32,11 +36,6 @@ const withBulk = (bytes) =>
   changedDatabase(bytes, (database) =>
     database.run('CREATE TABLE bulk AS SELECT ? AS words', 'Secret '.repeat(2_000_000)),
   );
-
-function zeroed(bytes, at) {
-  const start = at - (at % PAGE);
-  return bytes.fill(0, start, start + PAGE);
-}
 
 async function confirmErasing(person) {
   await person.field('Type DELETE to confirm').fill('DELETE');
@@ -109,25 +108,26 @@ test('a save that found no room works once there is', async ({
 
 test('a file that will not open is erased, unlock kept', async ({ page, context, url, person }) => {
   const site = { page, context, url, person };
-  await reopenedAfter(site, (bytes) => zeroed(bytes, 0));
+  await reopenedAfter(site, (bytes) => bytes.fill(0, 0, PAGE));
   await expect(person.heading('Your notes are damaged')).toBeVisible();
   await person.tap('Erase and start again');
   await confirmErasing(person);
   await expectEmptyAndUnlocked(site);
 });
 
-test('items whose page is lost are rebuilt and can go', async ({ page, context, url, person }) => {
+test('items whose page is lost go once the person agrees', async ({
+  page,
+  context,
+  url,
+  person,
+}) => {
   let sizeBefore = 0;
   await reopenedAfter({ page, context, url, person }, (bytes) => {
-    let root = 0;
-    changedDatabase(bytes, (database) => {
-      root = database.get(`SELECT rootpage FROM sqlite_schema WHERE name = 'listItems'`).rootpage;
-    });
     sizeBefore = bytes.length;
-    return zeroed(bytes, (root - 1) * PAGE);
+    return withoutFirstPageOf('listItems', bytes);
   });
-  await person.tap('I went to confession', 'Save', 'Close');
-  await expect(person.heading(HOME)).toBeVisible();
+  await person.tap('My List', 'Item 1', 'Home', 'Repair', 'Repair and erase 2 records');
+  await expect(person.control('My List, No items')).toBeVisible();
   expect((await stored(page)).files).not.toMatch(/Secret|Intact/);
 
   await page.goto('about:blank');

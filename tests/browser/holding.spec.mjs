@@ -12,6 +12,25 @@ test('letting go of Done answers nothing', async ({ page, person, thumb, openWit
   await expect(person.heading('After Confession')).toBeVisible();
 });
 
+for (const gap of [450, 1500]) {
+  test(`nor does a hold that comes ${gap} ms after a short tap`, async ({
+    page,
+    person,
+    thumb,
+    openWith,
+  }) => {
+    await openWith({ items: listOf(3) });
+    await thumb.tap('Confession Mode');
+    const spot = await thumb.spotOf('Done');
+    await thumb.tapAt(spot);
+    await thumb.down(spot, gap);
+    await thumb.spotOf('Not now');
+    await thumb.up(700);
+    await thumb.tap('Yes');
+    await expect(person.heading('After Confession')).toBeVisible();
+  });
+}
+
 test('a thumb that bounces after holding Done answers nothing', async ({
   page,
   person,
@@ -24,10 +43,6 @@ test('a thumb that bounces after holding Done answers nothing', async ({
   const spot = await thumb.spotOf('Done');
   await thumb.down(spot);
   await person.dialog.waitFor();
-  // A phone sends nothing to the sheet when the finger lifts. A browser can send it a click.
-  await page.evaluate(() =>
-    addEventListener('touchend', (event) => event.preventDefault(), { once: true, passive: false }),
-  );
   await thumb.up(700);
   await thumb.tapAt(spot, 200);
   await thumb.tap('Yes');
@@ -70,6 +85,20 @@ test('a press counts only if its control is still the same', async ({
   await person.control('Closing words').waitFor();
   await thumb.up();
   await thumb.tap('Done');
-  await person.text('Press and hold').waitFor();
+  await person.text('Press and hold Done').waitFor();
   await expect(revealed(page)).toBeVisible();
+});
+
+test('a button that its own press disabled is bright again once enabled', async ({
+  page,
+  thumb,
+  openWith,
+}) => {
+  await openWith();
+  await thumb.tap('I went to confession', 'Hail Mary');
+  const minus = page.getByRole('button', { name: /fewer.*Hail Mary|Hail Mary.*fewer/ });
+  await thumb.tap(minus);
+  await expect(minus).toBeDisabled();
+  await thumb.tap('Hail Mary');
+  await expect(minus).toHaveCSS('opacity', '1');
 });

@@ -1,5 +1,13 @@
 // What has just appeared, or just been saved, is on the screen without scrolling by hand.
-import { expect, expectWhole, listOf, test, scrollToRow, wordsOf } from './phone.mjs';
+import {
+  expect,
+  expectWhole,
+  listOf,
+  test,
+  scrollToRow,
+  smallWithLargeText,
+  wordsOf,
+} from './phone.mjs';
 
 const PENANCES = Array.from({ length: 15 }, (_, index) => ({
   prayers: { hailMary: 3 },
@@ -11,7 +19,7 @@ const EDITORS = {
   'the penance editor': ['Penance', 'Add penance', 'More prayers'],
 };
 
-test('After Confession shows the date, the list’s choice and the quick prayers at once', async ({
+test('After Confession shows the date and the quick prayers at once', async ({
   page,
   person,
   thumb,
@@ -23,9 +31,33 @@ test('After Confession shows the date, the list’s choice and the quick prayers
   await thumb.tap('Yes');
   await expectWhole(person.heading('After Confession'));
   await expectWhole(page.getByLabel('Date', { exact: true }));
-  const choices = ['Delete list now', 'Keep for 7 days', 'Leave some for next time'];
-  const prayers = ['Our Father', 'Hail Mary', 'Glory Be', 'Decade of the Rosary'];
-  for (const name of [...choices, ...prayers]) await expectWhole(person.control(name));
+  for (const name of ['Our Father', 'Hail Mary', 'Glory Be', 'Decade of the Rosary']) {
+    await expectWhole(person.control(name));
+  }
+});
+
+test('with large text it names the penance, and the line above Save leads to the list', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(3) });
+  await smallWithLargeText(page);
+  await thumb.tap('I went to confession');
+  await expectWhole(person.heading(/penance/i));
+  await thumb.tap(page.getByRole('button', { name: /^Saving deletes 3 items/ }));
+  await expectWhole(person.control('Delete list now'));
+});
+
+test('a refused time brings its field into view', async ({ page, person, thumb, openWith }) => {
+  await openWith();
+  await thumb.tap('Penance', 'Add penance', 'More prayers', 'Glory Be', 'Remind me');
+  await page.getByLabel('Reminder day').fill('2020-01-01');
+  await person.heading('New penance').scrollIntoViewIfNeeded();
+  await expect(page.getByLabel('Reminder time')).not.toBeInViewport();
+  await thumb.tap('Save');
+  await expectWhole(page.getByLabel('Reminder time'));
 });
 
 /** Leaves the switch as low as it can be, with no room under it. */
@@ -70,11 +102,7 @@ test('the pickers come into view after "Another time"', async ({ page, thumb, op
 test('a penance just edited is in view among many', async ({ page, person, thumb, openWith }) => {
   await openWith({ penances: PENANCES });
   await thumb.tap('Penance');
-  const twelfth = person.text(PENANCES[11].text);
-  await scrollToRow(page, twelfth);
-  const edit = twelfth.locator('..').getByLabel('Edit penance');
-  await edit.evaluate((button) => button.scrollIntoView({ block: 'center' }));
-  await thumb.tap(edit);
+  await thumb.tap(page.getByLabel(/^Actions for penance.*Number 12 /), 'Edit');
   await person.field('In your own words').fill('Edited just now');
   await thumb.tap('Save');
   await person.heading('Edit penance').waitFor({ state: 'hidden' });

@@ -2,13 +2,16 @@ import { awayAndBack } from './fixtures.mjs';
 import {
   expect,
   expectFromFirstLine,
+  expectRevealed,
   expectWhole,
   listOf,
+  PHONES,
   revealed,
   scrollToRow,
   smallWithLargeText,
   test,
 } from './phone.mjs';
+import { readToTheEnd } from './reading.mjs';
 
 const EIGHTEEN = listOf(18, { 2: 500, 5: 180, 6: 500, 7: 500, 11: 320, 14: 90, 18: 500 });
 const DARK_PAGE = 'rgb(21, 17, 29)';
@@ -21,11 +24,8 @@ const groundOf = (heading) =>
     return colourOf(element);
   });
 
-for (const [phone, prepare] of [
-  ['a usual phone', () => {}],
-  ['a small phone with large text', smallWithLargeText],
-]) {
-  test(`on ${phone}, 18 taps on one spot read 18 items, and the two kept remain`, async ({
+for (const [phone, prepare] of PHONES) {
+  test(`on ${phone}, taps on one spot show every line of 18 items, and the two left remain`, async ({
     page,
     person,
     thumb,
@@ -38,8 +38,9 @@ for (const [phone, prepare] of [
 
     for (const [index, words] of EIGHTEEN.entries()) {
       await thumb.tapAt(spot);
-      await expect(revealed(page)).toHaveAccessibleName(words);
+      await expectRevealed(page, words);
       await expectFromFirstLine(revealed(page));
+      await readToTheEnd(page, revealed(page).getByText(words), () => thumb.tapAt(spot));
       if (index + 1 === 11) {
         await awayAndBack(page);
         await expect(revealed(page)).toHaveCount(0);
@@ -67,9 +68,9 @@ for (const [phone, prepare] of [
     await page.reload();
     await expect(person.control('My List, 2 items')).toBeVisible();
     await thumb.tap('Confession Mode');
-    for (const words of [EIGHTEEN[5], EIGHTEEN[12]]) {
-      await thumb.tap('Next item');
-      await expect(revealed(page)).toHaveAccessibleName(words);
+    for (const [index, words] of [EIGHTEEN[5], EIGHTEEN[12]].entries()) {
+      await thumb.tap(`Item ${index + 1}`);
+      await expectRevealed(page, words);
     }
   });
 }
@@ -86,7 +87,7 @@ test('Add stays dark, and comes back to the same place', async ({
   await scrollToRow(page, person.control('Item 16'), 300);
   await person.control('Item 18').waitFor();
   await thumb.tap('Item 16');
-  await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[15]);
+  await expectRevealed(page, EIGHTEEN[15]);
   await thumb.spotOf('Add');
   const before = await revealed(page).boundingBox();
   await thumb.tap('Add');
@@ -100,7 +101,50 @@ test('Add stays dark, and comes back to the same place', async ({
     before.y,
   );
   await thumb.tap('Next item');
-  await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[16]);
+  await expectRevealed(page, EIGHTEEN[16]);
+});
+
+test('an item added after an Unfinished row is shown before the closing words', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: ['Alpha'] });
+  await thumb.tap('Add to my list');
+  await person.field('In your own words').fill('Half a thought');
+  await thumb.tap('Cancel', 'Keep as a draft', 'Confession Mode');
+  for (const words of ['Alpha', 'Half a thought']) {
+    await thumb.tap('Next item');
+    await expectRevealed(page, words);
+  }
+  await thumb.tap('Add');
+  await person.field('In your own words').fill('Remembered');
+  await thumb.tap('Save', 'Next item');
+  await expectRevealed(page, 'Remembered');
+  await expect(person.control('Closing words')).toBeVisible();
+});
+
+test('a reload deep in the list returns to the place, dark and masked', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  const items = listOf(60);
+  await openWith({ items });
+  await thumb.tap('Confession Mode');
+  await thumb.spotOf('Next item');
+  await scrollToRow(page, person.control('Item 40'));
+  // A read waits its turn behind a write, so by the second reveal the place is stored.
+  for (const count of [1, 0, 1]) {
+    await thumb.tap('Item 40');
+    await expect(revealed(page)).toHaveCount(count);
+  }
+  await page.reload();
+  await expectWhole(person.control('Item 40, tap to reveal, your place'));
+  await thumb.tap('Next item');
+  await expectRevealed(page, items[40]);
 });
 
 test('with large text the foot takes at most a third, and the hint moves nothing', async ({
@@ -125,20 +169,20 @@ test('with large text the foot takes at most a third, and the hint moves nothing
   await expect(revealed(page)).toHaveCSS('transform', 'none');
   const before = await places();
   await thumb.tap('Done');
-  await expectWhole(person.text('Press and hold'));
+  await expectWhole(person.control('Leave Confession Mode'));
   await expect.poll(places).toEqual(before);
-  await expect(person.text('Press and hold')).toBeHidden();
+  await expect(person.text('Press and hold Done')).toBeHidden();
   expect(await places()).toEqual(before);
 });
 
 test('the hint gives way to the next item', async ({ page, person, thumb, openWith }) => {
   await openWith({ items: EIGHTEEN });
   await thumb.tap('Confession Mode', 'Item 12');
-  await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[11]);
+  await expectRevealed(page, EIGHTEEN[11]);
   await thumb.tap('Done');
-  await person.text('Press and hold').waitFor();
+  await person.text('Press and hold Done').waitFor();
   await thumb.tap('Next item');
-  await expect(revealed(page)).toHaveAccessibleName(EIGHTEEN[12]);
+  await expectRevealed(page, EIGHTEEN[12]);
   // Asked once, since the hint would also go if it were waited for.
-  expect(await person.text('Press and hold').count()).toBe(0);
+  expect(await person.text('Press and hold Done').count()).toBe(0);
 });

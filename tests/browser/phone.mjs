@@ -30,7 +30,7 @@ function fill(database, { items = [], entries = [], penances = [], dates = [] })
     insert('journalEntries', { ...WRITTEN, writtenOn: DAY, title: '', body });
   }
   for (const { prayers = {}, ...penance } of penances.toReversed()) {
-    const blank = { assignedOn: DAY, days: 1, prayerIndex: 0, marks: '[]', text: '' };
+    const blank = { assignedOn: DAY, days: 1, marks: '[]', text: '' };
     insert('penances', { ...blank, ...penance, prayers: JSON.stringify(prayers) });
   }
   for (const date of dates) insert('confessionDates', { date });
@@ -67,6 +67,8 @@ export const listOf = (count, lengths = {}) =>
 
 export const revealed = (page) => page.getByRole('button', { expanded: true });
 
+export const expectRevealed = (page, words) => expect(revealed(page)).toContainText(words);
+
 export async function smallWithLargeText(page) {
   await page.setViewportSize({ width: 320, height: 568 });
   const session = await page.context().newCDPSession(page);
@@ -74,6 +76,11 @@ export async function smallWithLargeText(page) {
   await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await expect(page.locator('html')).toHaveCSS('font-size', '32px');
 }
+
+export const PHONES = [
+  ['a usual phone', () => {}],
+  ['a small phone with large text', smallWithLargeText],
+];
 
 /** Scrolls a long list until it has drawn a row. */
 export async function scrollToRow(page, row, step = 1200) {

@@ -56,7 +56,7 @@ test('erased words are in no byte of the browser’s storage', async ({ page, pe
   );
   await erases(addItem, () => person.tap('Home', 'I went to confession', 'Save', 'Close'));
   await erases(addItem, async () => {
-    await person.tap('Home', 'I went to confession', 'Keep for 7 days');
+    await person.tap('Mark all confessed', 'Keep for 7 days');
     await words.fill(MARKER);
     await person.tap('Save', 'Mark done');
     await person.control('Undo').waitFor();

@@ -59,6 +59,13 @@ export const MaskedRow = memo(function MaskedRow(props: Props): ReactElement {
     scroller?.bringIntoView(view.current);
   }, [shown, scroller]);
 
+  // A tall row that has been read to its end would otherwise close above the screen.
+  const wasShown = useRef(false);
+  useEffect(() => {
+    if (isCurrent && wasShown.current && !shown) scroller?.bringIntoView(view.current);
+    wasShown.current = !!shown;
+  }, [isCurrent, shown, scroller]);
+
   const words = useReading(useContext(ReaderContext), shown, (whole) => mode.noteSeen(id, whole));
 
   // In the order of the visible text, which voice control goes by.

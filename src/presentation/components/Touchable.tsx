@@ -34,6 +34,7 @@ export function Touchable(props: TouchableProps): ReactElement {
 
   function onPressIn(event: GestureResponderEvent): void {
     const spot = spotOf(event);
+    held.current = false;
     landing.current = spot && { spot, label, slipped: isSlip(spot, landing) };
   }
 
@@ -54,10 +55,12 @@ export function Touchable(props: TouchableProps): ReactElement {
   }
 
   /** A hold acts before it ends, and the finger can still bounce when it lifts. */
-  function onPressOut(event: GestureResponderEvent): void {
-    const spot = held.current && spotOf(event);
-    held.current = false;
+  function onLift(event: GestureResponderEvent): void {
+    if (!held.current) return;
+    const spot = spotOf(event);
     if (spot) notePress(spot, spot, true);
+    // A browser would follow the touch with a click, on whatever the hold has opened.
+    if (event.cancelable) event.preventDefault();
   }
 
   return (
@@ -70,7 +73,8 @@ export function Touchable(props: TouchableProps): ReactElement {
         rest.disabled && styles.disabled,
       ]}
       onPressIn={onPressIn}
-      onPressOut={onPressOut}
+      onPressOut={onLift}
+      onTouchEnd={onLift}
       onPress={(event) => complete(event, onPress)}
       onLongPress={onLongPress && onHeld}
     />

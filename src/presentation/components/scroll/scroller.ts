@@ -98,7 +98,8 @@ export function createScroller(saved: Remembered, covered: number): Scroller {
       const showsTop = top - space.s;
       const showsFoot = top + height + space.s - (viewport - covered);
       const to = Math.max(0, Math.min(showsTop, Math.max(offset, showsFoot)));
-      if (to !== offset) scrollTo(to);
+      // A view on a hidden screen has no size or place.
+      if (height > 0 && to !== offset) scrollTo(to);
     });
   }
 

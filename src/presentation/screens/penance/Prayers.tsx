@@ -111,7 +111,7 @@ export function Prayers({ penance, day }: { penance: Penance; day: Day }): React
         >
           <Title title={title} caption={step.within} intro={step.note} />
           {step.beads > 1 && <Beads bead={step.bead} beads={step.beads} />}
-          <Text ref={words} variant="large">
+          <Text ref={words} testID="prayer" variant="large">
             {step.text}
           </Text>
         </Touchable>
