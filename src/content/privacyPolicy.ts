@@ -11,7 +11,7 @@ export const PRIVACY_POLICY: { title: string; intro: string; notes: Note[] } = {
     },
     {
       title: 'What stays on your device',
-      body: 'Your list, penances, journal, drafts and settings are in the app’s private storage. So is the date of your last confession, or your estimate of it, and earlier dates if you turn history on. The app asks your phone to leave all of this out of backups and transfers. It adds no encryption to the phone’s own.',
+      body: 'Your list, penances, journal, drafts, settings and place in Confession Mode are in the app’s private storage. So is the date of your last confession, or your estimate of it, and earlier dates if you turn history on. The app asks your phone to leave all of this out of backups and transfers. It adds no encryption to the phone’s own.',
     },
     {
       title: 'How long it is kept',
