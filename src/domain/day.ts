@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import { Refusal } from './refusal';
@@ -17,11 +17,11 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 export function dayOf(at: Instant | Date): Day {
-  return lightFormat(at, 'yyyy-MM-dd');
+  return formatISO(at, { representation: 'date' });
 }
 
 export function clockTimeOf(at: Instant | Date): ClockTime {
-  return lightFormat(at, 'HH:mm');
+  return formatISO(at, { representation: 'time' }).slice(0, 5);
 }
 
 export function instantOf(day: Day, time: ClockTime = '00:00'): Instant {
