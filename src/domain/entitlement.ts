@@ -24,7 +24,7 @@ export interface Gated {
 }
 
 /** The Final Review, the journal, history and reminders, none of which has a free part. */
-export const PAID: Gated = { isFree: false };
+const PAID: Gated = { isFree: false };
 
 export function allows(entitlement: Entitlement, feature: Gated = PAID): boolean {
   return feature.isFree || entitlement.unlocked;

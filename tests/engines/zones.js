@@ -14,7 +14,7 @@ export const ZONES = [
   zone('Australia/Lord_Howe', '+11:00', ['04-03T15:00', '+10:30'], ['10-02T15:30', '+11:00']),
   // These three skip a midnight.
   zone('America/Santiago', '-03:00', ['04-04T03:00', '-04:00'], ['09-05T04:00', '-03:00']),
-  zone('America/Havana', '-05:00', ['03-14T05:00', '-04:00'], ['11-07T05:00', '-05:00']),
+  zone('Atlantic/Azores', '-01:00', ['03-28T01:00', '+00:00'], ['10-31T01:00', '-01:00']),
   zone('Asia/Beirut', '+02:00', ['03-27T22:00', '+03:00'], ['10-30T21:00', '+02:00']),
   // It skips 03:00, and has it twice.
   zone('Europe/Helsinki', '+02:00', ['03-28T01:00', '+03:00'], ['10-31T01:00', '+02:00']),
