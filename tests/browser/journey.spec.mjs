@@ -1,5 +1,6 @@
 import { personAt } from '../../scripts/lib/person.mjs';
 import { expect, stored, test } from './fixtures.mjs';
+import { readToTheEnd } from './reading.mjs';
 
 const ITEMS = ['Alpha', 'Beta 🙏\nsecond line', 'Gamma'];
 
@@ -85,7 +86,9 @@ test('a half-entered penance, and the place in a prayer, outlast a reload', asyn
   await draftIsStored(page, '"hailMary":3');
   await page.reload();
   await person.tap('Penance', 'Open the draft', 'Save', 'Pray now');
-  await person.press(person.text(/^Hail Mary, full of grace/));
+  const prayer = person.text(/^Hail Mary, full of grace/);
+  await readToTheEnd(page, prayer, () => person.press(prayer));
+  await person.press(prayer);
   await person.heading('Hail Mary, 2 of 3').waitFor();
   // A prayer does not wait for its place to be stored. Opened again, it shows the stored one.
   await person.tap('Back', 'Pray now');

@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { PAGE_BYTES } from '@/infrastructure/sqlite/migrations';
+
 import {
   damage,
   ENTRIES,
@@ -74,7 +76,13 @@ describe('an entry whose chain of pages is broken', () => {
 });
 
 test('a kill before the repaired file is cut short leaves no erased words at its end', async () => {
-  await seed((app) => app.unlock().then(() => app.addEntry('', `Opening ${'z'.repeat(4900)}`)));
+  await seed(async (app) => {
+    await app.unlock();
+    // These use up the file's free pages, so that the last entry lies at its end.
+    for (let n = 0; n < 3; n++) await app.addEntry('', 'y'.repeat(4900));
+    await app.addEntry('', `Opening ${'z'.repeat(4900)}`);
+  });
+  expect(disk.files()['quiet-prep.db'].includes('zzzz', -3 * PAGE_BYTES)).toBe(true);
   damage(disk.files(), pageHolding(disk.files(), 'Opening'));
   const app = await startHeadless();
   const beforeTheCut = [];
@@ -96,6 +104,19 @@ test('with any bit of a divider key flipped, a repair keeps all 40 items and ask
     expect(await repairAgreeing(await startHeadless())).toBe(0);
     expect(dump()).toEqual(before);
   }
+});
+
+test('a row whose number is garbled is kept, and not counted as lost', async () => {
+  await seed(async (app) => {
+    for (const words of ['Alpha', 'Beta', 'Gamma']) await app.addItem(words);
+  });
+  const [files, before, root] = [disk.files(), dump(), rootOf('listItems')];
+  // A leaf's cell is two bytes of length, and then the row's number.
+  const lastCell = root + files['quiet-prep.db'].readUInt16BE(root + 12);
+  expect(files['quiet-prep.db'][lastCell + 2]).toBe(3);
+  flipBit(files, 'quiet-prep.db', lastCell + 2, 4);
+  expect(await repairAgreeing(await startHeadless())).toBe(0);
+  expect(dump()).toEqual(before);
 });
 
 test('a row that a page no longer counts is asked about, since the index still has it', async () => {
