@@ -50,9 +50,10 @@ export function shownAbove(rows: ListRow[], { shown }: ModeProgress, id: string)
   return new Set(above.map((row) => row.id).filter((other) => shown.has(other)));
 }
 
-/** A row that has not been seen to its end is still to come, so the one before it is stored. */
-export function rowToStore(rows: ListRow[], { place, shown }: ModeProgress): string | null {
-  return place && shown.has(place) ? place : (rows[indexOf(rows, place) - 1]?.id ?? null);
+/** After a kill, every row down to this one counts as shown. So it is above the first that is not. */
+export function rowToStore(rows: ListRow[], { shown }: ModeProgress): string | null {
+  const firstUnshown = rows.findIndex(({ id }) => !shown.has(id));
+  return rows[(firstUnshown < 0 ? rows.length : firstUnshown) - 1]?.id ?? null;
 }
 
 export function mayResume({ at }: StoredPlace, now: Instant): boolean {

@@ -189,6 +189,15 @@ describe('at item 5', () => {
     expect(await pressToTheEnd()).toEqual(['Six']);
   });
 
+  test('rows that a tap jumped over are still shown after a kill', async () => {
+    await launchWith(async (app) => {
+      for (const words of ['One', 'Two', 'Three', 'Four']) await app.addItem(words);
+    });
+    await tap('Confession Mode', 'Next item', 'Item 3, tap to reveal');
+    await restart();
+    expect(await pressToTheEnd()).toEqual(['Two', 'Three', 'Four']);
+  });
+
   test('only the row’s id and a time are stored', async () => {
     await reachItemFive();
     const { modePlace, listItems } = dump();
