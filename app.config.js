@@ -54,14 +54,10 @@ module.exports = {
     ['expo-notifications', { icon: './assets/mark.png', color: palette.violet }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID opens the app when it is locked.' }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Dark in both themes: after a kill, the app may be opening in a confessional.
     [
       'expo-splash-screen',
-      {
-        image: './assets/splash.png',
-        imageWidth: 120,
-        backgroundColor: palette.paper,
-        dark: { backgroundColor: palette.midnight },
-      },
+      { image: './assets/splash.png', imageWidth: 120, backgroundColor: palette.midnight },
     ],
     'expo-iap',
   ],

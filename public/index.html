@@ -13,6 +13,8 @@
       }
       body {
         overflow: hidden;
+        /* As dark as a phone's splash, until the app sets its own. */
+        background-color: #15111d;
       }
       #root {
         display: flex;

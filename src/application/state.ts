@@ -22,8 +22,13 @@ export type Submission = 'busy' | 'done' | { problem: string; field?: Refusal['f
  */
 export type DarkStage = 'mode' | 'afterConfession' | 'closing';
 
-export interface Revealed {
-  key: string;
+export interface MaskedRecord {
+  /** The same item on two screens is never revealed on both. */
+  screen: 'list' | 'mode' | 'review' | 'nextTime' | 'journal';
+  id: string;
+}
+
+export interface Revealed extends MaskedRecord {
   text: string;
 }
 
@@ -43,13 +48,13 @@ export interface PersonalState {
   /** Records deleted since the app started. An editor that is still open on one stores nothing. */
   deletedIds: ReadonlySet<string>;
   modeProgress: ModeProgress;
-  /** The key of the revealed row, if its end is out of view in Confession Mode. */
-  cutShortKey: string | null;
+  /** The records whose words could not be read when that was last tried. */
+  unreadableIds: string[];
   /** The date that After Confession last saved, for its closing page. */
   lastRecordedDay: Day | null;
   /** Until the Penance screen has scrolled to it. */
   justSavedPenanceId: string | null;
-  /** The one masked row whose words are showing. */
+  /** The one text that is showing, until anything interrupts it. */
   revealed: Revealed | null;
   /** The newest few dates in history. */
   recentDates: Day[];
@@ -88,7 +93,7 @@ export const EMPTY: PersonalState = {
   submissions: {},
   deletedIds: new Set(),
   modeProgress: UNBEGUN,
-  cutShortKey: null,
+  unreadableIds: [],
   lastRecordedDay: null,
   justSavedPenanceId: null,
   revealed: null,

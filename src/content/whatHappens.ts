@@ -1,5 +1,5 @@
 import type { Note } from './notes';
-import { CLOSING_WORDS, OPENING_WORDS } from './prayers';
+import { CLOSING_WORDS, OPENING_WORDS } from './confessionWords';
 
 /** The order of a confession, and then what a newcomer asks about it. */
 export const WHAT_HAPPENS: Note[] = [

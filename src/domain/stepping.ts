@@ -3,14 +3,12 @@ import { HOUR, type Instant } from './day';
 import type { ListRow } from './list';
 
 export interface ModeProgress {
-  /** The row last revealed. */
+  /** The row last opened. */
   place: string | null;
-  /** The rows whose every word has been on screen. */
-  shown: ReadonlySet<string>;
-  /** Rows that could not be read. They are passed, or the button would never get beyond one. */
-  unreadable: string[];
-  /** The closing words have been reached. */
-  closed: boolean;
+  /** The texts that the large button need not come back for. */
+  passed: ReadonlySet<string>;
+  /** The texts whose every word has been on screen in this visit. */
+  readWhole: ReadonlySet<string>;
 }
 
 /** All of the progress that outlasts the app being killed. */
@@ -19,41 +17,32 @@ export interface StoredPlace {
   at: Instant;
 }
 
-export type Step =
-  { to: 'row' | 'restOfRow'; id: string; index: number } | { to: 'closingWords' | 'contrition' };
+/** Stands for the closing words, among the ids of the rows. */
+export const CLOSING_ID = 'closingWords';
 
-export const UNBEGUN: ModeProgress = {
-  place: null,
-  shown: new Set(),
-  unreadable: [],
-  closed: false,
-};
+export const UNBEGUN: ModeProgress = { place: null, passed: new Set(), readWhole: new Set() };
 
-const indexOf = (rows: ListRow[], id: string | null): number =>
-  rows.findIndex((row) => row.id === id);
-
-/** `cutShort` says that the row at the place is revealed, and that its end is yet to be seen. */
-export function nextStep(rows: ListRow[], progress: ModeProgress, cutShort: boolean): Step {
-  const { place, shown, unreadable, closed } = progress;
-  const unshownFrom = (start: number): number =>
-    rows.findIndex(({ id }, n) => n >= start && !shown.has(id) && !unreadable.includes(id));
-  const ahead = unshownFrom(indexOf(rows, place));
-  const index = ahead >= 0 ? ahead : unshownFrom(0);
-  const row = rows[index];
-  if (row) return { to: cutShort && row.id === place ? 'restOfRow' : 'row', id: row.id, index };
-  return { to: closed || rows.length === 0 ? 'contrition' : 'closingWords' };
+/** The id of the text to show next, or none once only the Act of Contrition is left. */
+export function nextText(
+  rows: ListRow[],
+  { place, passed }: ModeProgress,
+  openId?: string,
+): string | undefined {
+  const ids = rows.map(({ id }) => id);
+  const fromPlace = ids.slice(Math.max(0, ids.indexOf(place ?? '')));
+  return [...fromPlace, ...ids, CLOSING_ID].find((id) => id !== openId && !passed.has(id));
 }
 
-/** Someone who taps a row goes on from there, through the later ones again if they were shown. */
-export function shownAbove(rows: ListRow[], { shown }: ModeProgress, id: string): Set<string> {
-  const above = rows.slice(0, indexOf(rows, id));
-  return new Set(above.map((row) => row.id).filter((other) => shown.has(other)));
+/** Someone who taps a row goes on from there, through the later ones again if they were passed. */
+export function passedAbove(rows: ListRow[], { passed }: ModeProgress, id: string): Set<string> {
+  const ids = rows.map((row) => row.id);
+  return new Set(ids.slice(0, ids.indexOf(id)).filter((other) => passed.has(other)));
 }
 
-/** After a kill, every row down to this one counts as shown. So it is above the first that is not. */
-export function rowToStore(rows: ListRow[], { shown }: ModeProgress): string | null {
-  const firstUnshown = rows.findIndex(({ id }) => !shown.has(id));
-  return rows[(firstUnshown < 0 ? rows.length : firstUnshown) - 1]?.id ?? null;
+/** After a kill, every row down to this one counts as read. So it is above the first that is not. */
+export function rowToStore(rows: ListRow[], { passed, readWhole }: ModeProgress): string | null {
+  const unread = rows.findIndex(({ id }) => !passed.has(id) || !readWhole.has(id));
+  return rows[(unread < 0 ? rows.length : unread) - 1]?.id ?? null;
 }
 
 export function mayResume({ at }: StoredPlace, now: Instant): boolean {
@@ -61,6 +50,6 @@ export function mayResume({ at }: StoredPlace, now: Instant): boolean {
 }
 
 export function resumedProgress(rows: ListRow[], { rowId }: StoredPlace): ModeProgress {
-  const passed = rows.slice(0, indexOf(rows, rowId) + 1).map(({ id }) => id);
-  return { ...UNBEGUN, place: passed.at(-1) ?? null, shown: new Set(passed) };
+  const ids = rows.slice(0, rows.findIndex(({ id }) => id === rowId) + 1).map(({ id }) => id);
+  return { place: ids.at(-1) ?? null, passed: new Set(ids), readWhole: new Set(ids) };
 }

@@ -1,4 +1,4 @@
-import { expect, listOf, revealed, test, scrollToRow } from './phone.mjs';
+import { expect, listOf, revealed, scrollToRow, smallWithLargeText, test } from './phone.mjs';
 
 const topOf = async (target) => (await target.boundingBox()).y;
 
@@ -61,4 +61,74 @@ test('long lists scroll to their ends', async ({ page, person, thumb, openWith }
     await thumb.tap('Entry');
     await expect(revealed(page)).toContainText('Number 70 ', { timeout: 1000 });
   }).toPass({ timeout: 120_000 });
+});
+
+test('a pointer that brushes across a masked row reveals nothing', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(3) });
+  await thumb.tap('Confession Mode');
+  const { x, y } = await thumb.spotOf('Item 2');
+  await page.mouse.move(x - 60, y);
+  await page.mouse.down();
+  await page.mouse.move(x + 60, y, { steps: 6 });
+  await page.mouse.up();
+  await thumb.tap('Next item');
+  await expect(person.heading('Item 1 of 3')).toBeVisible();
+});
+
+for (const count of [26, 60]) {
+  test(`among ${count}, a drag scrolls above the tab bar, and lands between rows 21 and 22`, async ({
+    page,
+    person,
+    thumb,
+    openWith,
+  }) => {
+    const items = listOf(count);
+    await openWith({ items });
+    await thumb.tap('My List');
+    const dragged = person.control('Item 1');
+    const { width } = await dragged.boundingBox();
+    const start = await thumb.spotOf(page.getByTestId('drag-handle').first());
+    await thumb.down(start);
+    await expect.poll(async () => (await dragged.boundingBox()).width).toBeGreaterThan(width + 2);
+    const foot = { x: start.x, y: (await topOf(person.control('Home'))) - 50 };
+    await thumb.slide(start, 0, foot.y - start.y);
+    await expect
+      .poll(() => topOf(person.control('Item 25')), { intervals: [0] })
+      .toBeLessThan(foot.y);
+    const middle = { x: start.x, y: 420 };
+    await thumb.moveTo(middle);
+    await page.waitForTimeout(1000);
+    // Row 21 ends up one place higher, and the dragged row where it stood.
+    const pitch = (await topOf(person.control('Item 4'))) - (await topOf(person.control('Item 3')));
+    const gap = (await topOf(person.control('Item 2'))) + 20.45 * pitch;
+    await thumb.slide(middle, 0, gap - middle.y);
+    await thumb.up(300);
+    await expect(async () => {
+      await thumb.tap('Item 21');
+      await expect(revealed(page)).toHaveText(`21${items[0]}`, { timeout: 1000 });
+    }).toPass({ timeout: 10_000 });
+  });
+}
+
+test('in large text on a small phone, a revealed row breaks no ordinary word', async ({
+  page,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: ['neighbours'] });
+  await smallWithLargeText(page);
+  await thumb.tap('My List', 'Item 1');
+  const lines = await revealed(page)
+    .getByText('neighbours')
+    .evaluate((words) => {
+      const range = document.createRange();
+      range.selectNodeContents(words);
+      return range.getClientRects().length;
+    });
+  expect(lines).toBe(1);
 });

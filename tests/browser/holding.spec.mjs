@@ -1,5 +1,5 @@
 // What lies under a finger can change while it is down.
-import { expect, listOf, revealed, test } from './phone.mjs';
+import { expect, listOf, test } from './phone.mjs';
 
 test('letting go of Done answers nothing', async ({ page, person, thumb, openWith }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
@@ -86,7 +86,7 @@ test('a press counts only if its control is still the same', async ({
   await thumb.up();
   await thumb.tap('Done');
   await person.text('Press and hold Done').waitFor();
-  await expect(revealed(page)).toBeVisible();
+  await expect(person.heading('Item 1 of 1')).toBeVisible();
 });
 
 test('a button that its own press disabled is bright again once enabled', async ({

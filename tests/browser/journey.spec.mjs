@@ -1,6 +1,5 @@
 import { personAt } from '../../scripts/lib/person.mjs';
 import { expect, stored, test } from './fixtures.mjs';
-import { readToTheEnd } from './reading.mjs';
 
 const ITEMS = ['Alpha', 'Beta 🙏\nsecond line', 'Gamma'];
 
@@ -87,7 +86,6 @@ test('a half-entered penance, and the place in a prayer, outlast a reload', asyn
   await page.reload();
   await person.tap('Penance', 'Open the draft', 'Save', 'Pray now');
   const prayer = person.text(/^Hail Mary, full of grace/);
-  await readToTheEnd(page, prayer, () => person.press(prayer));
   await person.press(prayer);
   await person.heading('Hail Mary, 2 of 3').waitFor();
   // A prayer does not wait for its place to be stored. Opened again, it shows the stored one.

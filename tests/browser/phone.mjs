@@ -69,13 +69,19 @@ export const revealed = (page) => page.getByRole('button', { expanded: true });
 
 export const expectRevealed = (page, words) => expect(revealed(page)).toContainText(words);
 
-export async function smallWithLargeText(page) {
-  await page.setViewportSize({ width: 320, height: 568 });
+export const expectSpoken = (page, words) => expect(page.getByTestId('spoken')).toHaveText(words);
+
+/** `text` is the text size, in per cent. */
+export async function setScreen(page, { width, height, text = 100 }) {
+  if (width) await page.setViewportSize({ width, height });
+  const standard = Math.round(0.16 * text);
   const session = await page.context().newCDPSession(page);
   await session.send('Page.enable');
-  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-  await expect(page.locator('html')).toHaveCSS('font-size', '32px');
+  await session.send('Page.setFontSizes', { fontSizes: { standard } });
+  await expect(page.locator('html')).toHaveCSS('font-size', `${standard}px`);
 }
+
+export const smallWithLargeText = (page) => setScreen(page, { width: 320, height: 568, text: 200 });
 
 export const PHONES = [
   ['a usual phone', () => {}],

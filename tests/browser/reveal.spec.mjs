@@ -29,7 +29,6 @@ async function tapAtTheFoot(thumb, row) {
 }
 
 const SCREENS = {
-  'Confession Mode': ({ thumb }) => thumb.tap('Confession Mode'),
   'My List': ({ thumb }) => thumb.tap('My List'),
   'For next time': ({ thumb }) => thumb.tap('I went to confession', 'Leave some for next time'),
   Journal: ({ thumb }) => thumb.tap('Journal'),
@@ -49,7 +48,7 @@ for (const [screen, open] of Object.entries(SCREENS)) {
 
     async function expectShown(number) {
       await expect(revealed(page)).toContainText(`Number ${number} `);
-      await expectFromFirstLine(revealed(page));
+      await expectFromFirstLine(revealed(page).locator('..'));
     }
     for (const number of [9, 10, 11, 14]) {
       await tapAtTheFoot(thumb, rows.nth(number - 1));
@@ -80,7 +79,7 @@ for (const [phone, prepare] of PHONES) {
       await expect(person.text(`Item ${index + 1} of 3`)).toBeInViewport();
       await thumb.tap(`Item ${index + 1}`);
       await expectRevealed(page, words);
-      await expectFromFirstLine(revealed(page));
+      await expectFromFirstLine(revealed(page).locator('..'));
       await person.text('Nothing is removed until the end.').scrollIntoViewIfNeeded();
       await thumb.tap('Keep');
     }

@@ -1,5 +1,5 @@
 // The rule on taps. A slip is aimed at the control that it would do harm on, wherever that lies.
-import { expect, listOf, revealed, test } from './phone.mjs';
+import { expect, expectSpoken, listOf, revealed, test } from './phone.mjs';
 
 const SLIP_MS = 200;
 const DATES = Array.from({ length: 12 }, (_, month) => `2024-${`${month + 1}`.padStart(2, 0)}-10`);
@@ -83,12 +83,12 @@ test('Home’s card opens the mode with nothing showing', async ({ page, thumb, 
   await thumb.tapAt(card, SLIP_MS);
   // Had a row been revealed, Next would go on from there.
   await thumb.tap('Next item');
-  await expect(revealed(page)).toContainText('Number 1 ');
+  await expectSpoken(page, listOf(1)[0]);
 });
 
 test('a row that is tapped three times stays revealed', async ({ page, thumb, openWith }) => {
   await openWith({ items: listOf(3) });
-  await thumb.tap('Confession Mode');
+  await thumb.tap('My List');
   const spot = await thumb.spotOf('Item 2');
   await slip(thumb, spot, revealed(page), 250);
   await expect(revealed(page)).toBeVisible();
@@ -126,7 +126,7 @@ test('a tap that comes just after the 400 ms counts', async ({ page, thumb, open
   const spot = await thumb.spotOf('Next item');
   for (const number of [1, 2, 3]) {
     await thumb.tapAt(spot, number === 1 ? undefined : 410);
-    await expect(revealed(page)).toContainText(`Number ${number} `);
+    await expectSpoken(page, listOf(3)[number - 1]);
   }
 });
 

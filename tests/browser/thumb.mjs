@@ -55,6 +55,7 @@ export async function thumbOn(page) {
   return {
     down,
     up,
+    moveTo: (spot) => send('touchMove', [spot], 16),
     tapAt,
     spotOf,
 

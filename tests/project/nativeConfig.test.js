@@ -89,6 +89,12 @@ describe('Android', () => {
     expect(rules).not.toContain('<include');
   });
 
+  test('the splash is dark in both themes', () => {
+    const colours = (folder) => read(`android/app/src/main/res/${folder}/colors.xml`);
+    expect(colours('values')).toContain('"splashscreen_background">#15111D<');
+    expect(colours('values-night')).not.toContain('splashscreen_background');
+  });
+
   test('the secure flag is set as the activity is created', () => {
     expect(read('android/app/src/main/java/app/quietprep/MainActivity.kt')).toMatch(
       /super\.onCreate\(null\)\n.*\n\s*window\.addFlags\(.*FLAG_SECURE\)/,

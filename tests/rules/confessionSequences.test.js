@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { selectNextStep } from '@/application/actions/mode';
+import { selectNextText, selectOpenText } from '@/application/actions/mode';
 import { selectCleanupFacts } from '@/application/selectors';
 import { planCleanup, toggleStaying } from '@/domain/cleanup';
 import { dayOf, HOUR, MINUTE, shiftDay } from '@/domain/day';
@@ -124,13 +124,13 @@ async function play(actions, seen) {
       const event = between[presses];
       if (event) await ACTIONS[event.kind](event);
       await idle();
-      const { to, id } = selectNextStep(app.state());
-      if (!id) return whole;
-      await app.mode.step();
-      const { text } = app.state().revealed;
+      const to = screenfulsLeft > 0 && selectOpenText(app.state()) ? 'restOfRow' : 'row';
+      if (to === 'row' && selectNextText(app.state()) === 'closingWords') return whole;
+      if (to === 'row') await app.mode.openNext();
+      const { id, text } = app.state().revealed;
       screenfulsLeft = (to === 'row' ? Number(text.at(-1)) : screenfulsLeft) - 1;
       if (screenfulsLeft === 0) whole.add(text);
-      app.mode.noteSeen(id, screenfulsLeft === 0);
+      if (screenfulsLeft === 0) app.mode.noteReadWhole(id);
       seen.add(`${event?.kind ?? 'nothing'} before ${to}`);
     }
     throw new Error('The closing words never came');
@@ -154,6 +154,7 @@ async function play(actions, seen) {
       expect([...oracle.rows.keys()].map(oracle.latest).filter((one) => !whole.has(one))).toEqual(
         [],
       );
+      app.reveal.mask();
       app.mode.setStage('afterConfession');
       await ACTIONS.form({ ...action, origin: 'mode' });
       app.mode.setStage(null);

@@ -18,7 +18,9 @@ test('the editor shows the question above an empty field, and stores none of it'
   const question = 'Have I neglected someone who depends on me?';
   await launchWith();
   await tap('Prepare', 'Family', question, 'Add to my list');
-  expect(visibleText()).toContain(`${question}\nIn your own words`);
+  expect(visibleText()).toContain(
+    `${question}\nWrite it as you will say it. The question will not appear with it.\nIn your own words`,
+  );
   await write('Mine');
   await tap('Save');
   expect(disk.holds('neglected')).toBe(false);

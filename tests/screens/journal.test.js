@@ -28,7 +28,7 @@ describe('the journal', () => {
     expect(maskedRows()).toBe(1);
     expect(wholeTree()).not.toMatch(/Advent|First line/);
     await tap('Entry');
-    expect(visibleText()).toContain('Advent\nFirst line\nSecond line\nJanuary 6, 2027');
+    expect(visibleText()).toContain('January 6, 2027\nAdvent\nFirst line\nSecond line');
 
     await tap('Open the entry of January 6, 2027');
     await type('Title (optional)', '');

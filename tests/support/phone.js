@@ -1,5 +1,5 @@
 // What a person does with the whole app, by the names that they see or hear.
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { startApp } from '@/App';
@@ -159,20 +159,16 @@ export function wholeTree(node = screen.toJSON()) {
 
 export const title = () => screen.getAllByRole('heading')[0].props.children;
 
-/** The words of the row that is revealed, if one is. */
+/** The words of the row that is revealed, or of the text that is open to be said. */
 export const revealedWords = () =>
-  screen.queryAllByRole('button', { expanded: true }).map(
-    (row) =>
-      within(row)
-        .getAllByText(/./)
-        .find(({ props }) => typeof props.children === 'string').props.children,
-  );
+  screen.queryAllByTestId(/^(revealed|spoken)$/).map(({ props }) => props.children);
 
 export async function revealedList() {
   const words = [];
   for (let place = 1; controls(`Item ${place}`).length > 0; place++) {
     await tap(`Item ${place}`);
     words.push(...revealedWords());
+    if (controls('Hide').length > 0) await tap('Hide');
   }
   return words;
 }

@@ -5,7 +5,7 @@ import { FlatList, ScrollView } from 'react-native';
 import { happen, settle } from './phone';
 import { viewport } from './standIns/layout';
 
-function scrollView() {
+export function scrollView() {
   const inFront = (node) => !node || (!node.props['aria-hidden'] && inFront(node.parent));
   return screen
     .UNSAFE_getAllByType(ScrollView)

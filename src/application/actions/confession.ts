@@ -77,8 +77,12 @@ export function confessionActions(
   return {
     begin(origin) {
       const state = { ...memory.getState(), now: clock.now() };
-      const { unreadable } = state.modeProgress;
-      return confessionForm(origin, selectRetention(state), selectCleanupFacts(state), unreadable);
+      return confessionForm(
+        origin,
+        selectRetention(state),
+        selectCleanupFacts(state),
+        state.unreadableIds,
+      );
     },
 
     async record(slot, form, corrects) {

@@ -1,26 +1,30 @@
 import {
+  CLOSING_ID,
   mayResume,
-  nextStep,
+  nextText,
+  passedAbove,
   resumedProgress,
   rowToStore,
-  shownAbove,
   UNBEGUN,
   type ModeProgress,
-  type Step,
 } from '@/domain/stepping';
 
 import type { Context, Transaction } from '../context';
 import { selectListRows } from '../selectors';
 import type { DarkStage, State } from '../state';
-import { rowKey, type RevealActions } from './reveal';
+import type { RevealActions } from './reveal';
 
 export function modeIsOpen({ darkStage }: Pick<State, 'darkStage'>): boolean {
   return darkStage === 'mode' || darkStage === 'afterConfession';
 }
 
-export function selectNextStep(state: State): Step {
-  const cutShort = state.revealed?.key === state.cutShortKey;
-  return nextStep(selectListRows(state), state.modeProgress, cutShort);
+/** The id of the text that the mode is showing alone. */
+export function selectOpenText({ revealed }: State): string | undefined {
+  return revealed?.screen === 'mode' ? revealed.id : undefined;
+}
+
+export function selectNextText(state: State): string | undefined {
+  return nextText(selectListRows(state), state.modeProgress, selectOpenText(state));
 }
 
 /** In the transaction that records a confession, so that no kill leads back into the mode. */
@@ -33,12 +37,12 @@ export async function endMode({ tables, state, set }: Transaction): Promise<void
 export interface ModeActions {
   /** The screens say where the person is. */
   setStage(stage: DarkStage | null): void;
-  /** Reveals the next row, or moves on to the closing words. The screen does the other steps. */
-  step(): Promise<void>;
+  /** Opens the next item, or the closing words. */
+  openNext(): Promise<void>;
   /** A tap on a row. */
-  toggle(id: string): Promise<void>;
-  /** The screen says whether all of a revealed row has now been in view. */
-  noteSeen(id: string, whole: boolean): void;
+  openRow(id: string): Promise<void>;
+  /** The screen says that every word of a text has now been in view. */
+  noteReadWhole(id: string): void;
   /** Starts the hour afresh in which the place outlasts a kill. */
   renewPlace(): void;
   /** At launch: returns to a stored place, or erases it if its hour is over. */
@@ -64,14 +68,14 @@ export function modeActions(context: Context, reveal: RevealActions): ModeAction
     void Promise.allSettled([writing]);
   }
 
-  async function show(id: string, shown: ModeProgress['shown']): Promise<void> {
-    const others = progress().unreadable.filter((other) => other !== id);
-    const moved = { place: id, shown, closed: false };
+  /** One that cannot be read is passed, or the large button would never get beyond it. */
+  async function openItem(id: string, passed: Set<string>): Promise<void> {
+    passed.delete(CLOSING_ID);
     try {
-      const also = { modeProgress: { ...moved, unreadable: others }, cutShortKey: null };
-      await reveal.show({ screen: 'mode', id }, also);
+      const modeProgress = { ...progress(), place: id, passed };
+      await reveal.show({ screen: 'mode', id }, { modeProgress });
     } catch (error) {
-      update({ ...moved, unreadable: [...others, id] });
+      update({ place: id, passed: passed.add(id) });
       throw error;
     }
   }
@@ -83,24 +87,20 @@ export function modeActions(context: Context, reveal: RevealActions): ModeAction
       if (changes) storePlace();
     },
 
-    async step() {
-      const step = selectNextStep(memory.getState());
-      if (step.to === 'row') return show(step.id, progress().shown);
-      if (step.to !== 'closingWords') return;
-      reveal.mask();
-      update({ closed: true });
+    async openNext() {
+      const id = selectNextText(memory.getState());
+      if (id === CLOSING_ID) memory.setState({ revealed: { screen: 'mode', id, text: '' } });
+      else if (id) await openItem(id, new Set(progress().passed));
     },
 
-    async toggle(id) {
-      const state = memory.getState();
-      if (state.revealed?.key === rowKey({ screen: 'mode', id })) return reveal.mask();
-      await show(id, shownAbove(selectListRows(state), progress(), id));
+    async openRow(id) {
+      await openItem(id, passedAbove(selectListRows(memory.getState()), progress(), id));
+      storePlace();
     },
 
-    noteSeen(id, whole) {
-      if (progress().shown.has(id)) return;
-      if (whole) update({ shown: new Set(progress().shown).add(id) });
-      else memory.setState({ cutShortKey: rowKey({ screen: 'mode', id }) });
+    noteReadWhole(id) {
+      const { passed, readWhole } = progress();
+      update({ passed: new Set(passed).add(id), readWhole: new Set(readWhole).add(id) });
       storePlace();
     },
 

@@ -8,16 +8,10 @@ import type { Context } from '../context';
 import { DAMAGED_RECORD } from '../failure';
 import type { Tables } from '../ports/storage';
 import { selectDraftOf } from '../selectors';
-import type { State } from '../state';
+import type { MaskedRecord, Revealed, State } from '../state';
 
-export interface MaskedRecord {
-  /** The same item on two screens is never revealed on both. */
-  screen: 'list' | 'mode' | 'review' | 'nextTime' | 'journal';
-  id: string;
-}
-
-export function rowKey({ screen, id }: MaskedRecord): string {
-  return `${screen}:${id}`;
+export function selectRevealed({ revealed }: State, { screen, id }: MaskedRecord): Revealed | null {
+  return revealed?.screen === screen && revealed.id === id ? revealed : null;
 }
 
 export interface RevealActions {
@@ -54,16 +48,18 @@ export function revealActions({ memory, storage, device }: Context): RevealActio
 
   async function show(record: MaskedRecord, also?: Partial<State>): Promise<void> {
     const request = (wanted = { ...record });
+    const others = (): string[] => memory.getState().unreadableIds.filter((id) => id !== record.id);
     try {
       const text = await storage.read((tables) => wordsOf(record, tables));
       if (text === undefined) throw new Refusal(DAMAGED_RECORD);
       // The person may have left, or touched another row, while the database was busy.
       if (wanted !== request) return;
-      memory.setState({ revealed: { key: rowKey(record), text }, ...also });
+      memory.setState({ revealed: { ...record, text }, unreadableIds: others(), ...also });
       device.lightHaptic();
     } catch (error) {
       if (wanted !== request) return;
       mask();
+      memory.setState({ unreadableIds: [...others(), record.id] });
       throw error;
     }
   }
@@ -71,7 +67,6 @@ export function revealActions({ memory, storage, device }: Context): RevealActio
   return {
     mask,
     show,
-    toggle: async (record) =>
-      memory.getState().revealed?.key === rowKey(record) ? mask() : show(record),
+    toggle: async (record) => (selectRevealed(memory.getState(), record) ? mask() : show(record)),
   };
 }

@@ -18,7 +18,7 @@ const TONES: Record<ButtonKind, Tone> = {
   danger: 'danger',
 };
 
-interface Props extends TouchableProps {
+export interface ButtonProps extends TouchableProps {
   label: string;
   kind?: ButtonKind;
   icon?: IconName;
@@ -27,7 +27,7 @@ interface Props extends TouchableProps {
   variant?: Variant;
 }
 
-export function Button(props: Props): ReactElement {
+export function Button(props: ButtonProps): ReactElement {
   const { label, kind = 'filled', icon, waiting, variant = 'label', ...rest } = props;
   const styles = useStyles();
   const tone = TONES[kind];

@@ -16,14 +16,15 @@ export interface FrameProps {
   children: ReactNode;
 }
 
-const BackBar = memo(function BackBar(): ReactElement {
+export const BackButton = memo(function BackButton(): ReactElement {
   const navigation = useNavigation();
-  return (
-    <View style={[layout.column, fixed.backBar]}>
-      <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
-    </View>
-  );
+  return <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />;
 });
+
+/** The controls that stay at the top of a screen. */
+export function TopBar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[layout.column, fixed.topBar]}>{children}</View>;
+}
 
 /** It scrolls within itself when large text would let it take the screen. */
 export function Footer({ children, onLayout }: ViewProps): ReactElement {
@@ -47,7 +48,11 @@ export function Frame({ back, footer, children }: FrameProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[useStyles().frame, { paddingTop: top }]}>
-      {back && <BackBar />}
+      {back && (
+        <TopBar>
+          <BackButton />
+        </TopBar>
+      )}
       {children}
       {footer && <Footer>{footer}</Footer>}
     </View>
@@ -55,7 +60,12 @@ export function Frame({ back, footer, children }: FrameProps): ReactElement {
 }
 
 const fixed = StyleSheet.create({
-  backBar: { alignItems: 'flex-start', paddingTop: space.s, paddingBottom: space.xs },
+  topBar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: space.s,
+    paddingBottom: space.xs,
+  },
   footerContent: { paddingVertical: space.m, gap: space.s },
 });
 

@@ -6,11 +6,7 @@ import { ScrollerContext } from './scroll/useScroller';
 
 type Keyed = string | { id: string };
 
-/** Draws a screenful either side of what is showing, however long the list is. */
 export const LIST_PROPS = {
-  initialNumToRender: 10,
-  maxToRenderPerBatch: 10,
-  windowSize: 3,
   strictMode: true,
   keyExtractor: (row: Keyed): string => (typeof row === 'string' ? row : row.id),
 };
@@ -40,8 +36,7 @@ export function RowList<Row extends Keyed>({ scroller, ref, ...rest }: Props<Row
 
   function scrollToRow(index: number): void {
     if (index >= (list.current?.props.data?.length ?? 0)) return;
-    if (index === 0) scroller.scrollTo(0);
-    else list.current?.scrollToIndex({ index, animated: false });
+    list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }
   useImperativeHandle(ref, () => ({ scrollToRow }));
 

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { useReduceMotion } from '../hooks/useAccessibilitySetting';
-import { isSlip, notePress, spotOf, type Spot } from './press/tapRule';
+import { isSlip, isWithinFingertip, notePress, spotOf, type Spot } from './press/tapRule';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
@@ -29,7 +29,7 @@ export function Touchable(props: TouchableProps): ReactElement {
   const still = useReduceMotion();
   const label = rest['aria-label'];
   /** Where a finger landed on this control, and the name that it had then. */
-  const landing = useRef<{ spot: Spot; label?: string; slipped: boolean } | null>(null);
+  const landing = useRef<{ spot: Spot; label?: string; slipped: boolean; swiped?: true }>(null);
   const held = useRef(false);
 
   function onPressIn(event: GestureResponderEvent): void {
@@ -38,11 +38,19 @@ export function Touchable(props: TouchableProps): ReactElement {
     landing.current = spot && { spot, label, slipped: isSlip(spot, landing) };
   }
 
+  /** A finger that travels has swiped, even if it comes back. The system would call that a press. */
+  function onPressMove(event: GestureResponderEvent): void {
+    const [landed, spot] = [landing.current, spotOf(event)];
+    if (landed && spot && !isWithinFingertip(landed.spot, spot)) landed.swiped = true;
+  }
+
   function complete(event: GestureResponderEvent, handler: Handler): void {
+    onPressMove(event);
     const [landed, lifted] = [landing.current, spotOf(event)];
     landing.current = null;
     if (!lifted) return handler?.(event);
     if (!landed) return notePress(lifted, lifted, true);
+    if (landed.swiped) return;
     const rested = restable && lifted.at - landed.spot.at > RESTING_MS;
     const counts = !landed.slipped && !rested && (!!repeatable || landed.label === label);
     notePress(landed.spot, lifted, !landed.slipped, repeatable ? landing : undefined);
@@ -73,6 +81,7 @@ export function Touchable(props: TouchableProps): ReactElement {
         rest.disabled && styles.disabled,
       ]}
       onPressIn={onPressIn}
+      onPressMove={onPressMove}
       onPressOut={onLift}
       onTouchEnd={onLift}
       onPress={(event) => complete(event, onPress)}

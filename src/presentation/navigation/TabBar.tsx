@@ -26,8 +26,8 @@ const TAB_FACES: Record<keyof TabRoutes, { label: string; icon: IconName; chosen
     Penance: { label: 'Penance', icon: 'leaf-outline', chosenIcon: 'leaf' },
   };
 
-const CENTRE = 60;
-const GAP = CENTRE + space.xs;
+const MOON = 52;
+const GAP = 72;
 const EDGE = 1;
 const WIDEST = 430;
 
@@ -62,13 +62,19 @@ const Tab = memo(function Tab(
 });
 
 const Centre = memo(function Centre({ navigation }: Navigation): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       aria-label="Confession Mode"
-      style={useStyles().centre}
+      style={styles.centre}
       onPress={() => navigation.navigate('ConfessionMode')}
     >
-      <Icon name="moon" tone="onPrimary" size={24} />
+      <View style={styles.moon}>
+        <Icon name="moon" tone="onPrimary" />
+      </View>
+      <Text variant="tab" tone="primary">
+        Confession
+      </Text>
     </Touchable>
   );
 });
@@ -161,11 +167,10 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.tint,
   },
   gap: { width: GAP },
-  centre: {
-    position: 'absolute',
-    top: 0,
-    width: CENTRE,
-    height: CENTRE,
+  centre: { position: 'absolute', top: 0, bottom: 0, width: GAP, alignItems: 'center' },
+  moon: {
+    width: MOON,
+    height: MOON,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: space.xs,

@@ -21,8 +21,9 @@ import { Toaster } from './Toaster';
 function ThemedShell(): ReactElement {
   const { device } = useApp();
   const theme = useColorScheme() === 'dark' ? DARK : LIGHT;
-  const outerTheme = useAppState((state) => !!state.darkStage) ? DARK : theme;
   const opened = useAppState((state) => state.status !== 'opening');
+  // Until it has opened, the app cannot know that it is not returning to Confession Mode.
+  const outerTheme = useAppState((state) => !!state.darkStage) || !opened ? DARK : theme;
   // The system's own typeface will do if ours cannot be loaded.
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
   const canDraw = fontsLoaded || !!fontFailure;

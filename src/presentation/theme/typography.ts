@@ -29,7 +29,8 @@ const FACES = {
   body: { family: 'Nunito-SemiBold', size: 17, line: 24 },
   detail: { family: 'Nunito-SemiBold', size: 15, line: 21 },
   note: { family: 'Nunito-SemiBold', size: 13, line: 18 },
-  // Confession Mode's foot, which must leave two thirds of a small screen to the list.
+  // What stays put around a text that is read aloud, and must leave it most of a small screen.
+  pinned: { family: 'Nunito-Bold', size: 22, line: 28, maxScale: 1.35 },
   footMain: { family: 'Nunito-Bold', size: 19, line: 24, maxScale: 1.6 },
   footMinor: { family: 'Nunito-Bold', size: 15, line: 20, maxScale: 1.4 },
   footHint: { family: 'Nunito-Bold', size: 13, line: 17, maxScale: 1.2 },

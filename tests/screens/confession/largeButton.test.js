@@ -12,6 +12,7 @@ import {
   confessFromTheMode,
   control,
   controls,
+  happen,
   holdDone,
   kill,
   launch,
@@ -29,7 +30,7 @@ import {
   withItems,
   write,
 } from '../../support/phone';
-import { lastScrolledTo, scrollTo } from '../../support/scrolling';
+import { lastScrolledTo, scrollTo, scrollView } from '../../support/scrolling';
 import { authentication } from '../../support/standIns/authentication';
 import { lineHeight, linesOf, setScreen, viewport } from '../../support/standIns/layout';
 import { flyTo } from '../../support/travel';
@@ -49,7 +50,7 @@ async function pressToTheEnd() {
 }
 
 async function addInTheMode(words, ...ending) {
-  await tap('Add');
+  await tap('Hide', 'Add');
   await write(words);
   await tap(...ending);
 }
@@ -71,6 +72,7 @@ describe('with one item and one Unfinished row, both read', () => {
     await addInTheMode('Remembered', ...ending);
     await interruption();
     expect(await pressToTheEnd()).toEqual(['Remembered']);
+    await tap('Hide');
     expect(await revealedList()).toEqual(['Saved', 'Half written', 'Remembered']);
   });
 });
@@ -101,7 +103,7 @@ describe('an item taller than the screen', () => {
 
   test.each([
     ['the background', () => awayFor(1000)],
-    ['a tap that hides it', () => tap('Item 1')],
+    ['Hide', () => tap('Hide')],
     ['a kill', restart],
   ])('is shown again after %s, as its end was not reached', async (_, interruption) => {
     await openOn({ height: 560 });
@@ -113,6 +115,23 @@ describe('an item taller than the screen', () => {
     await openOn({ height: 560 });
     await scrollTo(200);
     expect(await pressToTheEnd()).toEqual(['Short']);
+  });
+
+  test('still needs it after a jump that left a gap', async () => {
+    await openOn({ height: 380, fontScale: 2 });
+    await scrollTo(linesOf(LONG) * lineHeight() - 380);
+    await tap('Read on');
+    expect(lastScrolledTo()).toBe(380 - lineHeight());
+  });
+
+  test('is not marked as read by a late scroll event from the item before', async () => {
+    setScreen({ height: 560 });
+    await launchWith(withItems([LONG, `Also: ${LONG}`]));
+    await tap('Confession Mode', 'Next item', 'Read on');
+    const { onScroll } = scrollView().props;
+    await tap('Next item');
+    await happen(() => onScroll({ nativeEvent: { contentOffset: { y: 300 } } }));
+    expect(controls('Read on')).toHaveLength(1);
   });
 
   test('needs none with a screen reader, which speaks it whole', async () => {
@@ -134,7 +153,7 @@ test('an edit that was kept as a draft is named on its row, and its words are sh
 
 test('rows that a stray tap jumped over come before the closing words, and no row twice', async () => {
   await launchWith(withItems(SIX));
-  await tap('Confession Mode', 'Next item', 'Item 5');
+  await tap('Confession Mode', 'Next item', 'Hide', 'Item 5');
   expect(await pressToTheEnd()).toEqual(['Six', 'Two', 'Three', 'Four']);
 });
 
@@ -193,7 +212,7 @@ describe('at item 5', () => {
     await launchWith(async (app) => {
       for (const words of ['One', 'Two', 'Three', 'Four']) await app.addItem(words);
     });
-    await tap('Confession Mode', 'Next item', 'Item 3, tap to reveal');
+    await tap('Confession Mode', 'Next item', 'Hide', 'Item 3, tap to reveal');
     await restart();
     expect(await pressToTheEnd()).toEqual(['Two', 'Three', 'Four']);
   });

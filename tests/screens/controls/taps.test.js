@@ -54,7 +54,7 @@ describe.each([150, 250])('a second tap %i ms after the first', (gap) => {
     await tapAgain('Item 3', gap);
     expect(wholeTree()).not.toContain('Gamma');
     await tap('Item 1');
-    await tapAgain('Item 1', gap);
+    await tapAgain('Hide', gap);
     expect(visibleText()).toContain('Alpha');
   });
 
@@ -98,6 +98,7 @@ describe('in Confession Mode', () => {
   });
 
   test('nobody who moves on to another control waits', async () => {
+    await press(control('Hide'), { gap: 50, y: 40 });
     await press(control('Item 3'), { gap: 50, y: 540 });
     expect(visibleText()).toContain('Gamma');
   });
@@ -112,7 +113,7 @@ describe('in Confession Mode', () => {
     await tap('Next item');
     const button = control('Next item');
     fireEvent(button, 'pressIn', touchAfter(1000));
-    await happen(() => fireEvent.press(control('Item 3'), { nativeEvent: {} }));
+    await happen(() => fireEvent.press(button, { nativeEvent: {} }));
     fireEvent.press(control('Closing words'), touchAfter(80));
     await settle();
     expect(visibleText()).toContain('Gamma');
@@ -160,4 +161,18 @@ describe('in Pray now', () => {
     await press(prayer());
     expect(bead()).toBe(2);
   });
+});
+
+test.each([
+  ['travels and lifts', [], 60, 1],
+  ['travels and comes back', [60], 0, 1],
+  ['only trembles', [20], 10, 2],
+])('a finger on a prayer that %s', async (_, path, liftsAt, prayer) => {
+  await openWithPenance({ prayers: { hailMary: 3 } });
+  await tap('Pray now');
+  const words = screen.getByTestId('spoken');
+  fireEvent(words, 'pressIn', touchAfter(1000, 300));
+  for (const lower of path) fireEvent(words, 'pressMove', touchAfter(40, 300 + lower));
+  await happen(() => fireEvent(words, 'press', touchAfter(40, 300 + liftsAt)));
+  expect(title()).toBe(`Hail Mary, ${prayer} of 3`);
 });

@@ -29,10 +29,14 @@ export function spotOf({ nativeEvent, timeStamp }: GestureResponderEvent): Spot 
   return { x: pageX, y: pageY, at: timestamp ?? timeStamp };
 }
 
+export function isWithinFingertip(a: Spot, b: Spot): boolean {
+  return Math.hypot(a.x - b.x, a.y - b.y) < FINGERTIP;
+}
+
 /** Whether a finger that lands here, on this control, is only the last press bouncing. */
-export function isSlip({ x, y, at }: Spot, control: object): boolean {
-  if (!last || last.counter === control || at - last.countedAt >= SHAKE_MS) return false;
-  return Math.abs(at - last.at) < SLIP_MS && Math.hypot(x - last.x, y - last.y) < FINGERTIP;
+export function isSlip(spot: Spot, control: object): boolean {
+  if (!last || last.counter === control || spot.at - last.countedAt >= SHAKE_MS) return false;
+  return Math.abs(spot.at - last.at) < SLIP_MS && isWithinFingertip(spot, last);
 }
 
 /** A dropped press is noted too. Taps are timed from one landing to the next. */

@@ -24,21 +24,12 @@ export type Scrollable = Pick<ScrollView, 'scrollTo'> | Pick<FlatList, 'scrollTo
 export interface Scroller {
   /** For the ScrollView or list. */
   props: ScrollViewProps & { ref(node: Scrollable | null): void };
+  /** How much of its foot lies under the tab bar or the home bar. */
+  covered: number;
   noteOffset(offset: number): void;
   scrollTo(offset: number): void;
   /** Scrolls as little as will show all of a view, or its beginning if it is too tall. */
   bringIntoView(view: View | null): void;
-  /** Says which part of a view is showing, now and after each move, until `onSight` returns true. */
-  watch(view: HostInstance, onSight: (sight: Sight) => boolean): () => void;
-}
-
-/** `from` and `to` are the screen's edges, as distances from the view's top. */
-export interface Sight {
-  from: number;
-  to: number;
-  height: number;
-  /** The offset at which the view's top is at the top of the screen. */
-  top: number;
 }
 
 function contentOf(node: Scrollable | null): HostInstance | undefined {
@@ -46,10 +37,7 @@ function contentOf(node: Scrollable | null): HostInstance | undefined {
   return (node as Responding | null)?.getScrollResponder()?.getInnerViewRef();
 }
 
-/**
- * Follows one scrolling view, and takes it back to where it was before the lock.
- * `covered` is how much of its foot lies under the tab bar or the home bar.
- */
+/** Follows one scrolling view, and takes it back to where it was before the lock. */
 export function createScroller(saved: Remembered, covered: number): Scroller {
   let node: Scrollable | null = null;
   let offset = 0;
@@ -58,7 +46,6 @@ export function createScroller(saved: Remembered, covered: number): Scroller {
   let restoring = saved.get() ?? 0;
   let giveUp: ReturnType<typeof setTimeout> | undefined;
   let awaitingLayout: View | null = null;
-  let look: (() => void) | null = null;
   let unconfirmed: { to: number; again: ReturnType<typeof setTimeout> } | undefined;
 
   function move(to: number): void {
@@ -70,7 +57,6 @@ export function createScroller(saved: Remembered, covered: number): Scroller {
     offset = to;
     if (!restoring) saved.set(to);
     if (unconfirmed && Math.abs(unconfirmed.to - to) < 1) clearTimeout(unconfirmed.again);
-    look?.();
   }
 
   function scrollTo(to: number): void {
@@ -103,23 +89,8 @@ export function createScroller(saved: Remembered, covered: number): Scroller {
     });
   }
 
-  const watch: Scroller['watch'] = (view, onSight) => {
-    function measure(): void {
-      const content = contentOf(node);
-      if (!content || viewport === 0) return;
-      view.measureLayout(content, (_left, top, _width, height) => {
-        const from = offset - top;
-        if (look !== measure || height === 0) return;
-        if (onSight({ from, to: from + viewport, height, top })) look = null;
-      });
-    }
-    look = measure;
-    measure();
-    return () => void (look === measure && (look = null));
-  };
-
   return {
-    watch,
+    covered,
     noteOffset,
     scrollTo,
     bringIntoView,
@@ -138,13 +109,11 @@ export function createScroller(saved: Remembered, covered: number): Scroller {
         viewport = nativeEvent.layout.height;
         restore();
         if (awaitingLayout) bringIntoView(awaitingLayout);
-        look?.();
       },
 
       onContentSizeChange(_width, height) {
         contentHeight = height;
         restore();
-        look?.();
       },
     },
   };

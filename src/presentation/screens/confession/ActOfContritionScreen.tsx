@@ -1,23 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { ACT_OF_CONTRITION } from '@/content/prayers';
+import { ACT_OF_CONTRITION } from '@/content/confessionWords';
 
-import { Button } from '../../components/Button';
-import { Page } from '../../components/Page';
-import { Text } from '../../components/Text';
+import { BackButton, Frame } from '../../components/Frame';
+import { Pane } from '../../components/reading/Pane';
+import { leadingButton, useReading } from '../../components/reading/useReading';
 import type { ScreenProps } from '../../navigation/routes';
+import { LargeButton } from './ModeControls';
 
 /** Confession Mode stays mounted underneath, and keeps the screen awake. */
 export function ActOfContritionScreen(props: ScreenProps<'ActOfContrition'>): ReactElement {
+  const reading = useReading('actOfContrition');
   return (
-    <Page
-      title="Act of Contrition"
-      intro="Your own words are fine too."
-      footer={
-        <Button label="Back" kind="tinted" icon="chevron-back" onPress={props.navigation.goBack} />
-      }
-    >
-      <Text variant="large">{ACT_OF_CONTRITION}</Text>
-    </Page>
+    <Frame footer={<LargeButton {...leadingButton(reading, 'Back', props.navigation.goBack)} />}>
+      <Pane
+        reading={reading}
+        leading={<BackButton />}
+        title="Act of Contrition"
+        before="Your own words are fine too."
+        words={ACT_OF_CONTRITION}
+      />
+    </Frame>
   );
 }

@@ -1,16 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { selectNextStep } from '@/application/actions/mode';
-import type { Step } from '@/domain/stepping';
+import { selectNextText } from '@/application/actions/mode';
+import { CLOSING_ID } from '@/domain/stepping';
 
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { spotOf } from '../../components/press/tapRule';
-import { READ_ON } from '../../components/scroll/reader';
+import { leadingButton, type Reading } from '../../components/reading/useReading';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useAppState } from '../../hooks/useApp';
+import { useApp, useAppState } from '../../hooks/useApp';
 import { useOpen } from '../../navigation/useOpen';
 import { size, space } from '../../theme/scales';
 import { useTheme } from '../../theme/useTheme';
@@ -20,13 +20,13 @@ const HINT_MS = 6000;
 const HINT = 'Press and hold Done';
 const LEAVE = 'Leave Confession Mode';
 const ACTIONS = [{ name: 'leave', label: LEAVE }];
+const CONTRITION = 'Act of Contrition';
 
-const LABELS: Record<Step['to'], string> = {
-  row: 'Next item',
-  restOfRow: READ_ON,
-  closingWords: 'Closing words',
-  contrition: 'Act of Contrition',
-};
+/** Outlined and not filled, since a bright button of this size would light up a confessional. */
+export function LargeButton(props: ButtonProps): ReactElement {
+  const style = [styles.main, { borderColor: useTheme().colours.primary }];
+  return <Button {...props} kind="tinted" variant="footMain" style={style} />;
+}
 
 /** It borrows the place beside Done, so that it covers no words and moves nothing. */
 function HoldHint({ onLeave }: { onLeave(): void }): ReactElement {
@@ -45,10 +45,10 @@ function HoldHint({ onLeave }: { onLeave(): void }): ReactElement {
 }
 
 /** The large button never moves: it leads through the list to the closing words and the prayer. */
-export function ModeControls(props: { onNext(): void; onLeave(): void }): ReactElement {
+export function ModeControls(props: { reading: Reading; onLeave(): void }): ReactElement {
   const open = useOpen();
-  const { colours } = useTheme();
-  const next = useAppState((state) => selectNextStep(state).to);
+  const { mode, attempt } = useApp();
+  const next = useAppState(selectNextText);
   /** Counts the short taps on Done, each of which shows the hint afresh. */
   const [hints, setHints] = useState(0);
 
@@ -64,18 +64,24 @@ export function ModeControls(props: { onNext(): void; onLeave(): void }): ReactE
     action();
   };
   const leave = endingHint(props.onLeave);
+  const pray = (): void => open.screen('ActOfContrition', {});
+  const { label, onPress } = next
+    ? leadingButton(props.reading, next === CLOSING_ID ? 'Closing words' : 'Next item', () =>
+        attempt(mode.openNext()),
+      )
+    : leadingButton(props.reading, CONTRITION, pray);
 
   return (
     <>
       <View style={styles.minorRow}>
         {hints > 0 && <HoldHint onLeave={leave} />}
-        {hints === 0 && next !== 'contrition' && (
+        {hints === 0 && label !== CONTRITION && (
           <Button
-            label={LABELS.contrition}
+            label={CONTRITION}
             kind="tinted"
             variant="footMinor"
             style={[styles.minor, layout.grow]}
-            onPress={() => open.screen('ActOfContrition', {})}
+            onPress={pray}
           />
         )}
         <Button
@@ -94,13 +100,7 @@ export function ModeControls(props: { onNext(): void; onLeave(): void }): ReactE
           onPress={(event) => (spotOf(event) ? setHints(hints + 1) : leave())}
         />
       </View>
-      <Button
-        label={LABELS[next]}
-        kind="tinted"
-        variant="footMain"
-        style={[styles.main, { borderColor: colours.primary }]}
-        onPress={endingHint(props.onNext)}
-      />
+      <LargeButton label={label} onPress={endingHint(onPress)} />
     </>
   );
 }
@@ -113,6 +113,5 @@ const styles = StyleSheet.create({
   hint: { position: 'absolute', width: '100%' },
   underHint: { justifyContent: 'flex-end' },
   link: { textDecorationLine: 'underline' },
-  // Outlined and not filled, since a bright button of this size would light up a confessional.
   main: { minHeight: size.tabBar, borderWidth: 2, paddingHorizontal: space.s },
 });

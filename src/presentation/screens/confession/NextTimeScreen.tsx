@@ -7,7 +7,8 @@ import { Button } from '../../components/Button';
 import { Frame } from '../../components/Frame';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { itemRowProps, MaskedRow } from '../../components/MaskedRow';
+import { MaskedRow } from '../../components/MaskedRow';
+import { itemLooks } from '../../components/RowFace';
 import { Title } from '../../components/Page';
 import { RowList } from '../../components/RowList';
 import { useScroller } from '../../components/scroll/useScroller';
@@ -31,7 +32,7 @@ export function NextTimeScreen({ route, navigation }: ScreenProps<'NextTime'>): 
   const scroller = useScroller('footer');
 
   function renderItem({ item, index }: ListRenderItemInfo<CleanupRow>): ReactElement {
-    const row = itemRowProps(item, index);
+    const row = itemLooks(item, index);
     const box = (
       <Touchable
         role="checkbox"
@@ -44,7 +45,7 @@ export function NextTimeScreen({ route, navigation }: ScreenProps<'NextTime'>): 
       </Touchable>
     );
     const caption = item.stays && item.stays !== 'chosen' ? WHY_IT_STAYS[item.stays] : row.caption;
-    return <MaskedRow screen="nextTime" {...row} caption={caption} trailing={box} />;
+    return <MaskedRow screen="nextTime" id={item.id} {...row} caption={caption} trailing={box} />;
   }
 
   return (

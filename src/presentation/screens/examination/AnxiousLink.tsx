@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { useOpen } from '../../navigation/useOpen';
 
-export function AnxiousLink({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+export function AnxiousLink(looks: Partial<ButtonProps>): ReactElement {
   const open = useOpen();
-  return (
-    <Button
-      label="Feeling anxious?"
-      kind="text"
-      style={style}
-      onPress={() => open.screen('Help', {})}
-    />
-  );
+  const help = (): void => open.screen('Help', {});
+  return <Button label="Feeling anxious?" kind="text" {...looks} onPress={help} />;
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 
-import { rowKey } from '@/application/actions/reveal';
+import { selectRevealed } from '@/application/actions/reveal';
 import type { EntryStub } from '@/domain/journal';
 
 import { Button, IconButton } from '../../components/Button';
@@ -28,8 +28,9 @@ const Header = memo(function Header(): ReactElement {
 const EntryRow = memo(function EntryRow({ id, writtenOn }: EntryStub): ReactElement {
   const open = useOpen();
   const day = useDateWords().inFull(writtenOn);
-  const key = rowKey({ screen: 'journal', id });
-  const isCut = useAppState(({ revealed }) => revealed?.key === key && revealed.text.endsWith('…'));
+  const isCut = useAppState((state) =>
+    selectRevealed(state, { screen: 'journal', id })?.text.endsWith('…'),
+  );
   const edit = (): void => open.editor('entry', { recordId: id });
   const pencil = (
     <IconButton bare label={`Open the entry of ${day}`} icon="create-outline" onPress={edit} />

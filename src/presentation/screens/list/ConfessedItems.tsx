@@ -7,7 +7,8 @@ import { expiryDay } from '@/domain/retention';
 
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Group';
-import { MaskedRow, UNSAVED } from '../../components/MaskedRow';
+import { MaskedRow } from '../../components/MaskedRow';
+import { UNSAVED } from '../../components/RowFace';
 import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
 import { useScreenMemory } from '../../hooks/useScreenMemory';
@@ -35,22 +36,22 @@ function ConfessedRow({ item, name }: { item: ConfessedItem; name: string }): Re
 
 export const ConfessedItems = memo(function ConfessedItems(): ReactElement | null {
   const confessed = useAppState((state) => state.confessed);
-  const remembered = useScreenMemory('confessedShown');
-  const [shown, setShown] = useState(remembered.get() ?? AT_A_TIME);
+  const remembered = useScreenMemory('confessedListed');
+  const [listed, setListed] = useState(remembered.get() ?? AT_A_TIME);
 
   function showMore(): void {
-    remembered.set(shown + AT_A_TIME);
-    setShown(shown + AT_A_TIME);
+    remembered.set(listed + AT_A_TIME);
+    setListed(listed + AT_A_TIME);
   }
 
   if (confessed.length === 0) return null;
   return (
     <View style={styles.group}>
       <Caption>Confessed</Caption>
-      {confessed.slice(0, shown).map((item, index) => (
+      {confessed.slice(0, listed).map((item, index) => (
         <ConfessedRow key={item.id} item={item} name={`Confessed item ${index + 1}`} />
       ))}
-      {confessed.length > shown && <Button label="Show more" kind="text" onPress={showMore} />}
+      {confessed.length > listed && <Button label="Show more" kind="text" onPress={showMore} />}
     </View>
   );
 });

@@ -8,7 +8,8 @@ import { countWithNoun, numeral } from '@/domain/wording';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
-import { itemRowProps, MaskedRow } from '../../components/MaskedRow';
+import { MaskedRow } from '../../components/MaskedRow';
+import { itemLooks } from '../../components/RowFace';
 import { Footnote, Notice, Problem } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useConfirm } from '../../components/sheet/useAsk';
@@ -61,7 +62,7 @@ export function FinalReviewScreen({ route, navigation }: ScreenProps<'FinalRevie
     );
     return (
       <Page back title="Final Review" intro={position} footer={footer}>
-        <MaskedRow large screen="review" {...itemRowProps(row, step)} />
+        <MaskedRow large screen="review" id={row.id} {...itemLooks(row, step)} />
         {chosen && <Notice icon="information-circle-outline" text={CHOSEN[chosen]} />}
         <Footnote>Nothing is removed until the end.</Footnote>
       </Page>

@@ -7,7 +7,7 @@ import { ITEM_TEXT, type ItemForm } from '@/domain/list';
 
 import { FormPage } from '../../components/form/FormPage';
 import { WithStored } from '../../components/form/WithStored';
-import { Notice, Problem } from '../../components/Notice';
+import { Footnote, Notice, Problem } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { TextField } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
@@ -36,7 +36,12 @@ function ItemEditor(props: { params: EditorParams; initial: ItemForm }): ReactEl
       editor={editor}
       onSave={() => editor.finish(save)}
     >
-      {question && <Notice icon="compass-outline" text={question} />}
+      {question && (
+        <>
+          <Notice icon="compass-outline" text={question} />
+          <Footnote>Write it as you will say it. The question will not appear with it.</Footnote>
+        </>
+      )}
       <TextField
         autoFocus
         label="In your own words"

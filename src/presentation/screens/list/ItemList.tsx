@@ -69,7 +69,8 @@ export function ItemList({ rows: stored, header, footer }: Props): ReactElement 
   // Only an upright drag reorders, which leaves sideways ones to the rows' own swipe.
   const pan = useMemo(() => Gesture.Pan().activeOffsetY([-10, 10]), []);
   const scroller = useScroller('tabs');
-  const { noteOffset } = scroller;
+  const { noteOffset, covered } = scroller;
+  const underTabs = useMemo(() => ({ end: covered }), [covered]);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scheduleOnRN(noteOffset, contentOffset.y);
   });
@@ -90,6 +91,7 @@ export function ItemList({ rows: stored, header, footer }: Props): ReactElement 
         data={rows}
         renderItem={renderItem}
         panGesture={pan}
+        autoscrollThresholdOffset={underTabs}
         onScroll={onScroll}
         onReorder={onReorder}
         ListHeaderComponent={header}

@@ -6,7 +6,8 @@ import type { ListRow } from '@/domain/list';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { itemRowProps, MaskedRow } from '../../components/MaskedRow';
+import { MaskedRow } from '../../components/MaskedRow';
+import { itemLooks } from '../../components/RowFace';
 import { useItemMenu } from './useItemMenu';
 
 export function ItemMenuButton({ id, name }: { id: string; name: string }): ReactElement {
@@ -25,7 +26,7 @@ interface Props {
 
 /** Dragging and swiping are shortcuts. The menu does all that they do. */
 export const ItemRow = memo(function ItemRow({ row, index, onHold }: Props): ReactElement {
-  const shared = itemRowProps(row, index);
+  const looks = itemLooks(row, index);
   const handle = (
     <Pressable
       aria-hidden
@@ -37,11 +38,15 @@ export const ItemRow = memo(function ItemRow({ row, index, onHold }: Props): Rea
       <Icon name="reorder-two-outline" tone="dim" />
     </Pressable>
   );
-  const menu = <ItemMenuButton id={row.id} name={shared.name} />;
-  return <MaskedRow screen="list" {...shared} leading={handle} trailing={menu} />;
+  const menu = <ItemMenuButton id={row.id} name={looks.name} />;
+  return <MaskedRow screen="list" id={row.id} {...looks} leading={handle} trailing={menu} />;
 });
 
 const styles = StyleSheet.create({
   // Without `touchAction`, a browser takes a finger's drag for a scroll.
-  handle: { alignSelf: 'stretch', ...Platform.select({ web: { touchAction: 'none' } }) },
+  handle: {
+    marginRight: 'auto',
+    alignSelf: 'stretch',
+    ...Platform.select({ web: { touchAction: 'none' } }),
+  },
 });

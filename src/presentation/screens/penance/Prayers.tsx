@@ -1,5 +1,5 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PRAYERS } from '@/content/penancePrayers';
 import type { Day } from '@/domain/day';
@@ -10,19 +10,13 @@ import {
   placeAmong,
   prayerSteps,
   type PrayerCounts,
-  type PrayerStep,
 } from '@/domain/prayers';
 
 import { Button } from '../../components/Button';
-import { Frame } from '../../components/Frame';
-import { layout } from '../../components/layout';
+import { BackButton, Frame } from '../../components/Frame';
 import { Problem } from '../../components/Notice';
-import { Title } from '../../components/Page';
-import { createReader, READ_ON, useReading } from '../../components/scroll/reader';
-import { useScroller } from '../../components/scroll/useScroller';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Pane } from '../../components/reading/Pane';
+import { leadingButton, useReading } from '../../components/reading/useReading';
 import { useApp } from '../../hooks/useApp';
 import { useTask } from '../../hooks/useTask';
 import { space } from '../../theme/scales';
@@ -33,22 +27,13 @@ export function Prayers({ penance, day }: { penance: Penance; day: Day }): React
   const { id, prayers } = penance;
   const { penance: actions, device, attempt } = useApp();
   const task = useTask();
-  const scroller = useScroller('footer');
-  const [reader] = useState(() => createReader(scroller));
   const steps = useMemo(() => prayerSteps(PRAYERS, prayers), [prayers]);
   // The next prayer does not wait for its place to be written, so a full disk stops nobody praying.
   const [prayed, setPrayed] = useState(prayedSoFar(penance, day));
   const index = placeAmong(steps, prayed);
   const [previous, step] = [steps[index - 1], steps[index]];
   const title = step && nameWithCount(step.name, step.bead, step.beads);
-  useAnnouncement(title);
-
-  const [cutShort, setCutShort] = useState<PrayerStep>();
-  const seenWhole = useRef(false);
-  const words = useReading(reader, step, (whole) => {
-    seenWhole.current = whole;
-    setCutShort(whole ? undefined : step);
-  });
+  const reading = useReading(String(index));
   if (!step || !title) return null;
 
   const afterThis = { ...prayed, [step.prayerId]: step.to };
@@ -56,17 +41,13 @@ export function Prayers({ penance, day }: { penance: Penance; day: Day }): React
 
   function moveTo(next: PrayerCounts): void {
     setPrayed(next);
-    scroller.scrollTo(0);
-    seenWhole.current = false;
     device.lightHaptic();
     void attempt(actions.notePrayed(id, next, day));
   }
 
-  function onward(): void {
-    if (!seenWhole.current) reader.readOn();
-    else if (isLast) void task.run(() => actions.sayAmen(id, day));
-    else moveTo(afterThis);
-  }
+  const onward = isLast
+    ? leadingButton(reading, 'Amen', () => task.run(() => actions.sayAmen(id, day)))
+    : leadingButton(reading, 'Next', () => moveTo(afterThis));
 
   const footer = (
     <>
@@ -84,38 +65,23 @@ export function Prayers({ penance, day }: { penance: Penance; day: Day }): React
             moveTo({ ...prayed, [step.prayerId]: step.from, [previous.prayerId]: previous.from })
           }
         />
-        <Button
-          label={cutShort === step ? READ_ON : isLast ? 'Amen' : 'Next'}
-          variant="footMain"
-          style={styles.half}
-          onPress={onward}
-        />
+        <Button {...onward} variant="footMain" style={styles.half} />
       </View>
     </>
   );
 
   return (
-    <Frame back footer={footer}>
-      <ScrollView
-        {...scroller.props}
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        contentContainerStyle={[scroller.props.contentContainerStyle, layout.grow]}
-      >
-        <Touchable
-          restable
-          role={undefined}
-          accessible={false}
-          tabIndex={-1}
-          style={[layout.grow, layout.stack]}
-          onPress={onward}
-        >
-          <Title title={title} caption={step.within} intro={step.note} />
-          {step.beads > 1 && <Beads bead={step.bead} beads={step.beads} />}
-          <Text ref={words} testID="prayer" variant="large">
-            {step.text}
-          </Text>
-        </Touchable>
-      </ScrollView>
+    <Frame footer={footer}>
+      <Pane
+        reading={reading}
+        leading={<BackButton />}
+        caption={step.within}
+        title={title}
+        underTitle={step.beads > 1 && <Beads bead={step.bead} beads={step.beads} />}
+        before={step.note}
+        words={step.text}
+        onTapWords={onward.onPress}
+      />
     </Frame>
   );
 }
