@@ -57,8 +57,11 @@ export async function detours(page, url, look) {
   await tap('Cancel', 'Keep as a draft', 'I went to confession');
   await page.getByLabel('Date', { exact: true }).fill('2020-02-02');
   await stop('items-staying', text(/^1 item stays/));
-  await sheet('correction-sheet', 'Save');
-  await tap('Cancel', 'Discard', 'My List');
+  await tap('Cancel', 'Keep as a draft');
+  await sheet('draft-sheet', 'I went to confession');
+  await tap('I went to confession', 'Discard the draft', 'Cancel', 'Today');
+  await stop('correct-date', 'Correct the date');
+  await tap('Cancel', 'My List');
   await stop('unfinished-item', text('Unfinished'));
   await tap('Penance');
   await sheet('penance-menu', 'Actions for penance');

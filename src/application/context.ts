@@ -18,7 +18,9 @@ export interface Transaction {
   state(): State;
   set(change: Partial<State>): void;
   saveSettings(change: Partial<Settings>): Promise<void>;
-  saveDraft(draft: Draft): Promise<void>;
+  /** Typing goes on outside the queue, so `change` is made again to the draft as it is at the commit. */
+  changeDraft(id: string, change: (draft: Draft) => Draft): Promise<void>;
+  /** Takes a draft's id, or that of its record. */
   eraseDraft(id: string): Promise<void>;
   /** Call on deleting records: an unsaved edit must not outlive what it was editing. */
   eraseDraftsOf(recordIds: string[]): Promise<void>;
@@ -40,6 +42,7 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
   function transact(work: (transaction: Transaction) => Promise<void>): Promise<void> {
     const changes: Partial<State> = {};
     const erasedIds = new Set<string>();
+    const draftChanges = new Map<string, (draft: Draft) => Draft>();
     let now: Instant;
     const state = (): State => ({ ...memory.getState(), ...changes, now });
     const set = (change: Partial<State>): void => void Object.assign(changes, change);
@@ -59,9 +62,10 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
             set({ settings: { ...state().settings, ...change, inDoubt: false } });
             await tables.settings.save(state().settings);
           },
-          saveDraft(draft) {
-            set({ drafts: { ...state().drafts, [draft.id]: draft } });
-            return tables.drafts.save(draft);
+          async changeDraft(id, change) {
+            const draft = state().drafts[id];
+            draftChanges.set(id, change);
+            if (draft) await tables.drafts.save(change(draft));
           },
           eraseDraft: (id) => eraseDrafts([id]),
           eraseDraftsOf(recordIds) {
@@ -71,7 +75,10 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
         });
       },
       () => {
-        // Typing goes on outside the queue, so drafts are taken as they stand at the commit.
+        for (const [id, change] of draftChanges) {
+          const { drafts } = state();
+          if (drafts[id]) set({ drafts: { ...drafts, [id]: change(drafts[id]) } });
+        }
         const { drafts, draftProblems } = state();
         const erasedDrafts = Object.values(drafts)
           .filter(({ id, recordId }) => erasedIds.has(id) || erasedIds.has(recordId ?? id))

@@ -2,7 +2,13 @@ import type { CleanupFacts } from '@/domain/cleanup';
 import { dayOf, latestCredibleDay, type Day } from '@/domain/day';
 import { isOfKind, isUnfinishedItem, lastChanges, type Draft } from '@/domain/draft';
 import { allows } from '@/domain/entitlement';
-import { byPosition, whyListIsFull, type ActiveItem, type ListRow } from '@/domain/list';
+import {
+  byPosition,
+  isLeftForNextTime,
+  whyListIsFull,
+  type ActiveItem,
+  type ListRow,
+} from '@/domain/list';
 import { retentionInForce, type Retention } from '@/domain/retention';
 import { sinceLast, type SinceLast } from '@/domain/sinceLast';
 
@@ -71,18 +77,34 @@ export function selectWhyListIsFull(state: State, id: string): string | null {
   return whyListIsFull(others + state.confessed.length);
 }
 
-export function selectCleanupFacts(state: State): CleanupFacts {
+/** The list's rows, each with its last change, saved or not. */
+export function selectDatedRows(state: State): CleanupFacts['rows'] {
   const changes = lastChanges(state.active, Object.values(state.drafts));
+  return selectListRows(state).flatMap((row) => {
+    const change = changes.get(row.id);
+    return change ? [{ ...row, changedAt: change.changedAt, changedOn: change.changedOn }] : [];
+  });
+}
+
+export function selectCleanupFacts(state: State): CleanupFacts {
+  const itemMarks = { ...state.itemMarks };
+  // Until it is saved, an item has this mark in its form.
+  for (const { id, form } of Object.values(state.drafts).filter(isUnfinishedItem)) {
+    itemMarks[id] = { ...itemMarks[id], addedInModeOn: form.addedInModeOn };
+  }
   return {
-    rows: selectListRows(state).flatMap((row) => {
-      const change = changes.get(row.id);
-      return change ? [{ ...row, changedAt: change.changedAt, changedOn: change.changedOn }] : [];
-    }),
+    rows: selectDatedRows(state),
     today: selectToday(state),
     lastConfession: selectLastConfession(state),
-    leftOn: state.settings.leftOn,
+    itemMarks,
+    unreadableIds: state.unreadableIds,
   };
 }
+
+/** Whether an item's mark would keep it out of a confession made today. */
+export const selectIsLeftForNextTime = (state: State, id: string): boolean =>
+  id in state.itemMarks &&
+  isLeftForNextTime(state.itemMarks[id], selectToday(state), selectToday(state));
 
 export const selectHasUnstoredTyping = (state: State): boolean =>
   Object.keys(state.draftProblems).length > 0;

@@ -2,7 +2,7 @@ import type { Day, Instant } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
 import { FREE_TIER, type Entitlement } from '@/domain/entitlement';
 import type { EntryStub } from '@/domain/journal';
-import type { ActiveItem, ConfessedItem } from '@/domain/list';
+import type { ActiveItem, ConfessedItem, ItemMarks } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
 import type { Refusal } from '@/domain/refusal';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
@@ -37,6 +37,7 @@ export interface PersonalState {
   settings: Settings;
   active: ActiveItem[];
   confessed: ConfessedItem[];
+  itemMarks: Record<string, ItemMarks>;
   penances: Penance[];
   drafts: Record<string, Draft>;
   /** For each draft whose last change is only in memory, the reason. */
@@ -85,6 +86,7 @@ export const EMPTY: PersonalState = {
   settings: DEFAULT_SETTINGS,
   active: [],
   confessed: [],
+  itemMarks: {},
   penances: [],
   drafts: {},
   draftProblems: {},

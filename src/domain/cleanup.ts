@@ -1,69 +1,58 @@
-import type { ConfessionForm } from './confession';
 import { isDay, isFromWrongClock, type Day, type Instant } from './day';
-import type { LastChange, ListRow } from './list';
+import { isLeftForNextTime, type ItemMarks, type LastChange, type ListRow } from './list';
 
 export type ReasonToStay =
-  | 'chosen'
+  | 'leftForNextTime'
   | 'unreadable'
   | 'notNoted'
   | 'alreadyCleanedUp'
-  | 'leftForNextTime'
+  | 'addedInMode'
   | 'changedAfterTheDay';
 
-export interface CleanupRow extends ListRow {
-  changedAt: Instant;
+/** The part of After Confession that says which items it covers. */
+export interface Coverage {
+  /** In a browser it is empty while half filled in. */
+  day: string;
+  /** Each item that was on the list when the form was first opened, with its last change by then. */
+  noted: Record<string, Instant>;
+  /** Items that cannot have been written after a confession on this day, by the way in. */
+  knownConfessed: { on: Day; ids: string[] } | null;
+  /** Items that the person chose to cover, each with the time of its last change by then. */
+  chosenToCover: Record<string, Instant>;
+}
+
+export interface CleanupRow extends ListRow, LastChange {
   /** Null when the cleanup covers it. */
-  stays: ReasonToStay | null;
+  reasonToStay: ReasonToStay | null;
 }
 
 export interface CleanupFacts {
   rows: (ListRow & LastChange)[];
   today: Day;
   lastConfession: Day | null;
-  /** The day on which each item was last left for next time. */
-  leftOn: Record<string, Day>;
+  itemMarks: Record<string, ItemMarks>;
+  unreadableIds: string[];
 }
 
 /** Says of each row of the list whether saving this form takes it, and if not, why it stays. */
-export function planCleanup(form: ConfessionForm, facts: CleanupFacts): CleanupRow[] {
-  const { rows, today, lastConfession, leftOn } = facts;
-  const chosenToStay = new Set(form.chosenToStay);
+export function planCleanup(form: Coverage, facts: CleanupFacts): CleanupRow[] {
+  const { rows, today, lastConfession, itemMarks, unreadableIds } = facts;
   const day = isDay(form.day) ? form.day : today;
+  const known = new Set(form.knownConfessed?.on === day ? form.knownConfessed.ids : []);
   const isBelieved = (stored?: Day): stored is Day => !!stored && !isFromWrongClock(stored, today);
 
-  function reasonToStay({ id, changedAt, changedOn }: (typeof rows)[number]): ReasonToStay | null {
-    if (chosenToStay.has(id)) return 'chosen';
+  function reasonFor({ id, changedAt, changedOn }: (typeof rows)[number]): ReasonToStay | null {
+    if (isLeftForNextTime(itemMarks[id], day, today)) return 'leftForNextTime';
     // Neither a choice nor the note reaches words that were written afterwards.
     if (form.chosenToCover[id] === changedAt) return null;
+    if (unreadableIds.includes(id)) return 'unreadable';
     if (form.noted[id] !== changedAt) return 'notNoted';
-    if (form.unreadable.includes(id)) return 'unreadable';
-    if (day === form.coversAllOn) return null;
+    if (known.has(id)) return null;
     if (lastConfession && day <= lastConfession) return 'alreadyCleanedUp';
-    if (isBelieved(leftOn[id]) && day <= leftOn[id]) return 'leftForNextTime';
-    return isBelieved(changedOn) && changedOn > day ? 'changedAfterTheDay' : null;
+    const addedOn = itemMarks[id]?.addedInModeOn;
+    if (isBelieved(addedOn) && day <= addedOn) return 'addedInMode';
+    return isBelieved(changedOn) && day < changedOn ? 'changedAfterTheDay' : null;
   }
 
-  return rows.map((row) => ({ ...row, stays: reasonToStay(row) }));
-}
-
-/** What `leftOn` becomes once this cleanup is done. */
-export function leftAfter(
-  plan: CleanupRow[],
-  { leftOn, today }: CleanupFacts,
-): Record<string, Day> {
-  return Object.fromEntries(
-    plan.flatMap(({ id, stays }) => {
-      const day = stays === 'chosen' ? today : leftOn[id];
-      return stays && day ? [[id, day]] : [];
-    }),
-  );
-}
-
-/** The change to the form that makes a covered row stay, or a staying one covered. */
-export function toggleStaying(form: ConfessionForm, row: CleanupRow): Partial<ConfessionForm> {
-  if (!row.stays) return { chosenToStay: [...form.chosenToStay, row.id] };
-  return {
-    chosenToStay: form.chosenToStay.filter((id) => id !== row.id),
-    chosenToCover: { ...form.chosenToCover, [row.id]: row.changedAt },
-  };
+  return rows.map((row) => ({ ...row, reasonToStay: reasonFor(row) }));
 }

@@ -1,5 +1,5 @@
-import type { CleanupFacts } from './cleanup';
-import type { Day, Instant } from './day';
+import type { CleanupFacts, Coverage } from './cleanup';
+import { changeTimes } from './list';
 import { penanceForm, type PenanceForm } from './penanceForm';
 import type { Retention } from './retention';
 
@@ -9,37 +9,24 @@ export type Cleanup = 'delete' | 'keep';
 export type ConfessionOrigin = 'home' | 'mode' | 'markAll';
 
 /** After Confession. Its penance may be left blank. */
-export interface ConfessionForm extends PenanceForm {
-  /** In a browser it is empty while half filled in. */
-  day: string;
+export interface ConfessionForm extends PenanceForm, Coverage {
   cleanup: Cleanup;
-  /** Each item that was on the list when the form was first opened, with its last change by then. */
-  noted: Record<string, Instant>;
-  /** Items that Confession Mode could not show. */
-  unreadable: string[];
-  /** While `day` is this day, the person has already said that the whole list was confessed. */
-  coversAllOn: Day | null;
-  /** Items that the person chose for next time. */
-  chosenToStay: string[];
-  /** Items that the person chose to cover, each with the time of its last change by then. */
-  chosenToCover: Record<string, Instant>;
 }
 
-/** The form as it is first opened. */
+/** The form as it is first opened. `readWhole` is what this visit to Confession Mode has shown. */
 export function confessionForm(
   origin: ConfessionOrigin,
   retention: Retention,
-  { rows, today: day }: Pick<CleanupFacts, 'rows' | 'today'>,
-  unreadable: string[] = [],
+  { rows, today: day, unreadableIds }: CleanupFacts,
+  readWhole: ReadonlySet<string>,
 ): ConfessionForm {
+  const ids = rows.map(({ id }) => id).filter((id) => origin === 'markAll' || readWhole.has(id));
   return {
     ...penanceForm(),
     day,
     cleanup: retention === 'deleteAfterConfession' ? 'delete' : 'keep',
-    noted: Object.fromEntries(rows.map(({ id, changedAt }) => [id, changedAt])),
-    unreadable,
-    coversAllOn: origin === 'home' ? null : day,
-    chosenToStay: [],
+    noted: changeTimes(rows.filter(({ id }) => !unreadableIds.includes(id))),
+    knownConfessed: origin === 'home' ? null : { on: day, ids },
     chosenToCover: {},
   };
 }

@@ -31,8 +31,9 @@ export interface Draft<K extends DraftKind = DraftKind> extends DraftSlot<K>, La
   cleared?: boolean;
 }
 
-/** What a draft of the estimate gives as its record. */
+/** What drafts of the estimate and of After Confession give as their record, so each has one. */
 export const THE_ESTIMATE = 'estimate';
+export const THE_CONFESSION = 'confession';
 
 export function isOfKind<K extends DraftKind>(kind: K): (draft: Draft) => draft is Draft<K> {
   return (draft): draft is Draft<K> => draft.kind === kind;

@@ -21,6 +21,8 @@ export interface ManualEstimate {
 export interface EstimateForm {
   value: string;
   unit: EstimateUnit;
+  /** It is only the stored estimate, rounded. Saving that would lose the days that rounding hid. */
+  untouched?: boolean;
 }
 
 /** The zero of each keypad's digits: Arabic, Persian, the Indic scripts, Thai and its neighbours. */
@@ -65,5 +67,6 @@ export function estimateForm(estimate: ManualEstimate | null, today: Day): Estim
   return {
     value: String(Math.round(days / ESTIMATE_UNITS[estimate.unit].days)),
     unit: estimate.unit,
+    untouched: true,
   };
 }

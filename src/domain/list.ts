@@ -1,4 +1,4 @@
-import { dayOf, type Day, type Instant } from './day';
+import { dayOf, isFromWrongClock, type Day, type Instant } from './day';
 import type { TextRule } from './text';
 import { numeral } from './wording';
 
@@ -34,14 +34,37 @@ export interface ListRow extends Placed {
   unsaved?: 'item' | 'changes';
 }
 
-export interface ItemForm {
+export interface ItemWords {
   text: string;
   promptId: string | null;
+}
+
+/** What is known of a row that bears on whether a confession covers it. */
+export interface ItemMarks {
+  /** "Leave for next time". It holds through the next Save, and then through the day of that Save. */
+  leftThrough?: Day | typeof NEXT_SAVE;
+  addedInModeOn?: Day;
+}
+
+export const NEXT_SAVE = 'nextSave';
+
+export type ItemForm = ItemWords & Pick<ItemMarks, 'addedInModeOn'>;
+
+/** Whether the mark keeps its item out of a confession that is dated `day`. */
+export function isLeftForNextTime(marks: ItemMarks | undefined, day: Day, today: Day): boolean {
+  const through = marks?.leftThrough;
+  if (!through) return false;
+  return through === NEXT_SAVE || (day <= through && !isFromWrongClock(through, today));
 }
 
 /** It is always later than the change before it, whatever the clock says, so no two are alike. */
 export function changeMadeAt(now: Instant, before?: LastChange): LastChange {
   return { changedAt: Math.max(now, (before?.changedAt ?? 0) + 1), changedOn: dayOf(now) };
+}
+
+/** A note of these rows that tells, later, which of them still have the same words. */
+export function changeTimes(rows: ActiveItem[]): Record<string, Instant> {
+  return Object.fromEntries(rows.map(({ id, changedAt }) => [id, changedAt]));
 }
 
 export const byPosition = (a: Placed, b: Placed): number => a.position - b.position;

@@ -10,8 +10,6 @@ export interface Settings {
   appLock: boolean;
   /** The one confession date that is kept even with history off. */
   lastConfessionMarkedAt: Day | null;
-  /** The day on which each item was last left for next time. */
-  leftOn: Record<string, Day>;
   /** The stored settings were damaged. Until they are saved again, nothing is swept. */
   inDoubt: boolean;
 }
@@ -23,6 +21,5 @@ export const DEFAULT_SETTINGS: Settings = {
   retention: 'deleteAfterConfession',
   appLock: false,
   lastConfessionMarkedAt: null,
-  leftOn: {},
   inDoubt: false,
 };

@@ -1,6 +1,6 @@
 // The way through Confession Mode with its large button.
 import { HOUR, type Instant } from './day';
-import type { ListRow } from './list';
+import { changeTimes, type ActiveItem, type ListRow } from './list';
 
 export interface ModeProgress {
   /** The row last opened. */
@@ -14,6 +14,8 @@ export interface ModeProgress {
 /** All of the progress that outlasts the app being killed. */
 export interface StoredPlace {
   rowId: string | null;
+  /** The rows that were read and passed, each with its last change by then. */
+  readRows: Record<string, Instant>;
   at: Instant;
 }
 
@@ -39,17 +41,19 @@ export function passedAbove(rows: ListRow[], { passed }: ModeProgress, id: strin
   return new Set(ids.slice(0, ids.indexOf(id)).filter((other) => passed.has(other)));
 }
 
-/** After a kill, every row down to this one counts as read. So it is above the first that is not. */
-export function rowToStore(rows: ListRow[], { passed, readWhole }: ModeProgress): string | null {
-  const unread = rows.findIndex(({ id }) => !passed.has(id) || !readWhole.has(id));
-  return rows[(unread < 0 ? rows.length : unread) - 1]?.id ?? null;
+export function placeToStore(rows: ActiveItem[], progress: ModeProgress, at: Instant): StoredPlace {
+  const read = rows.filter(({ id }) => progress.passed.has(id) && progress.readWhole.has(id));
+  return { rowId: progress.place, readRows: changeTimes(read), at };
 }
 
 export function mayResume({ at }: StoredPlace, now: Instant): boolean {
   return Math.abs(now - at) < HOUR;
 }
 
-export function resumedProgress(rows: ListRow[], { rowId }: StoredPlace): ModeProgress {
-  const ids = rows.slice(0, rows.findIndex(({ id }) => id === rowId) + 1).map(({ id }) => id);
-  return { place: ids.at(-1) ?? null, passed: new Set(ids), readWhole: new Set(ids) };
+export function resumedProgress(
+  rows: ActiveItem[],
+  { rowId, readRows }: StoredPlace,
+): ModeProgress {
+  const ids = rows.filter(({ id, changedAt }) => readRows[id] === changedAt).map(({ id }) => id);
+  return { place: rowId, passed: new Set(ids), readWhole: new Set(ids) };
 }

@@ -98,9 +98,15 @@ export function dayCases({ at, reading, changes }, check, refusalOf) {
   const changed = ['2027-01-02T23:59', '2027-01-03T00:00', '2031-01-06T12:00'];
   function staying() {
     const rows = changed.map((local) => ({ id: local, ...changeMadeAt(at(local)) }));
-    const facts = { rows, today: '2027-01-05', lastConfession: null, leftOn: {} };
-    const form = { ...confessionForm('home', 'days7', facts), day: '2027-01-02' };
-    return planCleanup(form, facts).map(({ stays }) => stays);
+    const facts = {
+      rows,
+      today: '2027-01-05',
+      lastConfession: null,
+      itemMarks: {},
+      unreadableIds: [],
+    };
+    const form = { ...confessionForm('home', 'days7', facts, new Set()), day: '2027-01-02' };
+    return planCleanup(form, facts).map((row) => row.reasonToStay);
   }
   check('changed after the day', staying, [null, 'changedAfterTheDay', null]);
   check('kept for a week', () => expiryDay({ confessedAt: at(changed[0]) }, 'days7'), '2027-01-09');

@@ -1,6 +1,7 @@
 import { momentAt } from '@/domain/reminderTime';
 
-import { dump, startHeadless } from '../support/headless';
+import { dump, form, idle, slot, startHeadless } from '../support/headless';
+import { disk } from '../support/standIns/sqlite';
 
 test('the actions themselves refuse what a free user has not unlocked', async () => {
   const app = await startHeadless();
@@ -12,9 +13,9 @@ test('the actions themselves refuse what a free user has not unlocked', async ()
     () => app.journal.remove('id'),
     () => app.reveal.toggle({ screen: 'journal', id: 'id' }),
     () => app.history.load(),
-    () => app.history.take({ erase: 'all' }),
+    () => app.history.changeDates({ erase: 'all' }),
     () => app.list.finishReview([]),
-    () => app.history.take({ historyEnabled: true }),
+    () => app.history.changeDates({ historyEnabled: true }),
     () => app.settings.setRetention('days30'),
     () => app.settings.setRetention('untilDeleted'),
     () => app.addPenance({ text: 'Words', remind: true, newTime: momentAt(Date.now() + 1e7) }),
@@ -45,4 +46,38 @@ test('a Save is run once while at work and once done, and again only after a ref
   await Promise.all([app.drafts.submit('id', work), app.drafts.submit('id', work)]);
   await app.drafts.submit('id', work);
   expect(work).toHaveBeenCalledTimes(2);
+});
+
+test.each(['item', 'entry', 'penance', 'confession', 'estimate'])(
+  'no second draft of one %s is stored',
+  async (kind) => {
+    const app = await startHeadless();
+    const slots = [slot(kind, 'record'), slot(kind, 'record')];
+    expect(slots.map((place) => app.drafts.write(place, form({ text: 'Words' })))).toEqual([
+      true,
+      false,
+    ]);
+    await idle();
+    expect(dump().drafts).toMatchObject([{ id: slots[0].id }]);
+  },
+);
+
+test('typing that arrives while its row is being moved is kept, and so is the move', async () => {
+  const app = await startHeadless();
+  await app.addItem('Saved');
+  const place = slot('item');
+  app.drafts.write(place, { text: 'Half', promptId: null });
+  await idle();
+  disk.beforeStatement = (source) => {
+    if (source !== 'COMMIT') return;
+    disk.beforeStatement = null;
+    app.drafts.write(place, { text: 'Half, and more', promptId: null });
+  };
+  await app.list.move(place.id, 0);
+  await idle();
+  expect(app.state().drafts[place.id]).toMatchObject({
+    position: 1,
+    form: { text: 'Half, and more' },
+  });
+  expect(dump().drafts).toMatchObject([{ position: 1, form: expect.stringContaining('and more') }]);
 });

@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 
 import { selectNextText, selectOpenText } from '@/application/actions/mode';
 import { selectCleanupFacts } from '@/application/selectors';
-import { planCleanup, toggleStaying } from '@/domain/cleanup';
+import { planCleanup } from '@/domain/cleanup';
 import { dayOf, HOUR, MINUTE, shiftDay } from '@/domain/day';
 
-import { at, idle, slot, startHeadless } from '../support/headless';
+import { at, dump, idle, slot, startHeadless } from '../support/headless';
 import { disk } from '../support/standIns/sqlite';
 import { setAppState } from '../support/standIns/system';
 import { Oracle } from './listOracle';
@@ -18,12 +18,9 @@ const typing = {
   ending: fc.constantFrom('save', 'save', 'keep', 'keep', 'empty'),
 };
 const filling = {
-  changes: some(
-    fc.oneof(which, fc.constantFrom('prayer', 'blank', 'blank', 'keep', -1, -1, -2)),
-    4,
-  ),
-  corrects: fc.boolean(),
-  saves: fc.boolean(),
+  changes: some(fc.oneof(which, fc.constantFrom('prayer', 'blank', 'keep', 'untick', -1, -2)), 4),
+  continuesDraft: fc.boolean(),
+  outcome: fc.constantFrom('save', 'save', 'kill', 'leave'),
 };
 const meanwhile = fc.record({ kind: fc.constantFrom('add', 'kill', 'lock'), ...typing });
 const step = (kind, fields, weight) => ({
@@ -34,10 +31,19 @@ const steps = fc.array(
   fc.oneof(
     step('add', typing, 6),
     step('edit', { which, ...typing }, 4),
-    step('mode', { between: some(fc.option(meanwhile, { freq: 2 }), 8), ...filling }, 3),
+    step(
+      'mode',
+      {
+        between: some(fc.option(meanwhile, { freq: 2 }), 8),
+        reads: fc.boolean(),
+        addsLast: fc.option(fc.record(typing), { freq: 2 }),
+        ...filling,
+      },
+      5,
+    ),
     step('form', { origin: fc.constantFrom('home', 'home', 'markAll'), ...filling }, 4),
-    step('resume', { which, ...filling }, 3),
-    step('wait', { hours: fc.constantFrom(1, 8, 24, 24) }, 2),
+    step('correct', { days: fc.constantFrom(-2, -1, 1, 2) }, 1),
+    step('wait', { hours: fc.constantFrom(1, 8, 24, 24) }, 4),
     step('kill', {}, 1),
     step('lock', {}, 1),
   ),
@@ -60,7 +66,7 @@ async function play(actions, seen) {
   let app = await startHeadless();
   await app.lock.setEnabled(true);
   const oracle = new Oracle();
-  const waitingForms = [];
+  let known;
   let written = 0;
 
   const nth = (list, n) => list[n % list.length];
@@ -69,51 +75,59 @@ async function play(actions, seen) {
   /** The words end with the number of screenfuls that they take. */
   async function typeInto(place, { screenfuls, emptiedFirst, ending }) {
     const id = place.recordId ?? place.id;
+    const today = dayOf(Date.now());
+    const addedInModeOn = app.state().darkStage === 'mode' ? today : oracle.addedInModeOn.get(id);
+    oracle.addedInModeOn.set(id, addedInModeOn);
     function type(text) {
-      pass(1000);
-      app.drafts.write(place, text && { text, promptId: null });
-      oracle.type(id, text);
+      pass(10);
+      app.drafts.write(place, text && { text, promptId: null, addedInModeOn });
+      oracle.type(id, text, today);
     }
     const words = `words-${written++}-${screenfuls}`;
     if (emptiedFirst) [`words-${written++}-1`, null].forEach(type);
     type(words);
     if (ending === 'empty') type(null);
     if (ending !== 'save') return;
-    await app.list.save(place, { text: words, promptId: null });
+    await app.list.save(place, { text: words, promptId: null, addedInModeOn });
     oracle.save(id);
   }
 
-  function openForm(origin) {
-    const form = app.confession.begin(origin);
-    return { place: slot('confession'), form, known: oracle.openForm(origin !== 'home', form.day) };
+  /** Plays the screen's part for a row's box, and gives the form after it. */
+  async function toggle(form, number) {
+    const row = nth(planCleanup(form, selectCleanupFacts(app.state())), number);
+    if (!row) return form;
+    oracle.toggle(known, row.id, form.day, !!row.reasonToStay);
+    const { [row.id]: _, ...chosenToCover } = form.chosenToCover;
+    if ([null, 'leftForNextTime'].includes(row.reasonToStay)) {
+      await app.list.leaveForNextTime(row.id, !row.reasonToStay);
+    } else chosenToCover[row.id] = row.changedAt;
+    return { ...form, chosenToCover };
   }
 
-  /** As the editor does, it keeps no draft of a form that is as it opened. */
-  async function fillIn({ place, form: first, known }, opening, { changes, corrects, saves }) {
-    let form = first;
+  async function fillIn({ origin, changes, continuesDraft, outcome }, shownWhole = []) {
+    await idle();
+    const blank = app.confession.begin(origin);
+    let [place, form] = [slot('confession', 'confession'), blank];
+    const draft = Object.values(app.state().drafts).find(({ kind }) => kind === 'confession');
+    if (draft && continuesDraft) [place, form] = [{ ...place, id: draft.id }, draft.form];
+    else known = oracle.openForm(origin === 'markAll' ? oracle.allWords() : shownWhole, blank.day);
+    if (draft && !continuesDraft) await app.drafts.discard(draft.id);
+    if (draft) seen.add(continuesDraft ? 'a draft continued' : 'a draft discarded');
+
     for (const change of changes) {
-      const row = nth(planCleanup(form, selectCleanupFacts(app.state())), change);
       if (change === 'prayer') form = { ...form, prayers: { hailMary: 1 } };
       else if (change === 'blank') form = { ...form, prayers: {} };
       else if (change === 'keep') form = { ...form, cleanup: 'keep' };
-      else if (change < 0) form = { ...form, day: shiftDay(dayOf(Date.now()), change) };
-      else if (row) {
-        oracle.choose(known, row.id, !!row.stays);
-        form = { ...form, ...toggleStaying(form, row) };
-      }
-      pass(1000);
-      app.drafts.write(place, JSON.stringify(form) === JSON.stringify(opening) ? null : form);
+      else if (change === 'untick') form = await toggle(await toggle(form, 0), 0);
+      else if (change < 0) form = { ...form, day: shiftDay(blank.day, change) };
+      else form = await toggle(form, change);
+      // As the editor does, it keeps no draft of a form that is as it opened.
+      app.drafts.write(place, JSON.stringify(form) === JSON.stringify(blank) ? null : form);
     }
-    await idle();
-    if (!saves) return place.id in app.state().drafts && waitingForms.push({ place, known });
-
-    const last = app.state().settings.lastConfessionMarkedAt;
-    const [rowsBefore, leftBefore] = [oracle.rows.size, [...oracle.left.keys()]];
-    await app.confession.record(place, form, corrects && form.day < last);
-    expect(oracle.record(known, form.day, storedWords())).toEqual([]);
-    if (oracle.rows.size < rowsBefore) seen.add('a cleanup');
-    if (leftBefore.some((id) => oracle.rows.has(id))) seen.add('a left item outlasting another');
-    if (corrects && form.day < last) seen.add('a correction');
+    if (outcome === 'kill') await ACTIONS.kill();
+    if (outcome !== 'save') return;
+    await app.confession.record(place, form);
+    for (const fate of oracle.record(known, form.day, blank.day)) seen.add(fate);
   }
 
   /** Plays the screen's part for the large button, and gives the words that were seen whole. */
@@ -150,27 +164,26 @@ async function play(actions, seen) {
 
     async mode(action) {
       app.mode.setStage('mode');
-      const whole = await pressToTheClosingWords(action.between);
-      expect([...oracle.rows.keys()].map(oracle.latest).filter((one) => !whole.has(one))).toEqual(
-        [],
-      );
+      const whole = action.reads ? [...(await pressToTheClosingWords(action.between))] : [];
+      if (action.reads)
+        expect(whole.sort()).toEqual([...oracle.rows.keys()].map(oracle.latest).sort());
       app.reveal.mask();
+      if (action.addsLast) await ACTIONS.add(action.addsLast);
       app.mode.setStage('afterConfession');
-      await ACTIONS.form({ ...action, origin: 'mode' });
+      await fillIn({ ...action, origin: 'mode' }, whole);
       app.mode.setStage(null);
     },
 
-    form(action) {
-      const opened = openForm(action.origin);
-      return fillIn(opened, opened.form, action);
-    },
+    form: (action) => fillIn(action),
 
-    async resume(action) {
-      const [waiting] = waitingForms.splice(action.which % waitingForms.length, 1);
-      if (!waiting) return;
-      const { form } = app.state().drafts[waiting.place.id];
-      if (action.saves) seen.add('a draft saved');
-      await fillIn({ ...waiting, form }, app.confession.begin('home'), action);
+    async correct({ days }) {
+      const day = oracle.lastConfession && shiftDay(oracle.lastConfession, days);
+      if (!day || day > dayOf(Date.now())) return;
+      const { listItems, itemMarks, drafts } = dump();
+      await app.history.correctLastConfession(day);
+      expect(dump()).toMatchObject({ listItems, itemMarks, drafts });
+      oracle.lastConfession = day;
+      seen.add(days < 0 ? 'corrected to earlier' : 'corrected to later');
     },
 
     wait: ({ hours }) => ACTIONS.lock({ ms: hours * HOUR }),
@@ -196,10 +209,16 @@ async function play(actions, seen) {
     for (const { id } of app.state().penances) await app.penance.remove(id);
     expect(storedWords()).toEqual(oracle.allWords());
   }
+  // The first of two ordinary confessions honours any tick, and the second leaves nothing.
+  for (let times = 0; times < 2; times++) {
+    pass(24 * HOUR);
+    await app.confess(dayOf(Date.now()));
+  }
+  expect([storedWords(), dump().itemMarks]).toEqual([[], []]);
   await app.kill();
 }
 
-test('in any sequence, every word is shown, and none is erased that its form did not name', async () => {
+test('in any sequence, every word is shown, and just what was confessed is erased', async () => {
   const seen = new Set();
   await fc.assert(
     fc.asyncProperty(steps, (actions) => play(actions, seen)),
@@ -209,10 +228,18 @@ test('in any sequence, every word is shown, and none is erased that its form did
     expect.arrayContaining([
       ...['add', 'kill', 'lock'].map((event) => `${event} before row`),
       'nothing before restOfRow',
-      'a cleanup',
-      'a correction',
-      'a draft saved',
-      'a left item outlasting another',
+      'a draft continued',
+      'a draft discarded',
+      'corrected to earlier',
+      'corrected to later',
+      ...['chosen', 'said', 'ordinary'].map((why) => `goes: ${why}`),
+      ...[
+        'marked',
+        'not in the form',
+        'no new confession',
+        'added in the mode',
+        'written later',
+      ].map((why) => `stays: ${why}`),
     ]),
   );
 });

@@ -2,53 +2,60 @@
 export class Oracle {
   /** By row: the words last saved, and any written over them since. */
   rows = new Map();
-  /** By row: the day that it was left for next time, and how many recordings had been made then. */
-  left = new Map();
-  recordings = 0;
+  /** By words: the day that they were typed. */
+  writtenOn = new Map();
+  addedInModeOn = new Map();
+  /** By row: the day of the first recording after it was ticked, or null before that. */
+  ticked = new Map();
+  lastConfession = '';
 
   latest = (id) => this.rows.get(id).unsaved ?? this.rows.get(id).saved;
 
   allWords = () => [...this.rows.values()].flatMap(Object.values).filter(Boolean).sort();
 
-  type(id, unsaved) {
+  type(id, unsaved, today) {
     this.rows.set(id, { ...this.rows.get(id), unsaved });
+    this.writtenOn.set(unsaved, today);
     if (!this.latest(id)) this.rows.delete(id);
   }
 
   save = (id) => this.rows.set(id, { saved: this.latest(id) });
 
-  openForm(claimsWholeList, day) {
-    return {
-      stood: new Map([...this.rows.keys()].map((id) => [id, this.latest(id)])),
-      wholeListOn: claimsWholeList ? day : null,
-      recordingsBefore: this.recordings,
-      choices: new Map(),
-    };
+  /** `said` has the words that the way in shows to have been confessed on this day. */
+  openForm(said, day) {
+    return { stood: [...this.rows.keys()].map(this.latest), said, day, covered: new Set() };
   }
 
-  choose(form, id, covers) {
-    form.choices.set(id, { covers, words: this.latest(id), recordingsBefore: this.recordings });
+  isLeft = (id, day) => this.ticked.has(id) && day <= (this.ticked.get(id) ?? day);
+
+  /** A tap on a row's box. */
+  toggle(form, id, day, wasChecked) {
+    form.covered.delete(this.latest(id));
+    if (!wasChecked) this.ticked.set(id, null);
+    else if (this.isLeft(id, day)) this.ticked.delete(id);
+    else form.covered.add(this.latest(id));
   }
 
-  /** Takes note of a recording after which these words are on the list, and names each wrong. */
-  record(form, day, remaining) {
-    const wrongs = [];
-    this.recordings++;
-    for (const id of [...this.rows.keys()]) {
-      const [words, choice, left] = [this.latest(id), form.choices.get(id), this.left.get(id)];
-      if (choice?.covers === false) this.left.set(id, { day, recordings: this.recordings });
-      if (remaining.includes(words)) continue;
+  fateOf(form, id, day) {
+    const words = this.latest(id);
+    if (this.isLeft(id, day)) return 'stays: marked';
+    if (form.covered.has(words)) return 'goes: chosen';
+    if (!form.stood.includes(words)) return 'stays: not in the form';
+    if (day === form.day && form.said.includes(words)) return 'goes: said';
+    if (day <= this.lastConfession) return 'stays: no new confession';
+    if (day <= this.addedInModeOn.get(id)) return 'stays: added in the mode';
+    return day < this.writtenOn.get(words) ? 'stays: written later' : 'goes: ordinary';
+  }
 
-      const chosen = choice?.covers && choice.words === words;
-      if (choice?.covers === false) wrongs.push(`${words} was chosen to stay`);
-      if (!chosen && form.stood.get(id) !== words) wrongs.push(`${words} was not in the form`);
-      if (left && day <= left.day) {
-        const claimedSince = form.wholeListOn === day && form.recordingsBefore >= left.recordings;
-        const coveredSince = chosen && choice.recordingsBefore >= left.recordings;
-        if (!claimedSince && !coveredSince) wrongs.push(`${words} was left for next time`);
-      }
-      this.rows.delete(id);
-    }
-    return wrongs;
+  /** Takes note of a recording, and gives what became of each row. */
+  record(form, day, today) {
+    const fates = [...this.rows.keys()].map((id) => {
+      const fate = this.fateOf(form, id, day);
+      if (fate.startsWith('goes')) this.rows.delete(id);
+      if (this.ticked.get(id) === null) this.ticked.set(id, today);
+      return fate;
+    });
+    if (day > this.lastConfession) this.lastConfession = day;
+    return fates;
   }
 }

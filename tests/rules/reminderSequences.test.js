@@ -135,7 +135,8 @@ async function play([firstZone, lateBy, first, rest], seen) {
       const saving = app.penance.save(slot('penance', penance.id), forApp);
       await change(model.save(penance, forModel), saving);
     },
-    keepDraft(action, penance) {
+    async keepDraft(action, penance) {
+      await app.drafts.discard(penance.id);
       const { forModel, forApp } = fillIn(action, penance);
       penance.draft = { place: slot('penance', penance.id), forModel, marks: penance.marks };
       app.drafts.write(penance.draft.place, forApp);

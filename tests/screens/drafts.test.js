@@ -30,7 +30,6 @@ const WORDS = 'In your own words';
 
 describe.each([
   ['penance', ['Penance', 'Add penance'], WORDS],
-  ['After Confession', ['I went to confession'], WORDS],
   ['entry', ['Journal', 'New entry'], 'Entry'],
 ])('a draft of a new %s, left for a month', (_, taps, field) => {
   beforeEach(async () => {
@@ -58,17 +57,17 @@ describe.each([
   });
 });
 
-test('February’s draft neither dates March’s confession nor gives it a penance, and is not lost', async () => {
+test('in March, February’s draft of After Confession is asked about, and keeps its date', async () => {
   jest.setSystemTime(at('2027-02-06T12:00'));
   await launchWith();
   await tap('I went to confession', 'Hail Mary', 'Cancel', 'Keep as a draft');
   await awayFor(28 * DAY);
-  await tap('I went to confession', 'Save', 'Close', 'Penance');
-  expect(dump()).toMatchObject({
-    settings: [{ lastConfessionMarkedAt: '2027-03-06' }],
-    penances: [],
-  });
-  expect(visibleText()).toContain('unsaved notes from After Confession on February 6, 2027');
+  await tap('I went to confession');
+  expect(visibleText()).toContain('notes from After Confession, from February 6, 2027');
+  await tap('Continue the draft');
+  expect(visibleText()).toContain('This is a draft from February 6, 2027.');
+  await tap('Save');
+  expect(dump().penances).toMatchObject([{ assignedOn: '2027-02-06' }]);
 });
 
 describe('an unfinished item', () => {

@@ -17,7 +17,7 @@ const reminded = (text) => form({ text, remind: true, newTime: momentAt(Date.now
 async function fill(app) {
   notifications.permission = 'granted';
   await app.unlock();
-  await app.history.take({ historyEnabled: true });
+  await app.history.changeDates({ historyEnabled: true });
   await app.addItem('Kept');
   await app.confess('2027-01-06', 'keep', reminded('First penance'));
   await app.addPenance({ text: 'Second penance' });
@@ -30,7 +30,8 @@ const OPERATIONS = {
   'After Confession, deleting': (app) => app.confess('2027-01-07', 'delete', reminded('New')),
   'After Confession, keeping': (app) => app.confess('2027-01-07', 'keep', reminded('New')),
   'turning history off and clearing it': (app) =>
-    app.history.take({ historyEnabled: false, erase: 'all' }),
+    app.history.changeDates({ historyEnabled: false, erase: 'all' }),
+  'correcting the date': (app) => app.history.correctLastConfession('2027-01-04'),
   reorder: (app) => app.list.move(app.state().active[0].id, 2),
   'the sweep'() {
     jest.setSystemTime(Date.now() + 8 * DAY);

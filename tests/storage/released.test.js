@@ -63,10 +63,8 @@ test('format 1 opens whole', async () => {
       prayers: NONE,
       day: '2027-01-05',
       cleanup: 'keep',
-      coversAllOn: null,
+      knownConfessed: null,
       noted: expect.any(Object),
-      unreadable: [],
-      chosenToStay: [],
       chosenToCover: {},
     }),
   ]);
@@ -77,7 +75,6 @@ test('format 1 opens whole', async () => {
     retention: 'days30',
     appLock: true,
     lastConfessionMarkedAt: null,
-    leftOn: {},
     inDoubt: false,
   });
   expect(entitlement).toMatchObject({ unlocked: true, purchaseToken: 'token-1' });
@@ -158,15 +155,16 @@ test('format 2 opens whole', async () => {
     { kind: 'entry', form: { title: 'Unsaved' } },
     { kind: 'penance', form: { text: 'Half entered' } },
     { kind: 'estimate', form: { value: '2', unit: 'years' } },
-    { kind: 'confession', form: { day: '2027-01-05', chosenToStay: [active[0].id] } },
+    { kind: 'confession', form: { day: '2027-01-05' } },
   ]);
+  expect(app.state().itemMarks).toEqual({ [active[0].id]: { leftThrough: 'nextSave' } });
   expect(recentDates).toEqual(['2027-01-06']);
   expect(settings).toMatchObject({ retention: 'days7', lastConfessionMarkedAt: '2027-01-06' });
   expect(entitlement).toMatchObject({ unlocked: true, purchaseToken: 'token-1' });
 });
 
-test('format 3 opens whole', async () => {
-  fs.copyFileSync(fixture(3), disk.file);
+test.each([3, 4])('format %i opens whole', async (format) => {
+  fs.copyFileSync(fixture(format), disk.file);
   const app = await startHeadless();
   await app.journal.load();
   const { active, confessed, journal, drafts } = app.state();
@@ -198,7 +196,8 @@ test('format 3 opens whole', async () => {
       },
     ],
     recentDates: ['2027-01-06'],
-    settings: { appLock: true, retention: 'days7', leftOn: { [id]: '2027-01-06' } },
+    settings: { appLock: true, retention: 'days7' },
+    itemMarks: { [id]: { leftThrough: '2027-01-06' } },
     entitlement: { unlocked: true },
     darkStage: 'mode',
     modeProgress: { place: id },

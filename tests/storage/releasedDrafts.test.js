@@ -78,8 +78,11 @@ test.each([
   addDraft('form', 'confession', null, 10, form({ day, ...choices }));
   itemDraft('after', null, 15);
   since();
+  disk.query('UPDATE settings SET lastConfessionMarkedAt = NULL, historyEnabled = 0');
   const state = (await startHeadless()).state();
   const plan = planCleanup(state.drafts.form.form, selectCleanupFacts(state));
-  const names = plan.filter(({ stays }) => !stays).map(({ id }) => (id === item ? 'item' : id));
+  const names = plan
+    .filter((row) => !row.reasonToStay)
+    .map(({ id }) => (id === item ? 'item' : id));
   expect(names.sort()).toEqual(covered);
 });

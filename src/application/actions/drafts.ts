@@ -11,9 +11,12 @@ import { cleanText } from '@/domain/text';
 
 import type { Context } from '../context';
 import { failureMessage } from '../failure';
-import { selectListRows } from '../selectors';
+import { selectDraftOf, selectListRows } from '../selectors';
 import type { Submission } from '../state';
 import { without } from '../without';
+import { eraseMarks } from './itemMarks';
+
+const HAS_A_DRAFT = 'This already has a draft. Continue or discard that one first.';
 
 export interface DraftActions {
   /**
@@ -81,6 +84,10 @@ export function draftActions({ memory, storage, transact, clock }: Context): Dra
       const { id, recordId } = slot;
       const { drafts, submissions, deletedIds } = memory.getState();
       if (isUnderWay(submissions[id]) || deletedIds.has(recordId ?? id)) return true;
+      if (recordId && (selectDraftOf(memory.getState(), recordId)?.id ?? id) !== id) {
+        setSubmission(id, { problem: HAS_A_DRAFT });
+        return false;
+      }
       const isBlank = typed && isUnfinishedItem(slot) && !cleanText((typed as ItemForm).text);
       const form = isBlank ? null : typed;
       // Words that are still stored stay in sight, and in reach of the cleanup.
@@ -108,7 +115,10 @@ export function draftActions({ memory, storage, transact, clock }: Context): Dra
     dismissProblem: (id) =>
       memory.setState(({ submissions }) => ({ submissions: without(submissions, [id]) })),
 
-    discard: (id) => transact(({ eraseDraft }) => eraseDraft(id)),
+    discard: (id) =>
+      transact((transaction) =>
+        eraseMarks(transaction, [id]).then(() => transaction.eraseDraft(id)),
+      ),
 
     discardDamaged: () =>
       transact(({ tables, set }) => {

@@ -1,14 +1,16 @@
 import { subMonths } from 'date-fns/subMonths';
 
-import { dayOf, type Day, type Instant } from '@/domain/day';
+import { acceptPastDay, dayOf, latestCredibleDay, type Day, type Instant } from '@/domain/day';
+import { THE_ESTIMATE } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
 
 import type { Context, Transaction } from '../context';
-import { afterStep, type DateStep } from '../dateSteps';
+import { afterDateChange, type DateChange } from '../dateChanges';
 import { BATCH_SIZE, reread, withNextBatch, type Loaded, type Pager } from '../paging';
 import type { HistoryTable } from '../ports/storage';
-import { selectLastConfession } from '../selectors';
+import { selectHistoryOn, selectLastConfession, selectToday } from '../selectors';
 import type { State } from '../state';
+import { redatePenances } from './penance';
 
 async function historyState(
   table: HistoryTable,
@@ -19,13 +21,26 @@ async function historyState(
   return { history: { ...loaded, inLastYear }, recentDates: loaded.rows.slice(0, BATCH_SIZE) };
 }
 
-export async function refreshHistory({ tables, state, set }: Transaction): Promise<void> {
+async function refreshHistory({ tables, state, set }: Transaction): Promise<void> {
   const loaded = await reread(state().history, tables.history.newest);
   set(await historyState(tables.history, loaded, state().now));
 }
 
+/** The date takes the place of any estimate, and of its draft. */
+export async function recordDate(transaction: Transaction, day: Day, id: string): Promise<void> {
+  const state = transaction.state();
+  const latest = latestCredibleDay([day, selectLastConfession(state)], selectToday(state));
+  await transaction.saveSettings({ lastConfessionMarkedAt: latest, manualEstimate: null });
+  await transaction.eraseDraft(THE_ESTIMATE);
+  if (!selectHistoryOn(state)) return;
+  await transaction.tables.history.add(id, day);
+  await refreshHistory(transaction);
+}
+
 export interface HistoryActions extends Pager {
-  take(step: DateStep): Promise<void>;
+  changeDates(change: DateChange): Promise<void>;
+  /** Moves the date that Home counts from, in history and on its penances too. */
+  correctLastConfession(day: string): Promise<void>;
 }
 
 export function historyActions(context: Context): HistoryActions {
@@ -42,16 +57,35 @@ export function historyActions(context: Context): HistoryActions {
     load: () => load(reread),
     loadMore: () => load(withNextBatch),
 
-    take: (step) =>
+    changeDates: (change) =>
       transact(async (transaction) => {
         const { history } = transaction.tables;
         const before = transaction.state();
-        if (step.erase || step.historyEnabled) requireAccess(before.entitlement);
-        if (step.erase) await (step.erase === 'all' ? history.clear() : history.remove(step.erase));
+        if (change.erase || change.historyEnabled) requireAccess(before.entitlement);
+        if (change.erase)
+          await (change.erase === 'all' ? history.clear() : history.remove(change.erase));
         // History begins with the date that Home counts from.
-        const countedFrom = step.historyEnabled && selectLastConfession(before);
+        const countedFrom = change.historyEnabled && selectLastConfession(before);
         if (countedFrom) await history.add(device.newId(), countedFrom);
-        await transaction.saveSettings(afterStep(before, step).settings);
+        const { historyEnabled, manualEstimate, lastConfessionMarkedAt } = afterDateChange(
+          before,
+          change,
+        ).settings;
+        await transaction.saveSettings({ historyEnabled, manualEstimate, lastConfessionMarkedAt });
+        if (change.forget) await transaction.eraseDraft(THE_ESTIMATE);
+        await refreshHistory(transaction);
+      }),
+
+    correctLastConfession: (picked) =>
+      transact(async (transaction) => {
+        const { history } = transaction.tables;
+        const state = transaction.state();
+        const day = acceptPastDay(picked, selectToday(state));
+        const mistaken =
+          selectLastConfession(state) ?? state.settings.lastConfessionMarkedAt ?? day;
+        if (await history.remove(mistaken)) await history.add(device.newId(), day);
+        await transaction.saveSettings({ lastConfessionMarkedAt: day });
+        await redatePenances(transaction, mistaken, day);
         await refreshHistory(transaction);
       }),
   };

@@ -4,6 +4,7 @@ import {
   byPosition,
   changeMadeAt,
   ITEM_TEXT,
+  NEXT_SAVE,
   positionAfter,
   positionsAfterMove,
   type ItemForm,
@@ -13,17 +14,16 @@ import { acceptText, cleanText } from '@/domain/text';
 
 import type { Context, Transaction } from '../context';
 import { selectListRows, selectWhyListIsFull } from '../selectors';
-import { without } from '../without';
+import { eraseMarks, markItem } from './itemMarks';
 
 /** An id may also be that of an unfinished item. */
 export async function eraseItems(transaction: Transaction, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await transaction.tables.items.remove(ids);
   await transaction.eraseDraftsOf(ids);
+  await eraseMarks(transaction, ids);
   const gone = new Set(ids);
-  const { active, confessed, settings } = transaction.state();
-  const leftOn = without(settings.leftOn, ids);
-  if (leftOn !== settings.leftOn) await transaction.saveSettings({ leftOn });
+  const { active, confessed } = transaction.state();
   transaction.set({
     active: active.filter(({ id }) => !gone.has(id)),
     confessed: confessed.filter(({ id }) => !gone.has(id)),
@@ -46,6 +46,7 @@ export async function keepAsConfessed(transaction: Transaction, ids: string[]): 
     await transaction.eraseDraft(draft.id);
   }
   await items.confess(ids, now);
+  await eraseMarks(transaction, ids);
   await rereadItems(transaction);
 }
 
@@ -57,6 +58,7 @@ async function addItem(transaction: Transaction, id: string, form: ItemForm): Pr
   const position = draft?.position ?? positionAfter(selectListRows(state));
   const item = { id, position, ...changeMadeAt(state.now, draft) };
   await transaction.tables.items.add(item, form);
+  if (form.addedInModeOn) await markItem(transaction, id, { addedInModeOn: form.addedInModeOn });
   transaction.set({ active: [...state.active, item].sort(byPosition) });
 }
 
@@ -79,9 +81,9 @@ async function moveRow(transaction: Transaction, id: string, to: number): Promis
   if (from < 0 || !rows[to]) return;
   const positions = positionsAfterMove(rows, from, to);
   await transaction.tables.items.reposition(positions);
-  for (const draft of Object.values(state.drafts)) {
-    const position = positions.get(draft.id);
-    if (position !== undefined) await transaction.saveDraft({ ...draft, position });
+  for (const [movedId, position] of positions) {
+    if (movedId in state.drafts)
+      await transaction.changeDraft(movedId, (draft) => ({ ...draft, position }));
   }
   const active = state.active.map((item) => {
     const position = positions.get(item.id);
@@ -97,6 +99,7 @@ export interface ListActions {
   remove(id: string): Promise<void>;
   /** Makes a confessed item active again. That counts as a change to it. */
   putBack(id: string): Promise<void>;
+  leaveForNextTime(id: string, leave: boolean): Promise<void>;
   finishReview(removedIds: string[]): Promise<void>;
 }
 
@@ -123,6 +126,11 @@ export function listActions({ storage, transact }: Context): ListActions {
         await transaction.tables.items.putBack({ id, position, ...changeMadeAt(state.now) });
         await rereadItems(transaction);
       }),
+
+    leaveForNextTime: (id, leave) =>
+      transact((transaction) =>
+        markItem(transaction, id, { leftThrough: leave ? NEXT_SAVE : undefined }),
+      ),
 
     finishReview: (removedIds) =>
       transact((transaction) => {

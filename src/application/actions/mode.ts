@@ -3,14 +3,14 @@ import {
   mayResume,
   nextText,
   passedAbove,
+  placeToStore,
   resumedProgress,
-  rowToStore,
   UNBEGUN,
   type ModeProgress,
 } from '@/domain/stepping';
 
 import type { Context, Transaction } from '../context';
-import { selectListRows } from '../selectors';
+import { selectDatedRows, selectListRows } from '../selectors';
 import type { DarkStage, State } from '../state';
 import type { RevealActions } from './reveal';
 
@@ -43,7 +43,7 @@ export interface ModeActions {
   openRow(id: string): Promise<void>;
   /** The screen says that every word of a text has now been in view. */
   noteReadWhole(id: string): void;
-  /** Starts the hour afresh in which the place outlasts a kill. */
+  /** Starts the hour afresh in which the place outlasts a kill, or tries again to erase it. */
   renewPlace(): void;
   /** At launch: returns to a stored place, or erases it if its hour is over. */
   resume(): Promise<void>;
@@ -54,16 +54,21 @@ export function modeActions(context: Context, reveal: RevealActions): ModeAction
   const progress = (): ModeProgress => memory.getState().modeProgress;
   const update = (change: Partial<ModeProgress>): void =>
     memory.setState({ modeProgress: { ...progress(), ...change } });
+  let mayBeStored = false;
 
   /** It holds no words, and a failure to write it is not worth a toast in a confessional. */
   function storePlace(): void {
+    mayBeStored = true;
     const writing = storage.write(
-      ({ modePlace }) => {
+      async ({ modePlace }) => {
         const state = memory.getState();
-        const rowId = rowToStore(selectListRows(state), state.modeProgress);
-        return modePlace.save(modeIsOpen(state) ? { rowId, at: clock.now() } : null);
+        const isOpen = modeIsOpen(state);
+        await modePlace.save(
+          isOpen ? placeToStore(selectDatedRows(state), progress(), clock.now()) : null,
+        );
+        return isOpen;
       },
-      () => {},
+      (isStored) => (mayBeStored = isStored),
     );
     void Promise.allSettled([writing]);
   }
@@ -105,7 +110,7 @@ export function modeActions(context: Context, reveal: RevealActions): ModeAction
     },
 
     renewPlace() {
-      if (modeIsOpen(memory.getState())) storePlace();
+      if (mayBeStored || modeIsOpen(memory.getState())) storePlace();
     },
 
     async resume() {
@@ -113,7 +118,7 @@ export function modeActions(context: Context, reveal: RevealActions): ModeAction
       const place = await storage.read(({ modePlace }) => modePlace.get()).catch(() => null);
       if (!place || modeIsOpen(memory.getState())) return;
       if (!mayResume(place, clock.now())) return storePlace();
-      const modeProgress = resumedProgress(selectListRows(memory.getState()), place);
+      const modeProgress = resumedProgress(selectDatedRows(memory.getState()), place);
       memory.setState({ darkStage: 'mode', modeProgress });
     },
   };

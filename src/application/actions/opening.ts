@@ -13,12 +13,13 @@ const faultOf = (error: unknown): StorageFault =>
   error instanceof StorageFailure ? error.fault : 'unknown';
 
 async function readStored(tables: Tables, state: State): Promise<Partial<State>> {
-  const [settings, entitlement, active, confessed, penances, drafts, recentDates] =
+  const [settings, entitlement, active, confessed, itemMarks, penances, drafts, recentDates] =
     await Promise.all([
       tables.settings.get(),
       tables.entitlement.get(),
       tables.items.active(),
       tables.items.confessed(),
+      tables.itemMarks.all(),
       tables.penances.all(),
       tables.drafts.all(),
       tables.history.newest(BATCH_SIZE, 0),
@@ -29,10 +30,11 @@ async function readStored(tables: Tables, state: State): Promise<Partial<State>>
     entitlement,
     active,
     confessed,
+    itemMarks,
     penances,
+    recentDates,
     drafts: Object.fromEntries([...drafts.readable, ...unstored].map((draft) => [draft.id, draft])),
     hasDamagedDraft: drafts.anyDamaged,
-    recentDates,
   };
 }
 

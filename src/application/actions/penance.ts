@@ -65,9 +65,12 @@ export async function redatePenances(transaction: Transaction, from: Day, to: Da
     if (penance.assignedOn !== from || penance.damaged) continue;
     await putPenance(transaction, { ...penance, assignedOn: to });
   }
-  for (const draft of Object.values(drafts).filter(isOfKind('penance'))) {
-    if (draft.form.givenOn !== from) continue;
-    await transaction.saveDraft({ ...draft, form: { ...draft.form, givenOn: to } });
+  for (const { id, form } of Object.values(drafts).filter(isOfKind('penance'))) {
+    if (form.givenOn !== from) continue;
+    await transaction.changeDraft(id, (draft) => ({
+      ...draft,
+      form: { ...draft.form, givenOn: to },
+    }));
   }
 }
 

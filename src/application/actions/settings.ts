@@ -1,6 +1,6 @@
 import type { DraftSlot } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
-import { acceptEstimate, estimateForm, type EstimateForm } from '@/domain/estimate';
+import { acceptEstimate, type EstimateForm } from '@/domain/estimate';
 import { RETENTIONS, type Retention } from '@/domain/retention';
 
 import type { Context } from '../context';
@@ -21,11 +21,8 @@ export function settingsActions({ transact }: Context): SettingsActions {
 
     setEstimate: (slot, form) =>
       transact(async ({ state, saveSettings, eraseDraft }) => {
-        const today = selectToday(state());
-        const manualEstimate = acceptEstimate(form, today);
-        const shown = estimateForm(state().settings.manualEstimate, today);
-        // Saved as it was shown, the estimate would lose the days that rounding hid.
-        if (shown.value !== String(manualEstimate.value) || shown.unit !== form.unit) {
+        if (!form.untouched) {
+          const manualEstimate = acceptEstimate(form, selectToday(state()));
           await saveSettings({ manualEstimate, lastConfessionMarkedAt: null });
         }
         await eraseDraft(slot.id);

@@ -2,7 +2,7 @@ import type { Day, Instant } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
 import type { Entitlement } from '@/domain/entitlement';
 import type { EntryForm, EntryStub } from '@/domain/journal';
-import type { ActiveItem, ItemForm, ConfessedItem, LastChange } from '@/domain/list';
+import type { ActiveItem, ConfessedItem, ItemMarks, ItemWords, LastChange } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
 import type { Settings } from '@/domain/settings';
 import type { StoredPlace } from '@/domain/stepping';
@@ -20,14 +20,23 @@ export class StorageFailure extends Error {
 export interface ItemTable {
   active(): Promise<ActiveItem[]>;
   confessed(): Promise<ConfessedItem[]>;
-  find(id: string): Promise<ItemForm | null>;
-  add(item: ActiveItem, form: ItemForm): Promise<void>;
+  find(id: string): Promise<ItemWords | null>;
+  /** The active items whose words are damaged. */
+  damagedIds(): Promise<string[]>;
+  add(item: ActiveItem, words: ItemWords): Promise<void>;
   /** Resolves to whether the words were different. */
   rewrite(id: string, text: string, change: LastChange): Promise<boolean>;
   reposition(positions: Map<string, number>): Promise<void>;
   confess(ids: string[], now: Instant): Promise<void>;
   /** Makes a confessed item active again. */
   putBack(item: ActiveItem): Promise<void>;
+  remove(ids: string[]): Promise<void>;
+}
+
+/** By the id of a row of the list, which may be an unfinished one. */
+export interface ItemMarkTable {
+  all(): Promise<Record<string, ItemMarks>>;
+  save(id: string, marks: ItemMarks): Promise<void>;
   remove(ids: string[]): Promise<void>;
 }
 
@@ -48,9 +57,9 @@ export interface JournalTable {
 export interface HistoryTable {
   newest(limit: number, offset: number): Promise<Day[]>;
   countAfter(day: Day): Promise<number>;
-  has(day: Day): Promise<boolean>;
   add(id: string, day: Day): Promise<void>;
-  remove(day: Day): Promise<void>;
+  /** Resolves to whether it was there. */
+  remove(day: Day): Promise<boolean>;
   clear(): Promise<void>;
 }
 
@@ -70,6 +79,7 @@ export interface SingleRow<T> {
 
 export interface Tables {
   items: ItemTable;
+  itemMarks: ItemMarkTable;
   penances: PenanceTable;
   journal: JournalTable;
   history: HistoryTable;

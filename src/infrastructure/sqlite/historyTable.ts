@@ -22,15 +22,11 @@ export function historyTable(sql: Sql): HistoryTable {
       return row?.count ?? 0;
     },
 
-    has: async (day) => !!(await sql.first('SELECT 1 FROM confessionDates WHERE date = ?', day)),
-
     async add(id, day) {
       await sql.run('INSERT OR IGNORE INTO confessionDates (id, date) VALUES (?, ?)', id, day);
     },
 
-    async remove(day) {
-      await sql.run('DELETE FROM confessionDates WHERE date = ?', day);
-    },
+    remove: async (day) => (await sql.run('DELETE FROM confessionDates WHERE date = ?', day)) > 0,
 
     clear: () => sql.script('DELETE FROM confessionDates'),
   };

@@ -1,7 +1,7 @@
 import type { ItemTable } from '@/application/ports/storage';
-import type { ItemForm } from '@/domain/list';
+import type { ItemWords } from '@/domain/list';
 
-import { EACH_ID, upsert, type Sql } from './sql';
+import { EACH_ID, removeRows, upsert, type Sql } from './sql';
 import { holdsNul, requireIntact } from './stored';
 
 export function itemTable(sql: Sql): ItemTable {
@@ -15,12 +15,17 @@ export function itemTable(sql: Sql): ItemTable {
                ORDER BY confessedAt DESC, position`),
 
     find: async (id) =>
-      requireIntact<ItemForm>(
+      requireIntact<ItemWords>(
         await sql.first(
           `SELECT text, promptId, ${holdsNul('text')} AS damaged FROM listItems WHERE id = ?`,
           id,
         ),
       ),
+
+    async damagedIds() {
+      const damaged = `SELECT id FROM listItems WHERE status = 'active' AND ${holdsNul('text')}`;
+      return (await sql.all<{ id: string }>(damaged)).map(({ id }) => id);
+    },
 
     async add({ id, position, changedAt, changedOn }, { text, promptId }) {
       const times = { createdAt: changedAt, updatedAt: changedAt, updatedOn: changedOn };
@@ -66,8 +71,6 @@ export function itemTable(sql: Sql): ItemTable {
       );
     },
 
-    async remove(ids) {
-      await sql.run(`DELETE FROM listItems WHERE id IN ${EACH_ID}`, JSON.stringify(ids));
-    },
+    remove: (ids) => removeRows(sql, 'listItems', ids),
   };
 }

@@ -2,7 +2,7 @@ import type { JournalTable } from '@/application/ports/storage';
 import type { EntryForm } from '@/domain/journal';
 import { Refusal } from '@/domain/refusal';
 
-import { upsert, type Sql } from './sql';
+import { removeRows, upsert, type Sql } from './sql';
 import { holdsNul, requireIntact } from './stored';
 
 export function journalTable(sql: Sql): JournalTable {
@@ -38,8 +38,6 @@ export function journalTable(sql: Sql): JournalTable {
       if (changed === 0) throw new Refusal('This entry has been deleted.');
     },
 
-    async remove(id) {
-      await sql.run('DELETE FROM journalEntries WHERE id = ?', id);
-    },
+    remove: (id) => removeRows(sql, 'journalEntries', [id]),
   };
 }

@@ -2,6 +2,7 @@ import { StorageFailure } from '@/application/ports/storage';
 
 import { FORMAT_2 } from './format2';
 import { FORMAT_3 } from './format3';
+import { FORMAT_4 } from './format4';
 import { inTransaction, pragma, requireSound, type Sql } from './sql';
 
 /*
@@ -78,6 +79,7 @@ export const MIGRATIONS: (string | ((sql: Sql) => Promise<void>))[][] = [
   ],
   FORMAT_2,
   FORMAT_3,
+  FORMAT_4,
 ];
 
 /** Resolves to whether there was anything to do. */

@@ -4,7 +4,7 @@ import { blankPenance, type Penance, type Reminder } from '@/domain/penance';
 import { DAILY_RANGE } from '@/domain/penanceForm';
 import { isClockTime } from '@/domain/reminderTime';
 
-import { EACH_ID, upsert, type Sql } from './sql';
+import { removeRows, upsert, type Sql } from './sql';
 import { DAYS, holdsNul, MARKS, parseStored, PRAYER_COUNTS } from './stored';
 
 /** A single reminder has an instant, and a daily one a clock time. */
@@ -83,8 +83,6 @@ export function penanceTable(sql: Sql): PenanceTable {
         finishedOn: JSON.stringify(finishedOn),
       }),
 
-    async remove(ids) {
-      await sql.run(`DELETE FROM penances WHERE id IN ${EACH_ID}`, JSON.stringify(ids));
-    },
+    remove: (ids) => removeRows(sql, 'penances', ids),
   };
 }

@@ -8,7 +8,7 @@ import { pragma, type Sql } from './sql';
 /** An intact draft of a record that was lost becomes the draft of a new one. */
 const DETACH_ORPHANS = `
   UPDATE rebuilt.drafts SET recordId = NULL WHERE recordId NOT IN (
-    SELECT 'estimate' UNION SELECT id FROM rebuilt.listItems
+    SELECT 'estimate' UNION SELECT 'confession' UNION SELECT id FROM rebuilt.listItems
     UNION SELECT id FROM rebuilt.penances UNION SELECT id FROM rebuilt.journalEntries)`;
 
 /** Resolves to keys for the rows that could not be copied. */

@@ -62,3 +62,7 @@ export async function upsert(sql: Sql, table: string, row: Record<string, Value>
 
 /** For `WHERE id IN`, with a JSON array of ids as the bound value. */
 export const EACH_ID = '(SELECT value FROM json_each(?))';
+
+export async function removeRows(sql: Sql, table: string, ids: string[]): Promise<void> {
+  await sql.run(`DELETE FROM ${table} WHERE id IN ${EACH_ID}`, JSON.stringify(ids));
+}

@@ -28,7 +28,7 @@ const count = refine(number(), 'count', (value) => value >= 0 && value <= MAX_PR
 export const PRAYER_COUNTS = record(string(), count);
 export const MARKS = array(nullable(day));
 export const DAYS = array(day);
-export const DAYS_BY_ID = record(string(), day);
+export const CHANGE_TIMES = record(string(), number());
 export const MANUAL_ESTIMATE = type({ value: number(), unit, enteredOn: day });
 
 export const ENTITLEMENT = type({
@@ -48,7 +48,7 @@ const PENANCE_FIELDS = {
 };
 
 export const FORMS = {
-  item: type({ text: string(), promptId: nullable(string()) }),
+  item: type({ text: string(), promptId: nullable(string()), addedInModeOn: optional(day) }),
   entry: type({ title: string(), body: string() }),
   estimate: type({ value: string(), unit }),
   penance: type({ ...PENANCE_FIELDS, givenOn: optional(day) }),
@@ -56,11 +56,9 @@ export const FORMS = {
     ...PENANCE_FIELDS,
     day: string(),
     cleanup: enums(['delete', 'keep'] as const),
-    noted: record(string(), number()),
-    unreadable: array(string()),
-    coversAllOn: nullable(day),
-    chosenToStay: array(string()),
-    chosenToCover: record(string(), number()),
+    noted: CHANGE_TIMES,
+    knownConfessed: nullable(type({ on: day, ids: array(string()) })),
+    chosenToCover: CHANGE_TIMES,
   }),
 } satisfies { [K in DraftKind]: Pick<Struct<Forms[K]>, 'TYPE'> };
 

@@ -3,6 +3,7 @@ import type { Tables } from '@/application/ports/storage';
 import { draftTable } from './draftTable';
 import { entitlementRow } from './entitlement';
 import { historyTable } from './historyTable';
+import { itemMarkTable } from './itemMarkTable';
 import { itemTable } from './itemTable';
 import { journalTable } from './journalTable';
 import { penanceTable } from './penanceTable';
@@ -12,6 +13,7 @@ import { requireSound, type Sql } from './sql';
 export function createTables(sql: Sql): Tables {
   return {
     items: itemTable(sql),
+    itemMarks: itemMarkTable(sql),
     penances: penanceTable(sql),
     journal: journalTable(sql),
     history: historyTable(sql),

@@ -14,7 +14,7 @@ const MASK = '••••• tap to reveal';
 export const UNSAVED = { item: 'Unfinished', changes: 'Unsaved changes' };
 
 /** Each cue scrolls once. A row that is drawn again after a long scroll must not pull back. */
-const usedCues = new WeakSet<object>();
+export const usedCues = new WeakSet<object>();
 
 export interface RowLooks {
   /** What a screen reader calls it. */

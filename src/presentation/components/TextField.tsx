@@ -25,7 +25,7 @@ const CUT_AT = FIELD_CAPACITY + 100;
 
 interface Props extends Pick<
   TextInputProps,
-  'autoFocus' | 'autoCapitalize' | 'inputMode' | 'placeholder'
+  'autoFocus' | 'autoCapitalize' | 'inputMode' | 'onKeyPress'
 > {
   label: string;
   value: string;
@@ -38,7 +38,7 @@ interface Props extends Pick<
 
 export function TextField({ label, value, onChange, rule, height, ...rest }: Props): ReactElement {
   const styles = useStyles();
-  const { scheme, colours } = useTheme();
+  const { scheme } = useTheme();
   const taps = useFieldTaps(!!rest.autoFocus);
   const [turnedAway, setTurnedAway] = useState<string | null>(null);
 
@@ -67,7 +67,6 @@ export function TextField({ label, value, onChange, rule, height, ...rest }: Pro
         scrollEnabled={!height}
         onChangeText={onChangeText}
         keyboardAppearance={scheme}
-        placeholderTextColor={colours.dim}
         style={[typeStyles.body, styles.input, height && [styles.growing, styles[height]]]}
       />
       <Problem text={turnedAway} />

@@ -18,6 +18,7 @@ import { ItemEditorScreen } from '../screens/list/ItemEditorScreen';
 import { PenanceEditorScreen } from '../screens/penance/PenanceEditorScreen';
 import { PrayNowScreen } from '../screens/penance/PrayNowScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { CorrectDateScreen } from '../screens/settings/CorrectDateScreen';
 import { DeleteEverythingScreen } from '../screens/settings/DeleteEverythingScreen';
 import { EstimateScreen } from '../screens/settings/EstimateScreen';
 import { HistoryScreen } from '../screens/settings/HistoryScreen';
@@ -68,6 +69,7 @@ export const Screens = memo(function Screens(): ReactElement {
       <Stack.Screen name="EntryEditor" getComponent={() => EntryEditorScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Estimate" getComponent={() => EstimateScreen} />
+      <Stack.Screen name="CorrectDate" getComponent={() => CorrectDateScreen} />
       <Stack.Screen name="History" getComponent={() => HistoryScreen} />
       <Stack.Screen name="Unlock" getComponent={() => UnlockScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />

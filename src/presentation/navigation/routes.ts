@@ -22,14 +22,14 @@ export type EditorParams = Night & {
   draftDay?: Day;
 };
 
-/** `opening` is the form before anything is entered, with its note of the list. */
-type ConfessionParams = EditorParams & { opening: ConfessionForm };
+/** `initialForm` is the form before anything is entered, with its note of the list. */
+type ConfessionParams = EditorParams & { initialForm: ConfessionForm };
 
 /** Params hold ids and choices, which survive the lock screen. They never hold anyone's words. */
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Section: { id: string; openPrompt?: string };
-  ItemEditor: EditorParams & { promptId?: string };
+  ItemEditor: EditorParams & { promptId?: string; addedInModeOn?: Day };
   FinalReview: { step: number; choices: Record<string, 'keep' | 'remove'> };
   ConfessionMode: undefined;
   ActOfContrition: Night;
@@ -44,6 +44,7 @@ export type Routes = {
   EntryEditor: EditorParams;
   Settings: undefined;
   Estimate: EditorParams;
+  CorrectDate: { day: string };
   History: undefined;
   Unlock: undefined;
   About: undefined;

@@ -2,13 +2,13 @@ import { CommonActions, StackActions, useNavigation } from '@react-navigation/na
 
 import { selectDraftOf } from '@/application/selectors';
 import type { ConfessionOrigin } from '@/domain/confession';
-import type { Draft, DraftKind } from '@/domain/draft';
+import { THE_CONFESSION, type Draft, type DraftKind } from '@/domain/draft';
 
 import { useAsk } from '../components/sheet/useAsk';
 import { useApp } from '../hooks/useApp';
 import { useDateWords } from '../hooks/useDateWords';
 import { useTheme } from '../theme/useTheme';
-import type { EditorParams, Routes } from './routes';
+import type { Routes } from './routes';
 
 const EDITORS = {
   item: 'ItemEditor',
@@ -47,17 +47,18 @@ export function useOpen(): Opener {
   function resume(draft: Draft, how?: How, options?: object): void {
     const { kind, id: draftId, recordId, changedOn: draftDay } = draft;
     // A draft has its own note of the list. This is for the form that is left if it is discarded.
-    const opening = kind === 'confession' ? confession.begin('home') : undefined;
-    open(EDITORS[kind], { ...options, draftId, recordId, draftDay, opening }, how);
+    const initialForm = kind === 'confession' ? confession.begin('home') : undefined;
+    open(EDITORS[kind], { initialForm, ...options, draftId, recordId, draftDay }, how);
   }
 
-  function editor(kind: DraftKind, options: Partial<EditorParams>): void {
+  function editor(kind: DraftKind, options: Partial<Routes['AfterConfession']>): void {
     const afresh = (): void => open(EDITORS[kind], { ...options, draftId: device.newId() });
     const draft = options.recordId && selectDraftOf(memory.getState(), options.recordId);
     if (!draft) return afresh();
+    const what = kind === 'confession' ? 'notes from After Confession' : 'changes to this';
     ask({
       title: 'Continue your draft?',
-      message: `You have unsaved changes to this, from ${dates.inFull(draft.changedOn)}.`,
+      message: `You have unsaved ${what}, from ${dates.inFull(draft.changedOn)}.`,
       options: [
         { label: 'Continue the draft', onChosen: () => resume(draft, 'over', options) },
         {
@@ -74,6 +75,6 @@ export function useOpen(): Opener {
     editor,
     draft: resume,
     afterConfession: (origin) =>
-      open('AfterConfession', { draftId: device.newId(), opening: confession.begin(origin) }),
+      editor('confession', { recordId: THE_CONFESSION, initialForm: confession.begin(origin) }),
   };
 }

@@ -48,7 +48,7 @@ describe('After Confession', () => {
     expect(visibleText()).toContain('About 20 years');
     await tap('I went to confession', 'Save', 'Close', 'I went to confession');
     await pick('Date', '2026-12-01T12:00');
-    await tap('Save', 'No, this was an earlier one', 'Close');
+    await tap('Save', 'Close');
     expect(visibleText()).toContain('Days since last confession\nToday');
     await settle(12 * HOUR);
     expect(visibleText()).toContain('Days since last confession\n1 day\n');
@@ -129,14 +129,14 @@ describe('After Confession', () => {
     expect(title()).toBe('Leave without saving?');
   });
 
-  test('a confession just made is dated today, whatever an older draft says', async () => {
+  test('a confession just made is dated today, once an older draft is discarded', async () => {
     await launchWith();
     await tap('I went to confession', 'Hail Mary', 'Cancel', 'Keep as a draft');
     skip(20 * DAY);
     await restart();
     await tap('Confession Mode');
     await holdDone();
-    await tap('Yes', 'Save');
+    await tap('Yes', 'Discard the draft', 'Save');
     expect(dump().settings[0].lastConfessionMarkedAt).toBe('2027-01-26');
   });
 

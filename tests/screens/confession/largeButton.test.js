@@ -33,6 +33,7 @@ import {
 import { lastScrolledTo, scrollTo, scrollView } from '../../support/scrolling';
 import { authentication } from '../../support/standIns/authentication';
 import { lineHeight, linesOf, setScreen, viewport } from '../../support/standIns/layout';
+import { disk } from '../../support/standIns/sqlite';
 import { flyTo } from '../../support/travel';
 
 const MODE = 'Bless me, Father, for I have sinned.';
@@ -214,17 +215,43 @@ describe('at item 5', () => {
     });
     await tap('Confession Mode', 'Next item', 'Hide', 'Item 3, tap to reveal');
     await restart();
-    expect(await pressToTheEnd()).toEqual(['Two', 'Three', 'Four']);
+    expect(await pressToTheEnd()).toEqual(['Four', 'Two']);
   });
 
-  test('only the row’s id and a time are stored', async () => {
+  test('only ids and times are stored', async () => {
     await reachItemFive();
     const { modePlace, listItems } = dump();
-    expect(modePlace).toEqual([{ id: 1, placeId: listItems[4].id, at: Date.now() }]);
+    const read = listItems.slice(0, 5).map(({ id, updatedAt }) => [id, updatedAt]);
+    const readRows = JSON.stringify(Object.fromEntries(read));
+    expect(modePlace).toEqual([{ id: 1, placeId: listItems[4].id, readRows, at: Date.now() }]);
+  });
+
+  describe('once the mode is left on a full disk', () => {
+    beforeEach(async () => {
+      await reachItemFive();
+      disk.setFull(true);
+      await holdDone();
+      await tap('Not now');
+      disk.setFull(false);
+    });
+
+    test('the place that is left skips nothing that was moved or edited', async () => {
+      await tap('My List', 'Actions for Item 6', 'Move up', 'Actions for Item 1', 'Edit');
+      await write('One, and more');
+      await tap('Save');
+      await restart();
+      expect(await pressToTheEnd()).toEqual(['One, and more', 'Six']);
+    });
+
+    test('it is erased when there is room', async () => {
+      await awayFor(1000);
+      expect(dump().modePlace).toEqual([]);
+    });
   });
 
   test.each([
     ['an hour has passed', () => killedFor(HOUR)],
+    ['the clock is found to have been years ahead', () => killedFor(-9000 * HOUR)],
     ['the mode is left', () => holdDone().then(() => tap('Not now'))],
     ['the confession is recorded', () => confessFromTheMode().then(() => tap('Save'))],
   ])('they are gone once %s', async (_, ending) => {

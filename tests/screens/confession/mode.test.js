@@ -147,7 +147,7 @@ test('18 items are read with 18 taps, through the lock at item 11, and two stay 
     'Leave item 17 for next time',
     'Back to After Confession',
   );
-  expect(visibleText()).toMatch(/2 items stay: your choice[^]*Saving deletes 16 items/);
+  expect(visibleText()).toMatch(/2 items stay: left for next time[^]*Saving deletes 16 items/);
   await tap('Save');
   await restart();
   await tap('My List');
@@ -259,7 +259,7 @@ test('Next item gets past a damaged item, which says so, and is not erased unsee
   await tap('Next item');
   expect(visibleText()).toContain('Beta');
   await confessFromTheMode();
-  expect(visibleText()).toContain('1 item stays: could not be shown in Confession Mode.');
+  expect(visibleText()).toContain('1 item stays: could not be read.');
   await tap('Save');
   expect(dump().listItems).toMatchObject([{ position: 1 }]);
 });

@@ -19,7 +19,7 @@ import {
 } from '../../support/phone';
 
 async function withADate(app) {
-  await app.history.take({ historyEnabled: true });
+  await app.history.changeDates({ historyEnabled: true });
   await app.confess('2027-01-01');
 }
 

@@ -20,7 +20,7 @@ const FORGETS = 'Home will no longer know when your last confession was.';
 const withDates =
   (...days) =>
   async (app) => {
-    await app.history.take({ historyEnabled: true });
+    await app.history.changeDates({ historyEnabled: true });
     for (const day of days) await app.confess(day);
   };
 
@@ -110,9 +110,9 @@ describe('history', () => {
 
   test('with 27 December deleted and last March recorded, Home counts from November', async () => {
     await launchUnlocked(async (app) => {
-      await app.history.take({ historyEnabled: true });
+      await app.history.changeDates({ historyEnabled: true });
       for (const day of ['2026-11-22', '2026-12-27']) await app.confess(day);
-      await app.history.take({ erase: '2026-12-27' });
+      await app.history.changeDates({ erase: '2026-12-27' });
       await app.confess('2026-03-14');
     });
     await tap('Settings', 'Date-only history', 'Turn off and keep the dates', 'Back');
@@ -121,7 +121,7 @@ describe('history', () => {
 
   test('deleting the last confession’s date puts the latest one left in its place', async () => {
     await launchUnlocked(async (app) => {
-      await app.history.take({ historyEnabled: true });
+      await app.history.changeDates({ historyEnabled: true });
       for (const day of ['2026-11-22', '2026-12-27']) await app.confess(day);
     });
     await tap('Settings', 'History', 'Delete December 27, 2026', 'Delete', 'Back');
@@ -138,9 +138,9 @@ describe('history', () => {
 
   test('"Clear all" leaves a last confession that history never held', async () => {
     await launchUnlocked(async (app) => {
-      await app.history.take({ historyEnabled: true });
+      await app.history.changeDates({ historyEnabled: true });
       await app.confess('2026-11-22');
-      await app.history.take({ historyEnabled: false });
+      await app.history.changeDates({ historyEnabled: false });
       await app.confess('2027-01-01');
     });
     await tap('Settings', 'History', 'Clear all');
@@ -180,7 +180,7 @@ describe('a step that changes what Home counts from says so first', () => {
   test('turning history on over an estimate, whose draft is then no longer offered', async () => {
     await launchUnlocked(async (app) => {
       await withDates('2026-11-22')(app);
-      await app.history.take({ historyEnabled: false });
+      await app.history.changeDates({ historyEnabled: false });
       await app.setEstimate('1', 'weeks');
     });
     await tap('Settings', 'Manual estimate');
@@ -239,3 +239,23 @@ test.each([
   await tap('Settings');
   expect(visibleText()).toContain(`Last confession\n${kept}`);
 });
+
+test('an estimate that is typed again counts from today', async () => {
+  await launchWith((app) => app.setEstimate('1', 'months'));
+  await awayFor(10 * DAY);
+  await tap('About 6 weeks');
+  await type('How many', '1');
+  await tap('Save');
+  expect(visibleText()).toContain('About 4 weeks');
+});
+
+test.each([[['Clear the estimate', 'Clear']], [['Back', 'I went to confession', 'Save']]])(
+  'the estimate’s draft goes with it, after %j',
+  async (taps) => {
+    await launchWith((app) => app.setEstimate('1', 'months'));
+    await tap('Settings', 'Manual estimate');
+    await type('How many', '4');
+    await tap('Cancel', 'Keep as a draft', ...taps);
+    expect(dump().drafts).toEqual([]);
+  },
+);

@@ -180,7 +180,7 @@ test('with 90 days kept and a store that throws, the unlock and a 30-day-old ite
 test('losing the unlock hides the journal and history, deletes neither, and keeps 7 days', async () => {
   await launchUnlocked(async (app) => {
     await app.settings.setRetention('untilDeleted');
-    await app.history.take({ historyEnabled: true });
+    await app.history.changeDates({ historyEnabled: true });
     await app.confess('2027-01-01');
     await app.addEntry('', 'Still here');
   });

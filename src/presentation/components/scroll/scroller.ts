@@ -19,7 +19,8 @@ const GROWTH_PAUSE_MS = 1000;
  */
 const MOUNTED_MS = 50;
 
-export type Scrollable = Pick<ScrollView, 'scrollTo'> | Pick<FlatList, 'scrollToOffset'>;
+export type Scrollable =
+  Pick<ScrollView, 'scrollTo'> | Pick<FlatList, 'scrollToOffset' | 'scrollToIndex'>;
 
 export interface Scroller {
   /** For the ScrollView or list. */
@@ -28,6 +29,8 @@ export interface Scroller {
   covered: number;
   noteOffset(offset: number): void;
   scrollTo(offset: number): void;
+  /** Goes as near to a list's row as is known so far. */
+  scrollTowardRow(index: number): void;
   /** Scrolls as little as will show all of a view, or its beginning if it is too tall. */
   bringIntoView(view: View | null): void;
 }
@@ -94,6 +97,9 @@ export function createScroller(saved: Remembered, covered: number): Scroller {
     noteOffset,
     scrollTo,
     bringIntoView,
+    scrollTowardRow(index) {
+      if (node && 'scrollToIndex' in node) node.scrollToIndex({ index, animated: false });
+    },
     props: {
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) => noteOffset(nativeEvent.contentOffset.y),

@@ -1,8 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { selectLastConfession, selectToday } from '@/application/selectors';
+import { selectLastConfession } from '@/application/selectors';
 import type { Cleanup } from '@/domain/confession';
 import { isDay } from '@/domain/day';
 import { countWithNoun } from '@/domain/wording';
@@ -10,10 +10,10 @@ import { countWithNoun } from '@/domain/wording';
 import { FormPage } from '../../components/form/FormPage';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { Picker } from '../../components/picker/Picker';
+import { Footnote } from '../../components/Notice';
+import { DateField } from '../../components/picker/DateField';
 import { RepairNotice } from '../../components/Repair';
 import { InView } from '../../components/scroll/InView';
-import { useAsk } from '../../components/sheet/useAsk';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApp, useAppState } from '../../hooks/useApp';
@@ -33,17 +33,14 @@ function consequenceOf(cleanup: Cleanup, covered: number): string {
 
 export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): ReactElement {
   const { route, navigation } = props;
-  const { confession, memory } = useApp();
-  const ask = useAsk();
+  const { confession, memory, attempt } = useApp();
   const open = useOpen();
   const dates = useDateWords();
   const { editor, rows } = useConfessionEditor(route.params);
   const { day, cleanup } = editor.form;
-  const today = useAppState(selectToday);
   const [tapsOnConsequence, setTaps] = useState(0);
-
-  const record = (corrects: boolean): void =>
-    editor.finish((slot, form) => confession.record(slot, form, corrects));
+  const last = useAppState(selectLastConfession);
+  useEffect(() => void attempt(confession.findUnreadable()), [attempt, confession]);
 
   /** Confession Mode, if it is underneath, goes with this screen. */
   function close(): void {
@@ -52,20 +49,7 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
     navigation.dispatch(CommonActions.reset({ index: 1, routes } as never));
   }
 
-  function save(): void {
-    const last = selectLastConfession(memory.getState());
-    if (!last || !isDay(day) || day >= last) return record(false);
-    ask({
-      title: 'Does this correct the date?',
-      message: `Your last confession is recorded as ${dates.inFull(last)}, which is later than ${dates.inFull(day)}.`,
-      options: [
-        { label: 'Yes, correct it', onChosen: () => record(true) },
-        { label: 'No, this was an earlier one', onChosen: () => record(false) },
-      ],
-    });
-  }
-
-  const consequence = consequenceOf(cleanup, rows.filter(({ stays }) => !stays).length);
+  const consequence = consequenceOf(cleanup, rows.filter((row) => !row.reasonToStay).length);
   const wayToTheChoice = rows.length > 0 && (
     <Touchable
       aria-label={consequence}
@@ -84,21 +68,15 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
     <FormPage
       title="After Confession"
       editor={editor}
-      onSave={save}
+      onSave={() => editor.finish(confession.record)}
       onSaved={close}
       consequence={wayToTheChoice}
     >
       <RepairNotice />
-      <View style={[layout.row, styles.date]}>
-        <Text variant="footMinor">Date</Text>
-        <Picker
-          label="Date"
-          mode="date"
-          value={day}
-          latest={today}
-          onChange={(picked) => editor.update({ day: picked })}
-        />
-      </View>
+      <DateField value={day} onChange={(picked) => editor.update({ day: picked })} />
+      {last && isDay(day) && day < last && (
+        <Footnote>{`Home goes on counting from ${dates.inFull(last)}. To correct that date, tap the number of days on Home.`}</Footnote>
+      )}
       <PenanceFields editor={editor} caption="Your penance (optional)" />
       <InView cue={tapsOnConsequence}>
         <CleanupChoice
@@ -113,6 +91,5 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
 }
 
 const styles = StyleSheet.create({
-  date: { justifyContent: 'space-between', paddingLeft: space.xs },
   consequence: { minHeight: size.target, marginTop: -space.s, paddingHorizontal: space.xs },
 });

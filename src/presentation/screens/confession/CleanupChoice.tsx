@@ -14,7 +14,7 @@ import { WHY_IT_STAYS } from './whyItStays';
 function whySomeStay(rows: CleanupRow[]): string {
   return Object.entries(WHY_IT_STAYS)
     .flatMap(([reason, why]) => {
-      const count = rows.filter(({ stays }) => stays === reason).length;
+      const count = rows.filter(({ reasonToStay }) => reasonToStay === reason).length;
       const staying = countWithNoun(count, 'item stays', 'items stay');
       return count === 0 ? [] : [`${staying}: ${why.charAt(0).toLowerCase()}${why.slice(1)}.`];
     })
@@ -42,7 +42,8 @@ export function CleanupChoice(props: Props): ReactElement | null {
       onPress={onChooseSome}
     />
   );
-  if (rows.every(({ stays }) => stays)) return <Group caption={caption}>{some}</Group>;
+  if (rows.every(({ reasonToStay }) => reasonToStay))
+    return <Group caption={caption}>{some}</Group>;
   return (
     <Group radio caption={caption} lastRow={some}>
       <ChoiceRow

@@ -1,10 +1,9 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { selectOpenText } from '@/application/actions/mode';
-import { selectListRows, selectSinceLast } from '@/application/selectors';
-import type { State } from '@/application/state';
+import { selectListRows, selectSinceLast, selectToday } from '@/application/selectors';
 import { OPENING_WORDS } from '@/content/confessionWords';
 import type { ListRow } from '@/domain/list';
 import { sinceLastSentence } from '@/domain/sinceLast';
@@ -14,8 +13,8 @@ import { TopBar } from '../../components/Frame';
 import { outOfReach } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Spoken } from '../../components/reading/Spoken';
-import { itemLooks, RowFace } from '../../components/RowFace';
-import { RowList, type RowListHandle } from '../../components/RowList';
+import { itemLooks, RowFace, usedCues } from '../../components/RowFace';
+import { RowList } from '../../components/RowList';
 import { useScroller } from '../../components/scroll/useScroller';
 import { Text } from '../../components/Text';
 import { useScreenReader } from '../../hooks/useAccessibilitySetting';
@@ -49,54 +48,61 @@ function NoItems(): ReactElement {
   return <Text tone="dim">Your list is empty. Speak in your own words; the priest will help.</Text>;
 }
 
-/** The row to bring into view, each time that the list comes back. */
-const selectPlaceToShow = (state: State): string | null =>
-  selectOpenText(state) ? null : state.modeProgress.place;
+const SEEK_MS = 100;
 
-const ModeRow = memo(function ModeRow({
-  row,
-  index,
-}: {
+const ModeRow = memo(function ModeRow(props: {
   row: ListRow;
   index: number;
+  cue: object | null;
 }): ReactElement {
+  const { row, index, cue } = props;
   const { mode, attempt } = useApp();
   const progress = useAppState(({ modeProgress: { place, passed } }) =>
     place === row.id ? 'current' : passed.has(row.id) ? 'passed' : undefined,
-  );
-  const cue = useAppState((state) =>
-    selectPlaceToShow(state) === row.id ? state.modeProgress : null,
   );
   const open = (): void => void attempt(mode.openRow(row.id));
   return <RowFace large {...itemLooks(row, index)} progress={progress} cue={cue} onPress={open} />;
 });
 
-const renderItem = ({ item, index }: ListRenderItemInfo<ListRow>): ReactElement => (
-  <ModeRow row={item} index={index} />
-);
-
 /** The opening words and the masked list. It keeps its layout, unseen, while a text is open. */
 export const ModeList = memo(function ModeList({ hidden }: { hidden: boolean }): ReactElement {
   const open = useOpen();
   const rows = useAppState(selectListRows);
-  const place = useAppState(selectPlaceToShow);
+  const today = useAppState(selectToday);
+  const isShowing = useIsFocused() && !hidden;
+  const place = useAppState((state) => isShowing && state.modeProgress.place);
   const placeIndex = rows.findIndex(({ id }) => id === place);
+  const cue = useMemo(() => (placeIndex < 0 ? null : { index: placeIndex }), [placeIndex]);
   const scroller = useScroller('footer');
-  const list = useRef<RowListHandle>(null);
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<ListRow>) => (
+      <ModeRow row={item} index={index} cue={cue?.index === index ? cue : null} />
+    ),
+    [cue],
+  );
 
-  // A row brings itself into view, but one far down the list has to be drawn first.
+  // The place's row brings itself into view, but one that is far away has to be drawn first.
   useEffect(() => {
-    if (placeIndex >= 0) list.current?.scrollToRow(placeIndex);
-  }, [placeIndex]);
+    if (!cue) return;
+    const seeking = setInterval(() => {
+      if (usedCues.has(cue)) clearInterval(seeking);
+      else scroller.scrollTowardRow(cue.index);
+    }, SEEK_MS);
+    return () => clearInterval(seeking);
+  }, [cue, scroller]);
 
   return (
     <View style={[StyleSheet.absoluteFill, hidden && styles.hidden]} {...outOfReach(hidden)}>
       <TopBar>
-        <Button label="Add" icon="add" {...LINK} onPress={() => open.editor('item', {})} />
+        <Button
+          label="Add"
+          icon="add"
+          {...LINK}
+          onPress={() => open.editor('item', { addedInModeOn: today })}
+        />
         <AnxiousLink {...LINK} />
       </TopBar>
       <RowList
-        ref={list}
         scroller={scroller}
         data={rows}
         renderItem={renderItem}

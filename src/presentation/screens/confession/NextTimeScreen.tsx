@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
-import { toggleStaying, type CleanupRow } from '@/domain/cleanup';
+import { without } from '@/application/without';
+import type { CleanupRow } from '@/domain/cleanup';
 
 import { Button } from '../../components/Button';
 import { Frame } from '../../components/Frame';
@@ -13,6 +14,7 @@ import { Title } from '../../components/Page';
 import { RowList } from '../../components/RowList';
 import { useScroller } from '../../components/scroll/useScroller';
 import { Touchable } from '../../components/Touchable';
+import { useApp } from '../../hooks/useApp';
 import type { ScreenProps } from '../../navigation/routes';
 import { size } from '../../theme/scales';
 import { useConfessionEditor } from './useConfessionEditor';
@@ -30,6 +32,17 @@ function Header(): ReactElement {
 export function NextTimeScreen({ route, navigation }: ScreenProps<'NextTime'>): ReactElement {
   const { editor, rows } = useConfessionEditor(route.params);
   const scroller = useScroller('footer');
+  const { list, attempt } = useApp();
+
+  /** Taking back one's own tick is not a choice to cover. */
+  function toggle({ id, changedAt, reasonToStay }: CleanupRow): void {
+    const others = without(editor.form.chosenToCover, [id]);
+    if (reasonToStay && reasonToStay !== 'leftForNextTime') {
+      return editor.update({ chosenToCover: { ...others, [id]: changedAt } });
+    }
+    if (id in editor.form.chosenToCover) editor.update({ chosenToCover: others });
+    void attempt(list.leaveForNextTime(id, !reasonToStay));
+  }
 
   function renderItem({ item, index }: ListRenderItemInfo<CleanupRow>): ReactElement {
     const row = itemLooks(item, index);
@@ -37,14 +50,14 @@ export function NextTimeScreen({ route, navigation }: ScreenProps<'NextTime'>): 
       <Touchable
         role="checkbox"
         aria-label={`Leave item ${row.number} for next time`}
-        aria-checked={!!item.stays}
+        aria-checked={!!item.reasonToStay}
         style={[layout.target, styles.box]}
-        onPress={() => editor.update(toggleStaying(editor.form, item))}
+        onPress={() => toggle(item)}
       >
-        <Icon name={item.stays ? 'checkbox' : 'square-outline'} size={26} />
+        <Icon name={item.reasonToStay ? 'checkbox' : 'square-outline'} size={26} />
       </Touchable>
     );
-    const caption = item.stays && item.stays !== 'chosen' ? WHY_IT_STAYS[item.stays] : row.caption;
+    const caption = item.reasonToStay ? WHY_IT_STAYS[item.reasonToStay] : row.caption;
     return <MaskedRow screen="nextTime" id={item.id} {...row} caption={caption} trailing={box} />;
   }
 

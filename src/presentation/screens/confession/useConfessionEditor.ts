@@ -1,7 +1,7 @@
 import { selectCleanupFacts } from '@/application/selectors';
 import { planCleanup, type CleanupRow } from '@/domain/cleanup';
 
-import { useApp } from '../../hooks/useApp';
+import { useApp, useAppState } from '../../hooks/useApp';
 import { useEditor, type Editor } from '../../hooks/useEditor';
 import type { Routes } from '../../navigation/routes';
 
@@ -11,7 +11,9 @@ export function useConfessionEditor(params: Routes['AfterConfession']): {
   rows: CleanupRow[];
 } {
   const { memory } = useApp();
-  const editor = useEditor('confession', params, params.opening);
-  // Nothing can change the list while this form is in front, until its Save.
+  const editor = useEditor('confession', params, params.initialForm);
+  // Until Save, nothing else about the list can change while this form is in front.
+  useAppState((state) => state.itemMarks);
+  useAppState((state) => state.unreadableIds);
   return { editor, rows: planCleanup(editor.form, selectCleanupFacts(memory.getState())) };
 }

@@ -2,10 +2,10 @@ import type { ReasonToStay } from '@/domain/cleanup';
 
 /** Each is a caption for one row, and also follows a count: "2 items stay: …". */
 export const WHY_IT_STAYS: Record<ReasonToStay, string> = {
-  chosen: 'Your choice',
-  unreadable: 'Could not be shown in Confession Mode',
+  leftForNextTime: 'Left for next time',
+  unreadable: 'Could not be read',
   notNoted: 'Written or changed since this form was opened',
   alreadyCleanedUp: 'A confession is already recorded for that day or later',
-  leftForNextTime: 'Left for next time on that day or later',
+  addedInMode: 'Added in Confession Mode, perhaps after you confessed',
   changedAfterTheDay: 'Written or changed after that day',
 };

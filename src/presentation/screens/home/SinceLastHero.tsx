@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { selectSinceLast } from '@/application/selectors';
+import { selectLastConfession, selectSinceLast } from '@/application/selectors';
 import { THE_ESTIMATE } from '@/domain/draft';
 import { roughly } from '@/domain/sinceLast';
-import { numeral } from '@/domain/wording';
+import { countWithNoun, numeral } from '@/domain/wording';
 
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
@@ -30,28 +30,32 @@ function Figure({ days }: { days: number }): ReactElement {
 export function SinceLastHero(): ReactElement {
   const open = useOpen();
   const since = useAppState(useShallow(selectSinceLast));
+  const day = useAppState(selectLastConfession);
   const estimate = since ? roughly(since.days) : 'Not set';
+  const days = since?.days ? countWithNoun(since.days, 'day') : 'Today';
+  const correct = (): void =>
+    day ? open.screen('CorrectDate', { day }) : open.editor('estimate', { recordId: THE_ESTIMATE });
 
   return (
     <View style={styles.hero}>
       <Text variant="detail" tone="primary">
         {since && !since.exact ? 'Since last confession' : 'Days since last confession'}
       </Text>
-      {since?.exact ? (
-        <Figure days={since.days} />
-      ) : (
-        <Touchable
-          aria-label={estimate}
-          accessibilityHint="Sets the time since your last confession"
-          style={[layout.row, styles.estimate]}
-          onPress={() => open.editor('estimate', { recordId: THE_ESTIMATE })}
-        >
+      <Touchable
+        aria-label={`${day ? days : estimate}, time since last confession`}
+        accessibilityHint="Corrects it"
+        style={[layout.row, styles.figure]}
+        onPress={correct}
+      >
+        {since?.exact ? (
+          <Figure days={since.days} />
+        ) : (
           <Text variant="title" tone={since ? 'text' : 'dim'} style={layout.shrink}>
             {estimate}
           </Text>
-          <Icon name="create-outline" />
-        </Touchable>
-      )}
+        )}
+        <Icon name="create-outline" />
+      </Touchable>
       {!since && (
         <Text variant="note" tone="dim">
           A rough guess is enough.
@@ -63,5 +67,5 @@ export function SinceLastHero(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { paddingVertical: space.s },
-  estimate: { minHeight: size.target, alignSelf: 'flex-start' },
+  figure: { minHeight: size.target, alignSelf: 'flex-start' },
 });

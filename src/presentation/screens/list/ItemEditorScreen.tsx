@@ -56,9 +56,9 @@ function ItemEditor(props: { params: EditorParams; initial: ItemForm }): ReactEl
 
 export function ItemEditorScreen({ route: { params } }: ScreenProps<'ItemEditor'>): ReactElement {
   const { list, memory } = useApp();
-  const { recordId, draftId, draftDay, promptId = null } = params;
+  const { recordId, draftId, draftDay, promptId = null, addedInModeOn } = params;
   const [whyFull] = useState(() => selectWhyListIsFull(memory.getState(), draftId));
-  const blank = { text: '', promptId };
+  const blank = { text: '', promptId, addedInModeOn };
   if (recordId) {
     return (
       <WithStored title="Edit item" params={{ recordId, draftId }} blank={blank} read={list.read}>

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
+import { selectIsLeftForNextTime } from '@/application/selectors';
 import type { ListRow } from '@/domain/list';
 
 import { IconButton } from '../../components/Button';
@@ -8,6 +9,8 @@ import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { MaskedRow } from '../../components/MaskedRow';
 import { itemLooks } from '../../components/RowFace';
+import { useAppState } from '../../hooks/useApp';
+import { WHY_IT_STAYS } from '../confession/whyItStays';
 import { useItemMenu } from './useItemMenu';
 
 export function ItemMenuButton({ id, name }: { id: string; name: string }): ReactElement {
@@ -27,6 +30,10 @@ interface Props {
 /** Dragging and swiping are shortcuts. The menu does all that they do. */
 export const ItemRow = memo(function ItemRow({ row, index, onHold }: Props): ReactElement {
   const looks = itemLooks(row, index);
+  const isLeft = useAppState((state) => selectIsLeftForNextTime(state, row.id));
+  const caption = [looks.caption, isLeft && WHY_IT_STAYS.leftForNextTime]
+    .filter(Boolean)
+    .join('. ');
   const handle = (
     <Pressable
       aria-hidden
@@ -39,7 +46,16 @@ export const ItemRow = memo(function ItemRow({ row, index, onHold }: Props): Rea
     </Pressable>
   );
   const menu = <ItemMenuButton id={row.id} name={looks.name} />;
-  return <MaskedRow screen="list" id={row.id} {...looks} leading={handle} trailing={menu} />;
+  return (
+    <MaskedRow
+      screen="list"
+      id={row.id}
+      {...looks}
+      caption={caption}
+      leading={handle}
+      trailing={menu}
+    />
+  );
 });
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { selectItemName, selectListRows } from '@/application/selectors';
+import { selectIsLeftForNextTime, selectItemName, selectListRows } from '@/application/selectors';
 
 import { useAsk, useConfirmDelete, type Option } from '../../components/sheet/useAsk';
 import { useApp } from '../../hooks/useApp';
@@ -43,7 +43,12 @@ export function useItemMenu(id: string, name: string): ItemMenu {
       const done = `It is now item ${to + 1}.`;
       return rows[to] ? [{ label, onChosen: () => saying(done, list.move(id, to)) }] : [];
     }
-    return [edit, ...move('Move up', index - 1), ...move('Move down', index + 1)];
+    const unmark = {
+      label: 'Take off “Left for next time”',
+      onChosen: () => attempt(list.leaveForNextTime(id, false)),
+    };
+    const moves = [...move('Move up', index - 1), ...move('Move down', index + 1)];
+    return selectIsLeftForNextTime(state, id) ? [edit, unmark, ...moves] : [edit, ...moves];
   }
 
   return {

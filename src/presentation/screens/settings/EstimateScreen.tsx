@@ -40,14 +40,18 @@ export function EstimateScreen({ route }: ScreenProps<'Estimate'>): ReactElement
         label="How many"
         inputMode="numeric"
         value={editor.form.value}
-        onChange={(value) => editor.update({ value })}
+        onChange={(value) => editor.update({ value, untouched: false })}
+        // A browser reports no change when a digit is typed over itself.
+        onKeyPress={({ nativeEvent }) =>
+          /\d/.test(nativeEvent.key) && editor.update({ untouched: false })
+        }
       />
       <Chips
         label="Unit"
         chips={(Object.keys(ESTIMATE_UNITS) as EstimateUnit[]).map((unit) => ({
           label: ESTIMATE_UNITS[unit].label,
           chosen: unit === editor.form.unit,
-          onPress: () => editor.update({ unit }),
+          onPress: () => editor.update({ unit, untouched: false }),
         }))}
       />
     </FormPage>

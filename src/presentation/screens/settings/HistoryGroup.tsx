@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { DateStep } from '@/application/dateSteps';
+import type { DateChange } from '@/application/dateChanges';
 import { selectHistoryOn } from '@/application/selectors';
 
 import { Group } from '../../components/Group';
@@ -9,14 +9,14 @@ import { Row, SwitchRow } from '../../components/Row';
 import { useAsk } from '../../components/sheet/useAsk';
 import { useAppState } from '../../hooks/useApp';
 import { useGate } from '../../hooks/useGate';
-import { useDateStep } from './useDateStep';
+import { useDateChange } from './useDateChange';
 
-const TURN_ON: DateStep = { historyEnabled: true };
-const TURN_OFF: DateStep = { historyEnabled: false };
-const TURN_OFF_AND_CLEAR: DateStep = { historyEnabled: false, erase: 'all' };
+const TURN_ON: DateChange = { historyEnabled: true };
+const TURN_OFF: DateChange = { historyEnabled: false };
+const TURN_OFF_AND_CLEAR: DateChange = { historyEnabled: false, erase: 'all' };
 
 export function HistoryGroup(): ReactElement {
-  const { effect, take, confirmAndTake } = useDateStep();
+  const { effectOnHome, apply, confirmAndApply } = useDateChange();
   const { navigate } = useNavigation();
   const ask = useAsk();
   const gate = useGate();
@@ -24,8 +24,8 @@ export function HistoryGroup(): ReactElement {
   const hasDates = useAppState((state) => state.recentDates.length > 0);
 
   function turnOn(): Promise<void> {
-    if (!effect(TURN_ON)) return take(TURN_ON);
-    return confirmAndTake(TURN_ON, {
+    if (!effectOnHome(TURN_ON)) return apply(TURN_ON);
+    return confirmAndApply(TURN_ON, {
       title: 'Turn history on?',
       message: 'It still holds dates from before.',
       action: 'Turn on',
@@ -34,22 +34,22 @@ export function HistoryGroup(): ReactElement {
   }
 
   function turnOff(): void {
-    if (!hasDates) return void take(TURN_OFF);
-    const ifCleared = effect(TURN_OFF_AND_CLEAR);
+    if (!hasDates) return void apply(TURN_OFF);
+    const ifCleared = effectOnHome(TURN_OFF_AND_CLEAR);
     const lines = [
       'No more dates will be added. Clearing the dates cannot be undone.',
-      effect(TURN_OFF) && `If you keep them, ${effect(TURN_OFF)}`,
+      effectOnHome(TURN_OFF) && `If you keep them, ${effectOnHome(TURN_OFF)}`,
       ifCleared && `If you clear them, ${ifCleared}`,
     ];
     ask({
       title: 'Turn history off?',
       message: lines.filter(Boolean).join(' '),
       options: [
-        { label: 'Turn off and keep the dates', onChosen: () => take(TURN_OFF) },
+        { label: 'Turn off and keep the dates', onChosen: () => apply(TURN_OFF) },
         {
           label: 'Turn off and clear the dates',
           kind: 'danger',
-          onChosen: () => take(TURN_OFF_AND_CLEAR),
+          onChosen: () => apply(TURN_OFF_AND_CLEAR),
         },
       ],
     });

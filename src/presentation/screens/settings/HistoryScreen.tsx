@@ -16,18 +16,18 @@ import { Row } from '../../components/Row';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
 import { space } from '../../theme/scales';
-import { useDateStep } from './useDateStep';
+import { useDateChange } from './useDateChange';
 
 const FOR_GOOD = 'This cannot be undone.';
 
 const Header = memo(function Header(): ReactElement {
   const navigation = useNavigation();
-  const { confirmAndTake } = useDateStep();
+  const { confirmAndApply } = useDateChange();
   const on = useAppState(selectHistoryOn);
   const loaded = useAppState((state) => state.history);
 
   const clear = (): Promise<void> =>
-    confirmAndTake(
+    confirmAndApply(
       { erase: 'all' },
       { title: 'Clear all dates?', message: FOR_GOOD, action: 'Clear all' },
     );
@@ -63,9 +63,9 @@ const Header = memo(function Header(): ReactElement {
 });
 
 function DateRow({ day }: { day: Day }): ReactElement {
-  const { confirmAndTake } = useDateStep();
+  const { confirmAndApply } = useDateChange();
   const remove = (): Promise<void> =>
-    confirmAndTake(
+    confirmAndApply(
       { erase: day },
       { title: 'Delete this date?', message: FOR_GOOD, action: 'Delete' },
     );

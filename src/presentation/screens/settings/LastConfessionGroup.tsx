@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { selectHistoryDate, selectToday } from '@/application/selectors';
+import { selectHistoryDate, selectLastConfession, selectToday } from '@/application/selectors';
 import { THE_ESTIMATE } from '@/domain/draft';
 import { estimateInWords } from '@/domain/sinceLast';
 
@@ -10,21 +10,22 @@ import { Row } from '../../components/Row';
 import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
 import { useOpen } from '../../navigation/useOpen';
-import { useDateStep } from './useDateStep';
+import { useDateChange } from './useDateChange';
 
 export function LastConfessionGroup(): ReactElement {
   const open = useOpen();
   const dates = useDateWords();
-  const { confirmAndTake } = useDateStep();
-  const last = useAppState((state) => state.settings.lastConfessionMarkedAt);
+  const { confirmAndApply } = useDateChange();
+  const kept = useAppState((state) => state.settings.lastConfessionMarkedAt);
+  const last = useAppState(selectLastConfession) ?? kept;
   const estimate = useAppState((state) => state.settings.manualEstimate);
   const fromHistory = useAppState((state) => selectHistoryDate(state) !== null);
   const today = useAppState(selectToday);
-  const clearing = last ? 'Clear last confession' : 'Clear the estimate';
+  const clearing = kept ? 'Clear last confession' : 'Clear the estimate';
 
   function clear(): Promise<void> {
     const message = fromHistory ? 'Your history keeps its own dates.' : 'This cannot be undone.';
-    return confirmAndTake({ forget: true }, { title: `${clearing}?`, message, action: 'Clear' });
+    return confirmAndApply({ forget: true }, { title: `${clearing}?`, message, action: 'Clear' });
   }
 
   return (
@@ -34,7 +35,13 @@ export function LastConfessionGroup(): ReactElement {
         caption="Time since confession"
         note="When you record a confession, that one date is kept, even with history off."
       >
-        {last && <Row label="Last confession" detail={dates.inFull(last)} />}
+        {last && (
+          <Row
+            label="Last confession"
+            detail={dates.inFull(last)}
+            onPress={() => open.screen('CorrectDate', { day: last })}
+          />
+        )}
         {fromHistory ? (
           <Row label="Manual estimate" detail="Not used while your history holds dates" />
         ) : (
@@ -44,7 +51,7 @@ export function LastConfessionGroup(): ReactElement {
             onPress={() => open.editor('estimate', { recordId: THE_ESTIMATE })}
           />
         )}
-        {(last || estimate) && (
+        {(kept || estimate) && (
           <Row label={clearing} tone="danger" trailing={null} onPress={clear} />
         )}
       </Group>

@@ -1,11 +1,11 @@
-// The steps that can move the date that Home counts from. The action that takes one and the
-// question that comes before it both go by `afterStep`.
+// The changes that can move the date that Home counts from. The action that makes one and the
+// question that comes before it both go by `afterDateChange`.
 import { latestCredibleDay, type Day } from '@/domain/day';
 
 import { selectLastConfession, selectToday } from './selectors';
 import type { State } from './state';
 
-export interface DateStep {
+export interface DateChange {
   /** One of history's dates, or all of them. */
   erase?: Day | 'all';
   historyEnabled?: boolean;
@@ -29,7 +29,10 @@ function afterErasing(state: State, erase: Day | 'all'): State {
   return changed({ ...state, recentDates }, { lastConfessionMarkedAt });
 }
 
-export function afterStep(before: State, { erase, historyEnabled, forget }: DateStep): State {
+export function afterDateChange(
+  before: State,
+  { erase, historyEnabled, forget }: DateChange,
+): State {
   if (forget) return changed(before, { manualEstimate: null, lastConfessionMarkedAt: null });
   const state = erase ? afterErasing(before, erase) : before;
   if (historyEnabled === undefined) return state;
