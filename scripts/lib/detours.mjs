@@ -82,11 +82,11 @@ export async function detours(page, url, look) {
   await tap('Penance');
   await stop('notifications-off', text(/^Notifications are off/));
 
-  await reopenAfter(`UPDATE penances SET notificationId = NULL, prayers = '{"decade":1}'`);
+  await reopenAfter(`UPDATE penances SET notificationId = NULL, prayers = '{"rosary":1}'`);
   await tap('Penance', 'Pray now');
-  for (let prayed = 0; prayed < 3; prayed++) await readOnTo('Next');
-  await stop('decade', 'Hail Mary, 3 of 10');
-  await reopenAfter(`UPDATE penances SET prayers = '{"psalm51":1}', days = 9`);
+  for (let prayed = 0; prayed < 9; prayed++) await readOnTo('Next');
+  await stop('rosary', 'Hail Mary, 3 of 10');
+  await reopenAfter(`UPDATE penances SET prayers = '{"psalm51":1}', days = 9, place = NULL`);
   await tap('Penance', 'Pray now');
   await stop('psalm', heading(/^Psalm 51/));
 

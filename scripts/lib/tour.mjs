@@ -114,6 +114,10 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await readOnTo('Amen');
   await stop('pray-end', 'Amen');
   await tap('Mark done');
+  await stop('pray-marked', heading(/^Done for /));
+  await tap('Close', 'Actions for penance', 'Change days done', 'More days');
+  await stop('days-done', 'Days done');
+  await tap('Save');
   await stop('penance-marked', control('Undo, 3 Hail Marys'));
   await tap('My List');
   await stop('list-kept', 'Confessed');

@@ -65,11 +65,11 @@ export const ABOUT: Note[] = [
   },
   {
     title: 'The prayers',
-    body: 'All are in the public domain, with their punctuation lightly changed. The Our Father, Hail Mary, Glory Be and Act of Contrition follow the Baltimore Catechism No. 1 (1885), with “Holy Spirit” for “Holy Ghost” and a closing “Amen”. The Hail Holy Queen, the Memorare and the Prayer to Saint Michael follow F. X. Lasance’s Prayer-Book for Religious (1904).',
+    body: 'All are in the public domain, with their punctuation lightly changed. The Our Father, Hail Mary, Glory Be, Apostles’ Creed and Act of Contrition follow the Baltimore Catechism No. 1 (1885), with “Holy Spirit” for “Holy Ghost” and a closing “Amen”. The Hail Holy Queen, the Memorare and the Prayer to Saint Michael follow F. X. Lasance’s Prayer-Book for Religious (1904).',
   },
   {
     title: 'The psalms',
-    body: 'They are from the Douay-Rheims Bible in Bishop Challoner’s revision, without their headings. It numbers them 22 and 50, where most Bibles today have 23 and 51, so Pray now gives both numbers.',
+    body: 'They are from the Douay-Rheims Bible in Bishop Challoner’s revision, without their headings. It numbers them 22 and 50, where most Bibles today have 23 and 51, so Pray now gives both numbers. The line of thanks after confession is its Psalm 117:1, now usually 118:1.',
   },
   {
     title: 'Credits',

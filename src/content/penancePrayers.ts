@@ -1,5 +1,7 @@
 import type { Prayer } from '@/domain/prayerBook';
 
+import { APOSTLES_CREED, ROSARY } from './rosary';
+
 const verses = (...each: string[]): string => each.join('\n\n');
 
 /** Every prayer that a penance can name. The wording is public domain, credited in `ABOUT`. */
@@ -8,34 +10,36 @@ export const PRAYERS: Prayer[] = [
     id: 'ourFather',
     name: 'Our Father',
     noun: ['Our Father', 'Our Fathers'],
-    quick: true,
+    offered: 'atOnce',
     text: 'Our Father, who art in heaven, hallowed be Thy name; Thy kingdom come; Thy will be done on earth as it is in heaven.\n\nGive us this day our daily bread; and forgive us our trespasses as we forgive those who trespass against us; and lead us not into temptation, but deliver us from evil. Amen.',
   },
   {
     id: 'hailMary',
     name: 'Hail Mary',
     noun: ['Hail Mary', 'Hail Marys'],
-    quick: true,
+    offered: 'atOnce',
     text: 'Hail Mary, full of grace, the Lord is with thee; blessed art thou amongst women, and blessed is the fruit of thy womb, Jesus.\n\nHoly Mary, Mother of God, pray for us sinners, now and at the hour of our death. Amen.',
   },
   {
     id: 'gloryBe',
     name: 'Glory Be',
     noun: ['Glory Be', 'Glory Bes'],
-    quick: true,
+    offered: 'atOnce',
     text: 'Glory be to the Father, and to the Son, and to the Holy Spirit.\n\nAs it was in the beginning, is now, and ever shall be, world without end. Amen.',
   },
   {
     id: 'decade',
     name: 'Decade of the Rosary',
     noun: ['decade of the Rosary', 'decades of the Rosary'],
-    quick: true,
+    offered: 'atOnce',
     set: [
       ['ourFather', 1],
       ['hailMary', 10],
       ['gloryBe', 1],
     ],
   },
+  ROSARY,
+  APOSTLES_CREED,
   {
     id: 'hailHolyQueen',
     name: 'Hail Holy Queen',

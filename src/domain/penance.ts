@@ -1,65 +1,62 @@
+import { DAY, isFromWrongClock, MINUTE, type ClockTime, type Day, type Instant } from './day';
+import type { Prayer } from './prayerBook';
 import {
-  DAY,
-  isFromWrongClock,
-  MINUTE,
-  shiftDay,
-  type ClockTime,
-  type Day,
-  type Instant,
-} from './day';
-import { isAllPrayed, type PrayerCounts } from './prayers';
+  hasPrayers,
+  isAllPrayed,
+  prayerSteps,
+  type PrayerCounts,
+  type PrayersSaid,
+} from './prayers';
 import { Refusal } from './refusal';
 
 const MAX_OPEN_PENANCES = 20;
-export const UNDO_MINUTES = 10;
+const UNDO_MINUTES = 10;
 
 export type Reminder = {
   /** Random, and new whenever the time changes, which is how a stale notification is known. */
   notificationId: string;
 } & ({ at: Instant } | { time: ClockTime; notBefore: Day | null });
 
-export interface Penance {
+export interface DayCount {
+  /** How many days finish it: 1, or 2 to 40 for "Each day". */
+  days: number;
+  daysDone: number;
+  /** The penance day of the last mark, so that no day takes two. */
+  markedOn: Day | null;
+}
+
+/** How far Pray now has come. */
+export interface Place {
+  /** The day whose prayers these are. */
+  day: Day;
+  said: PrayersSaid;
+  /** The last prayer was reached, and the person has not said whether that day counts. */
+  needsAnswer: boolean;
+}
+
+export interface Penance extends DayCount {
   id: string;
   text: string;
   prayers: PrayerCounts;
   assignedOn: Day;
-  /** How many marks finish it: 1, or 2 to 40 for "Each day". */
-  days: number;
-  /** The penance day of each mark, in the order made. Null where it was not recorded. */
-  marks: (Day | null)[];
-  /** When its last mark finished it. */
-  doneAt: Instant | null;
-  /** How much of each prayer Pray now has moved past, and on which penance day. */
-  prayed: PrayerCounts;
-  prayedOn: Day | null;
-  /** The penance days whose prayers were said to the end, marked or not. */
-  finishedOn: Day[];
+  /** When it was completed, and the count that Undo goes back to. */
+  finish: { at: Instant; before: DayCount } | null;
+  place: Place | null;
   reminder: Reminder | null;
   /** Its words and prayers could not be read back. */
   damaged?: boolean;
 }
 
 export function blankPenance(id: string, assignedOn: Day): Penance {
-  return {
-    id,
-    assignedOn,
-    text: '',
-    prayers: {},
-    days: 1,
-    marks: [],
-    doneAt: null,
-    prayed: {},
-    prayedOn: null,
-    finishedOn: [],
-    reminder: null,
-  };
+  const unbegun = { daysDone: 0, markedOn: null, finish: null, place: null };
+  return { id, assignedOn, text: '', prayers: {}, days: 1, reminder: null, ...unbegun };
 }
 
-export function daysLeft({ days, marks }: Penance): number {
-  return days - marks.length;
+export function daysLeft({ days, daysDone }: DayCount): number {
+  return days - daysDone;
 }
 
-export function isOpen(penance: Penance): boolean {
+export function isOpen(penance: DayCount): boolean {
   return daysLeft(penance) > 0;
 }
 
@@ -67,32 +64,37 @@ export function isDaily({ days }: { days: number }): boolean {
   return days > 1;
 }
 
-export function awaitsMark(penance: Penance, day: Day): boolean {
-  return isOpen(penance) && !penance.marks.includes(day);
+/** Travel can bring someone back to the day before their last mark. */
+export function isMarked({ markedOn }: DayCount, day: Day, today: Day = day): boolean {
+  return markedOn !== null && day <= markedOn && !isFromWrongClock(markedOn, today);
 }
 
-/** Each day of a daily penance starts at the first prayer. */
-export function prayedSoFar(penance: Penance, day: Day): PrayerCounts {
-  return isDaily(penance) && penance.prayedOn !== day ? {} : penance.prayed;
+export function awaitsMark(penance: Penance, day: Day): boolean {
+  return isOpen(penance) && !isMarked(penance, day);
+}
+
+/** Each day of a daily penance starts at the first prayer. A single one is of the day it was given. */
+export function placeOn(penance: Penance, day: Day): Place {
+  const { place, assignedOn } = penance;
+  if (place && (place.day === day || !isDaily(penance))) return place;
+  return { day: isDaily(penance) ? day : assignedOn, said: {}, needsAnswer: false };
 }
 
 export function prayersAreDone(penance: Penance, day: Day): boolean {
-  const { finishedOn, prayers } = penance;
-  const finished = isDaily(penance) ? finishedOn.includes(day) : finishedOn.length > 0;
-  return finished && isAllPrayed(prayers, prayedSoFar(penance, day));
+  return hasPrayers(penance.prayers) && isAllPrayed(penance.prayers, placeOn(penance, day).said);
 }
 
-/** Another day whose prayers were finished, and which has not been marked or answered for. */
-export function dayToAskAbout(penance: Penance, today: Day): Day | undefined {
-  if (!isDaily(penance)) return undefined;
-  return penance.finishedOn.find((day) => day !== today && awaitsMark(penance, day));
+/** Where Undo goes back to after an Amen that made no mark. */
+export function placeBeforeAmen(book: Prayer[], penance: Penance, day: Day): Place {
+  const place = placeOn(penance, day);
+  const last = prayerSteps(book, penance.prayers, day).at(-1);
+  return last ? { ...place, said: { ...place.said, [last.prayerId]: last.from } } : place;
 }
 
-/** The day before this one, if the penance had been given by then and it has no mark. */
-export function markableDayBefore(penance: Penance, today: Day): Day | undefined {
-  const day = shiftDay(today, -1);
-  const wasGiven = penance.assignedOn <= day || isFromWrongClock(penance.assignedOn, today);
-  return isDaily(penance) && wasGiven && awaitsMark(penance, day) ? day : undefined;
+/** Another day whose last prayer was reached, and which has not been marked or answered for. */
+export function dayToAskAbout(penance: Penance, today: Day): Day | null {
+  const day = isDaily(penance) && penance.place?.needsAnswer && penance.place.day;
+  return day && day !== today && awaitsMark(penance, day) ? day : null;
 }
 
 export function requireRoomForPenance(penances: Penance[]): void {
@@ -103,45 +105,58 @@ export function requireRoomForPenance(penances: Penance[]): void {
   }
 }
 
-/** A mark touches neither the prayers nor the reminder, which is what lets Undo restore both. */
+/** Every change of the count comes through here, so whichever finishes the penance can be undone. */
+export function withCount(penance: Penance, change: Partial<DayCount>, now: Instant): Penance {
+  const { days, daysDone, markedOn } = penance;
+  const changed = { ...penance, ...change };
+  if (isOpen(changed)) return { ...changed, finish: null };
+  const finish = penance.finish ?? { at: now, before: { days, daysDone, markedOn } };
+  return { ...changed, daysDone: changed.days, finish };
+}
+
+/** A mark touches neither that day's prayers nor the reminder, which lets Undo restore both. */
 export function withMark(penance: Penance, day: Day, now: Instant): Penance {
   if (!awaitsMark(penance, day)) return penance;
+  const change = { daysDone: penance.daysDone + 1, markedOn: day };
+  return withCount({ ...penance, place: placeOn(penance, day) }, change, now);
+}
+
+export function withQuestionAnswered(penance: Penance): Penance {
+  return { ...penance, place: penance.place && { ...penance.place, needsAnswer: false } };
+}
+
+/** The person's own count, which takes in any day that the card would ask about. */
+export function withDaysDone(penance: Penance, daysDone: number, now: Instant): Penance {
+  const changed = withCount(
+    penance,
+    { daysDone, markedOn: daysDone > 0 ? penance.markedOn : null },
+    now,
+  );
+  return isOpen(changed) ? withQuestionAnswered(changed) : changed;
+}
+
+/** "Amen" on the last prayer. With no words of one's own to see to, that is the day's mark. */
+export function withAmen(penance: Penance, day: Day, now: Instant): Penance {
+  if (penance.text === '') return withMark(penance, day, now);
   return {
     ...penance,
-    marks: [...penance.marks, day],
-    doneAt: daysLeft(penance) === 1 ? now : null,
+    place: { ...placeOn(penance, day), said: penance.prayers, needsAnswer: true },
   };
 }
 
-export function withFinishedDay(penance: Penance, day: Day): Penance {
-  return { ...penance, finishedOn: [...new Set([...penance.finishedOn, day])] };
-}
-
-export function withoutFinishedDay(penance: Penance, day: Day | null | undefined): Penance {
-  const finishedOn = penance.finishedOn.filter((other) => isDaily(penance) && other !== day);
-  return { ...penance, finishedOn };
-}
-
-/** "Amen" on the last prayer. With no words of one's own to see to, that is the penance done. */
-export function withAmen(penance: Penance, day: Day, now: Instant): Penance {
-  const finished = withFinishedDay({ ...penance, prayed: penance.prayers, prayedOn: day }, day);
-  return penance.text === '' ? withMark(finished, day, now) : finished;
-}
-
-/** Takes back the last mark. Beside "Done for today" it is this day's, which travel can make another. */
-export function withMarkUndone(penance: Penance, day: Day): Penance {
-  const { marks } = penance;
-  const undone = isOpen(penance) && marks.includes(day) ? marks.indexOf(day) : marks.length - 1;
-  const unmarked = { ...penance, marks: marks.filter((_, n) => n !== undone), doneAt: null };
-  // Where "Amen" and the mark were two steps, this takes back only the second.
-  const keepsAmen = penance.text !== '' && (!isDaily(penance) || marks[undone] === day);
-  return keepsAmen ? unmarked : withoutFinishedDay(unmarked, marks[undone]);
+/** Takes back what finished the penance or, while it is open, the mark that its card shows. */
+export function withUndo(penance: Penance): Penance {
+  const { finish, markedOn, daysDone } = penance;
+  if (finish) return { ...penance, ...finish.before, finish: null };
+  return markedOn || !isOpen(penance)
+    ? { ...penance, daysDone: daysDone - 1, markedOn: null }
+    : penance;
 }
 
 /** A mark dated by a clock that was far ahead would otherwise keep the words for years. */
 export function isPastUndo(penance: Penance, now: Instant): boolean {
   // Both must say so, since one damaged bit can make a penance look shorter than it is.
-  if (isOpen(penance) || penance.doneAt === null) return false;
-  const elapsed = now - penance.doneAt;
+  if (isOpen(penance) || !penance.finish) return false;
+  const elapsed = now - penance.finish.at;
   return elapsed >= UNDO_MINUTES * MINUTE || elapsed < -2 * DAY;
 }

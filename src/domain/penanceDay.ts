@@ -17,17 +17,12 @@ export function penanceDay(at: Instant): Day {
   return clockTimeOf(at) < DAY_TURNS_AT ? shiftDay(dayOf(at), -1) : dayOf(at);
 }
 
-/** The same for one penance, whose first day begins as it is given, even before 03:00. */
-export function dayOfPenance({ assignedOn }: { assignedOn: Day }, at: Instant): Day {
-  return dayOf(at) === assignedOn ? assignedOn : penanceDay(at);
-}
-
 /** When the clock shows this time during this penance day. */
 export function instantInPenanceDay(day: Day, time: ClockTime): Instant {
   return instantOf(time < DAY_TURNS_AT ? shiftDay(day, 1) : day, time);
 }
 
 /** Prayers that are under way as the day turns have an hour in which to count for it. */
-export function dayBeingPrayed(penance: { assignedOn: Day }, begunOn: Day, now: Instant): Day {
-  return penanceDay(now - HOUR) === begunOn ? begunOn : dayOfPenance(penance, now);
+export function dayBeingPrayed(begunOn: Day, now: Instant): Day {
+  return penanceDay(now - HOUR) === begunOn ? begunOn : penanceDay(now);
 }

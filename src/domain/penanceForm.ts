@@ -1,11 +1,18 @@
 import type { Day, Instant } from './day';
-import { isDaily, isOpen, prayedSoFar, withFinishedDay, type Penance } from './penance';
-import { dayOfPenance } from './penanceDay';
+import {
+  dayToAskAbout,
+  isDaily,
+  isOpen,
+  placeOn,
+  withCount,
+  type Penance,
+  type Place,
+} from './penance';
+import { penanceDay } from './penanceDay';
 import { hasPrayers, isAllPrayed, MAX_PRAYER_COUNT, type PrayerCounts } from './prayers';
 import { Refusal } from './refusal';
-import { reminderFromForm, type ReminderForm, type ReminderMeans } from './reminderForm';
+import { reminderFromForm, type ReminderForm } from './reminderForm';
 import { acceptText, cleanText, type TextRule } from './text';
-import { countWithNoun } from './wording';
 
 export const PENANCE_TEXT: TextRule = { max: 300, tooLong: 'The penance is too long.' };
 export const DAILY_RANGE = { min: 2, max: 40 };
@@ -39,17 +46,14 @@ export function isLeftBlank(form: PenanceForm): boolean {
 /** How many marked or prayed days saving this form would drop, by turning "Each day" off. */
 export function daysDroppedBy(form: PenanceForm, penance: Penance, today: Day): number {
   if (!isDaily(penance) || isDaily(form)) return 0;
-  const unmarked = penance.finishedOn.filter(
-    (day) => day !== today && !penance.marks.includes(day),
-  );
-  return penance.marks.length + unmarked.length;
+  return penance.daysDone + (dayToAskAbout(penance, today) ? 1 : 0);
 }
 
 function isWithin(value: number, min: number, max: number): boolean {
   return Number.isInteger(value) && value >= min && value <= max;
 }
 
-function requireSoundForm(form: PenanceForm, penance: Penance): void {
+function requireSoundForm(form: PenanceForm): void {
   const { prayers, days } = form;
   if (!namesPenance(form)) {
     const cause = form.remind ? 'A reminder needs a penance.' : 'The penance is empty.';
@@ -61,51 +65,41 @@ function requireSoundForm(form: PenanceForm, penance: Penance): void {
   if (!isWithin(days, 1, DAILY_RANGE.max)) {
     throw new Refusal(`"Each day" runs for ${DAILY_RANGE.min} to ${DAILY_RANGE.max} days.`);
   }
-  if (isDaily(form) && days !== penance.days && days <= penance.marks.length) {
-    const marked = countWithNoun(penance.marks.length, 'day');
-    throw new Refusal(`You have already marked ${marked}. Choose more days than that.`);
-  }
 }
 
-/** A prayer that is added to a done penance opens it again, for that prayer alone. */
-function reopened(penance: Penance, day: Day): Penance {
-  const { marks, prayers } = penance;
-  const open = { ...penance, marks: marks.slice(0, -1), prayed: prayers, prayedOn: day };
-  return withFinishedDay(open, marks.at(-1) ?? day);
+/** What was prayed stays prayed, though the last prayer may now be another. */
+function placeAfterEdit(stored: Penance, form: PenanceForm, today: Day): Place | null {
+  const place = placeOn(stored, today);
+  if (isDaily(stored) !== isDaily(form)) return isOpen(stored) ? { ...place, day: today } : null;
+  if (place !== stored.place) return stored.place;
+  if (!isAllPrayed(form.prayers, stored.prayers)) return { ...place, needsAnswer: false };
+  const isCutToWhatWasSaid =
+    isAllPrayed(form.prayers, place.said) && !isAllPrayed(stored.prayers, place.said);
+  return isCutToWhatWasSaid && hasPrayers(form.prayers) ? { ...place, needsAnswer: true } : place;
 }
 
-/** Applies the editor's form to a stored penance, or to a blank one. What was prayed stays prayed. */
+/** Applies the editor's form to a stored penance, or to a blank one. */
 export function applyPenanceForm(
   stored: Penance,
   form: PenanceForm,
   now: Instant,
-  means: ReminderMeans,
+  newReminderId: string | null,
 ): Penance {
-  requireSoundForm(form, stored);
+  requireSoundForm(form);
   const { prayers, days } = form;
-  const day = dayOfPenance(stored, now);
-  let penance = stored;
-  if (isDaily(stored) && !isDaily(form)) {
-    const finishedOn = stored.finishedOn.filter((other) => other === day);
-    penance = { ...stored, marks: [], prayed: prayedSoFar(stored, day), finishedOn };
-  }
-  if (!isOpen({ ...penance, days })) {
-    if (isAllPrayed(prayers, stored.prayers)) {
-      throw new Refusal(
-        'This penance is done, and will soon be erased. To change it, first tap Undo on its card.',
-      );
-    }
-    penance = reopened(penance, day);
-  }
-  const prayed = prayedSoFar(penance, day);
-  const isCutToWhatWasPrayed =
-    hasPrayers(prayers) && isAllPrayed(prayers, prayed) && !isAllPrayed(stored.prayers, prayed);
-  return {
-    ...(isCutToWhatWasPrayed ? withFinishedDay(penance, day) : penance),
-    text: acceptText(form.text, PENANCE_TEXT),
-    prayers,
-    days,
-    doneAt: null,
-    reminder: reminderFromForm(form, stored, now, means),
-  };
+  const day = penanceDay(now);
+  const text = acceptText(form.text, PENANCE_TEXT);
+  const reminder = reminderFromForm(form, stored, now, newReminderId);
+  const dropped = isDaily(stored) && !isDaily(form) && { daysDone: 0, markedOn: null };
+  const place = placeAfterEdit(stored, form, day);
+  const edited = withCount(
+    { ...stored, text, prayers, reminder, place },
+    { days, ...dropped },
+    now,
+  );
+  const asksMore = !stored.text.includes(text) || !isAllPrayed(prayers, stored.prayers);
+  if (isOpen(edited) || !asksMore) return edited;
+  // It opens again, for what was added alone.
+  const prayed = { ...edited, place: { day, said: stored.prayers, needsAnswer: false } };
+  return withCount(prayed, { daysDone: days - 1, markedOn: null }, now);
 }

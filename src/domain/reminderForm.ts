@@ -24,11 +24,6 @@ export interface ReminderForm {
   newTime: Moment | null;
 }
 
-export interface ReminderMeans {
-  mayNotify: boolean;
-  newId(): string;
-}
-
 /** What the pickers show, and when the first reminder would come. */
 export function momentInForm(
   form: ReminderForm,
@@ -60,24 +55,30 @@ export function setsNewReminder(form: ReminderForm): boolean {
   return form.remind && form.newTime !== null;
 }
 
+/** `newId` is for a new reminder, and is null while notifications are off. */
 export function reminderFromForm(
   form: ReminderForm,
   stored: Penance,
   now: Instant,
-  { mayNotify, newId }: ReminderMeans,
+  newId: string | null,
 ): Reminder | null {
   if (!form.remind) return null;
-  const newTime = mayNotify ? form.newTime : null;
+  const newTime = newId ? form.newTime : null;
   const { reminder } = stored;
-  if (!reminder && !mayNotify) return null;
+  const notificationId = newId ?? reminder?.notificationId;
+  if (!notificationId) return null;
   if (reminder && !newTime && isDaily(form) === isDaily(stored)) return reminder;
   // With no time in the form or in store, this is the one that the editor showed.
   const moment = momentInForm({ ...form, newTime }, stored, now);
   if (!isDaily(form)) {
-    return { notificationId: newId(), at: (newTime ? acceptReminderTime(moment, now) : moment).at };
+    return { notificationId, at: (newTime ? acceptReminderTime(moment, now) : moment).at };
   }
   const time = acceptClockTime(moment.time);
   // Choosing the same time again keeps the id, and so an alarm that is late on its way.
   const isSameTime = reminder && 'time' in reminder && reminder.time === time;
-  return { notificationId: isSameTime ? reminder.notificationId : newId(), time, notBefore: null };
+  return {
+    notificationId: isSameTime ? reminder.notificationId : notificationId,
+    time,
+    notBefore: null,
+  };
 }

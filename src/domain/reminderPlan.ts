@@ -1,5 +1,5 @@
 import { dayOf, shiftDay, type ClockTime, type Day, type Instant } from './day';
-import { daysLeft, isOpen, type Penance, type Reminder } from './penance';
+import { daysLeft, isMarked, isOpen, type Penance, type Reminder } from './penance';
 import { instantInPenanceDay, penanceDay } from './penanceDay';
 import { momentAt, type Moment } from './reminderTime';
 
@@ -21,10 +21,13 @@ export interface ReminderPlan {
 
 type DailyTime = Pick<Extract<Reminder, { time: ClockTime }>, 'time' | 'notBefore'>;
 
-type Marked = Pick<Penance, 'marks' | 'assignedOn'> | undefined;
-
 /** Today's, even if it has gone by, and then `count` that are ahead. Marked days have none. */
-function dailyInstants(daily: DailyTime, penance: Marked, now: Instant, count: number): Instant[] {
+function dailyInstants(
+  daily: DailyTime,
+  penance: Penance | undefined,
+  now: Instant,
+  count: number,
+): Instant[] {
   const instants: Instant[] = [];
   let ahead = 0;
   const today = penanceDay(now);
@@ -32,17 +35,20 @@ function dailyInstants(daily: DailyTime, penance: Marked, now: Instant, count: n
   const first = shiftDay(daily.notBefore && daily.notBefore > today ? daily.notBefore : today, -1);
   for (let day: Day = first; ahead < count; day = shiftDay(day, 1)) {
     const at = instantInPenanceDay(day, daily.time);
-    const date = dayOf(at);
     if (day < today && penanceDay(at) < today) continue;
-    if (daily.notBefore && date < daily.notBefore) continue;
-    if (penance?.marks.includes(date === penance.assignedOn ? date : day)) continue;
+    if (daily.notBefore && dayOf(at) < daily.notBefore) continue;
+    if (penance && isMarked(penance, day, today)) continue;
     instants.push(at);
     if (at > now) ahead++;
   }
   return instants;
 }
 
-export function nextDailyInstant(daily: DailyTime, penance: Marked, now: Instant): Instant {
+export function nextDailyInstant(
+  daily: DailyTime,
+  penance: Penance | undefined,
+  now: Instant,
+): Instant {
   return Math.max(...dailyInstants(daily, penance, now, 1));
 }
 

@@ -179,8 +179,8 @@ test('12. With the network off, every free feature works', async ({ page, person
   await person.tap('Item 1', 'Confession Mode', 'Act of Contrition', 'Back');
   await person.holdDone();
   await person.tap('Yes', 'Glory Be', 'Save', 'Pray now', 'Amen', 'Close');
-  await person.control('Undo').waitFor();
-  await person.tap('Close', 'Penance');
+  await person.heading('Peace be with you').waitFor();
+  await person.tap('Penance');
   await awayAndBack(page);
   await expect(person.control('Undo')).toBeVisible();
   await page.clock.fastForward('10:01');

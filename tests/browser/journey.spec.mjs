@@ -64,7 +64,7 @@ test('from first launch, through confession, to an empty list', async ({ page, p
   await person.control('Mark done').waitFor();
   await expect(person.text('Pray one decade')).toBeVisible();
   await page.reload();
-  await expect(person.control('Penance, Open')).toBeVisible();
+  await expect(person.control('Penance, Still to do')).toBeVisible();
   await person.tap('My List');
   await expect(person.text('Your list is empty')).toBeVisible();
 });
@@ -91,10 +91,10 @@ test('a half-entered penance, and the place in a prayer, outlast a reload', asyn
   await person.press(prayer);
   await person.heading('Hail Mary, 2 of 3').waitFor();
   // A prayer does not wait for its place to be stored. Opened again, it shows the stored one.
-  await person.tap('Back', 'Pray now');
+  await person.tap('Back', 'Continue');
   await person.heading('Hail Mary, 2 of 3').waitFor();
   await page.reload();
-  await person.tap('Penance', 'Pray now');
+  await person.tap('Penance', 'Continue');
   await expect(person.heading('Hail Mary, 2 of 3')).toBeVisible();
 });
 

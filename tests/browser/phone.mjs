@@ -30,7 +30,7 @@ function fill(database, { items = [], entries = [], penances = [], dates = [] })
     insert('journalEntries', { ...WRITTEN, writtenOn: DAY, title: '', body });
   }
   for (const { prayers = {}, ...penance } of penances.toReversed()) {
-    const blank = { assignedOn: DAY, days: 1, marks: '[]', text: '' };
+    const blank = { assignedOn: DAY, days: 1, daysDone: 0, text: '' };
     insert('penances', { ...blank, ...penance, prayers: JSON.stringify(prayers) });
   }
   for (const date of dates) insert('confessionDates', { date });

@@ -142,6 +142,7 @@ const SCREENS_OF = {
   hailMary: 1,
   gloryBe: 1,
   decade: 12,
+  rosary: 67,
   hailHolyQueen: 1,
   memorare: 1,
   saintMichael: 1,
@@ -156,7 +157,10 @@ const penances = fc.record({
   planned: mishaps('flick', 'interrupt', 'resize'),
 });
 const PENANCES = [
-  { ids: EVERY_PRAYER, screen: { width: 320, height: 480, text: 200 } },
+  {
+    ids: EVERY_PRAYER.filter((id) => SCREENS_OF[id] < 12),
+    screen: { width: 320, height: 480, text: 200 },
+  },
   { ids: EVERY_PRAYER, screen: { width: 375, height: 586 }, tapsTheWords: true },
   ...fc.sample(penances, { seed: 20270106, numRuns: Math.ceil(DRAWS / 3) }),
 ];

@@ -32,10 +32,7 @@ export function reminderCases({ at, reading, changes }, check, refusalOf) {
   }
   check(
     'prayers under way at 03:00 have an hour',
-    () =>
-      ['03:59', '04:00'].map((time) =>
-        dayBeingPrayed(daily('20:00'), '2027-01-06', at(`2027-01-07T${time}`)),
-      ),
+    () => ['03:59', '04:00'].map((time) => dayBeingPrayed('2027-01-06', at(`2027-01-07T${time}`))),
     ['2027-01-06', '2027-01-07'],
   );
 
@@ -46,7 +43,7 @@ export function reminderCases({ at, reading, changes }, check, refusalOf) {
     times([daily('08:00')], noon),
     run('2027-01-07', 9, '08:00'),
   );
-  const marked = { days: 3, marks: ['2027-01-06'] };
+  const marked = { days: 3, daysDone: 1, markedOn: '2027-01-06' };
   check(
     'a short one has seven',
     times([daily('20:00', marked)], noon),
@@ -57,7 +54,7 @@ export function reminderCases({ at, reading, changes }, check, refusalOf) {
     times([daily('01:00', marked)], noon),
     run('2027-01-08', 7, '01:00'),
   );
-  const ahead = { marks: ['2031-01-06'] };
+  const ahead = { daysDone: 1, markedOn: '2031-01-06' };
   check(
     'a mark years ahead stops none',
     times([daily('20:00', ahead)], noon),

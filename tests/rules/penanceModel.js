@@ -3,7 +3,7 @@ const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 
 /** The number of the day that is running, which turns at 03:00. */
-function runningDay(now = new Date()) {
+export function runningDay(now = new Date()) {
   return now.getHours() < 3 ? dateOf(now) - 1 : dateOf(now);
 }
 
@@ -13,13 +13,10 @@ export function dateOf(now = new Date()) {
 
 export const written = (day) => new Date(day * DAY).toISOString().slice(0, 10);
 
-/** A penance's first day begins when it is given. */
-export const todayOf = ({ given }) => (given === dateOf() ? given : runningDay());
-
 export const clockAt = (instant) => [new Date(instant).getHours(), new Date(instant).getMinutes()];
 
 /** Today's, even if it has gone by, and those of the next `count` unmarked days. */
-function dailyTimes([hour, minute], { marks, given }, count) {
+function dailyTimes([hour, minute], { lastMark }, count) {
   const times = [];
   for (
     let day = runningDay() - 1;
@@ -30,16 +27,16 @@ function dailyTimes([hour, minute], { marks, given }, count) {
     const parts = [date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()];
     const time = new Date(...parts, hour, minute);
     const isOver = day < runningDay() && runningDay(time) < runningDay();
-    if (!isOver && !marks.includes(dateOf(time) === given ? given : day)) times.push(+time);
+    if (!isOver && day > lastMark) times.push(+time);
   }
   return times;
 }
 
-const isOpen = ({ marks, days }) => marks.length < days;
+const isOpen = ({ done, days }) => done < days;
 
 function alarmsOf(penance) {
-  const { reminder, marks, days } = penance;
-  const count = Math.max(7, days - marks.length);
+  const { reminder, done, days } = penance;
+  const count = Math.max(7, days - done);
   const times = reminder.clock ? dailyTimes(reminder.clock, penance, count) : [reminder.at];
   return times.map((at) => ({ reminder, at }));
 }
@@ -72,54 +69,53 @@ export class Model {
   /** Returns whether the form is accepted. */
   save(penance, form) {
     const { days, text } = form;
-    const daysDropped = days === 1 && penance.days > 1;
-    if (days > 1 && days !== penance.days && days <= penance.marks.length) return false;
-    const marks = daysDropped ? [] : penance.marks;
+    const isMadeSingle = days === 1 && penance.days > 1;
+    const reopens = penance.done >= days && !isMadeSingle && !penance.text.includes(text);
+    const done = isMadeSingle ? 0 : reopens ? days - 1 : Math.min(days, penance.done);
     const reminder = reminderAfter(penance, form, this.allowed);
-    if (reminder === 'refused' || marks.length >= days || !this.hasRoomFor(penance)) return false;
-    // The editor asks before it drops them.
-    if (daysDropped) penance.finished = penance.finished.filter((day) => day === todayOf(penance));
-    Object.assign(penance, { text, days, marks, reminder });
+    if (reminder === 'refused' || (done < days && !this.hasRoomFor(penance))) return false;
+    if (reopens || days > 1 !== penance.days > 1) penance.reachedEnd = null;
+    this.recount(penance, { days, done, ...((reopens || isMadeSingle) && { lastMark: 0 }) });
+    Object.assign(penance, { text, reminder });
     if (!this.penances.includes(penance)) this.penances.unshift(penance);
     return true;
   }
 
-  mark(penance, day = todayOf(penance)) {
-    if (!isOpen(penance) || penance.marks.includes(day)) return;
-    Object.assign(penance, { marks: [...penance.marks, day], markedAt: Date.now() });
+  /** Keeps what the person saw just before the act that finishes a penance. */
+  recount(penance, change) {
+    const { days, done, lastMark } = penance;
+    if (isOpen(penance))
+      Object.assign(penance, { saw: { days, done, lastMark }, doneAt: Date.now() });
+    Object.assign(penance, change);
   }
 
-  finish(penance) {
-    const day = todayOf(penance);
-    if (!penance.finished.includes(day)) penance.finished = [...penance.finished, day];
-    if (penance.text === '') this.mark(penance);
+  mark(penance, day = runningDay()) {
+    if (!isOpen(penance) || day <= penance.lastMark) return;
+    if (penance.reachedEnd !== day) penance.reachedEnd = null;
+    this.recount(penance, { done: penance.done + 1, lastMark: day });
   }
 
-  /** The days whose prayers were finished, and that are neither counted nor answered for. */
+  setCount(penance, done) {
+    this.recount(penance, { done, ...(done === 0 && { lastMark: 0 }) });
+    if (isOpen(penance)) penance.reachedEnd = null;
+  }
+
+  /** The day whose last prayer was reached, if it is neither counted nor answered for. */
   owed(penance) {
-    if (penance.days === 1 || !isOpen(penance)) return [];
-    return penance.finished.filter(
-      (day) => day !== todayOf(penance) && !penance.marks.includes(day),
-    );
+    const { days, reachedEnd, lastMark } = penance;
+    const isAsked = days > 1 && isOpen(penance) && reachedEnd > lastMark;
+    return isAsked && reachedEnd !== runningDay() ? reachedEnd : null;
   }
 
-  decline(penance, day) {
-    penance.finished = penance.finished.filter((other) => penance.days > 1 && other !== day);
-  }
-
-  yesterday(penance) {
-    const day = todayOf(penance) - 1;
-    const may = penance.days > 1 && isOpen(penance) && day >= penance.given;
-    return may && !penance.marks.includes(day) ? day : undefined;
+  /** What the card offers. */
+  offers(penance) {
+    if (this.owed(penance)) return 'question';
+    return isOpen(penance) && runningDay() > penance.lastMark ? 'mark' : 'undo';
   }
 
   undo(penance) {
     if (!this.hasRoomFor(penance)) return false;
-    const { marks, text, days } = penance;
-    const today = todayOf(penance);
-    const day = isOpen(penance) && marks.includes(today) ? today : marks.at(-1);
-    penance.marks = marks.filter((other) => other !== day);
-    if (text === '' || (days > 1 && day !== today)) this.decline(penance, day);
+    Object.assign(penance, isOpen(penance) ? { done: penance.done - 1, lastMark: 0 } : penance.saw);
     return true;
   }
 
@@ -128,7 +124,8 @@ export class Model {
   }
 
   sweep() {
-    const stays = (penance) => isOpen(penance) || Date.now() - penance.markedAt < 10 * MINUTE;
+    const stays = (penance) =>
+      isOpen(penance) || penance.draft || Date.now() - penance.doneAt < 10 * MINUTE;
     this.penances = this.penances.filter(stays);
   }
 
@@ -159,9 +156,9 @@ export class Model {
       penances: this.penances.map((one) => [
         one.text,
         one.days,
-        one.marks.map(date),
-        date(this.owed(one)[0]),
-        date(this.yesterday(one)),
+        one.done,
+        date(this.owed(one)),
+        one.draft?.forModel.text,
       ]),
       pending: this.alarms.map(({ at }) => at).sort(),
       armed: this.alarms.filter(({ lost }) => !lost).length,

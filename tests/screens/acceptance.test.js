@@ -233,9 +233,9 @@ test('12. Airplane mode: every free feature works and no error appears', async (
   await use('Yes', 'Glory Be', 'Keep for 7 days', 'Save', 'Pray now', 'Amen', 'Close');
   expect(dump()).toMatchObject({
     listItems: [{ text: BROTHER, status: 'confessed' }],
-    penances: [{ marks: '["2027-01-06"]' }],
+    penances: [{ daysDone: 1 }],
   });
-  await use('Close', 'Settings', 'About', 'Back', 'Delete everything');
+  await use('Settings', 'About', 'Back', 'Delete everything');
   await type('Type DELETE to confirm', 'DELETE');
   await use('Delete everything');
 

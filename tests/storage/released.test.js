@@ -38,15 +38,15 @@ test('format 1 opens whole', async () => {
     { title: 'A title', body: 'A body' },
   ]);
   expect(penances).toMatchObject([
-    { text: 'Once', days: 1, marks: [] },
+    { text: 'Once', days: 1, daysDone: 0 },
     {
       text: 'Each day, 祈り 🙏',
       prayers: { ourFather: 1, hailMary: 3, gloryBe: 0, decade: 1 },
       assignedOn: '2027-01-06',
       days: 9,
-      marks: ['2027-01-06'],
-      prayed: { ourFather: 1, hailMary: 1 },
-      prayedOn: '2027-01-06',
+      daysDone: 1,
+      markedOn: '2027-01-06',
+      place: { day: '2027-01-06', said: { ourFather: 1, hailMary: 1 } },
     },
   ]);
   expect(notifications.times().slice(0, 3)).toEqual(
@@ -144,8 +144,9 @@ test('format 2 opens whole', async () => {
       text: 'Each day',
       prayers: { hailMary: 3, psalm51: 1 },
       days: 9,
-      marks: ['2027-01-06'],
-      prayed: { hailMary: 2 },
+      daysDone: 1,
+      markedOn: '2027-01-06',
+      place: { said: { hailMary: 2 } },
       reminder: { time: '22:00' },
     },
   ]);
@@ -189,9 +190,9 @@ test.each([3, 4])('format %i opens whole', async (format) => {
       {
         text: 'Each day',
         days: 9,
-        marks: ['2027-01-05'],
-        finishedOn: ['2027-01-04'],
-        prayed: { hailMary: 3, psalm51: 0.5 },
+        daysDone: 1,
+        markedOn: '2027-01-05',
+        place: { said: { hailMary: 3, psalm51: 0.5 } },
         reminder: { time: '22:00' },
       },
     ],

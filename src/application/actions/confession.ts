@@ -61,13 +61,12 @@ export function confessionActions(
     },
 
     async record(slot, form) {
-      const mayNotify = await reminders.checkPermissionFor(form);
+      const reminderId = await reminders.newIdIfPermitted(form);
       await findUnreadable();
       await transact(async (transaction) => {
         const day = acceptPastDay(form.day, selectToday(transaction.state()));
         if (!isLeftBlank(form)) {
-          const means = { mayNotify, newId: device.newId };
-          await writePenanceForm(transaction, blankPenance(slot.id, day), form, means);
+          await writePenanceForm(transaction, blankPenance(slot.id, day), form, reminderId);
         }
         await cleanUpList(transaction, form);
         await recordDate(transaction, day, device.newId());

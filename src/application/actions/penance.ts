@@ -5,16 +5,16 @@ import {
   isOpen,
   requireRoomForPenance,
   withAmen,
+  withDaysDone,
   withMark,
-  withMarkUndone,
-  withoutFinishedDay,
+  withQuestionAnswered,
+  withUndo,
   type Penance,
+  type Place,
 } from '@/domain/penance';
-import { dayOfPenance } from '@/domain/penanceDay';
+import { penanceDay } from '@/domain/penanceDay';
 import { applyPenanceForm, penanceForm, type PenanceForm } from '@/domain/penanceForm';
-import type { PrayerCounts } from '@/domain/prayers';
 import { Refusal } from '@/domain/refusal';
-import type { ReminderMeans } from '@/domain/reminderForm';
 import type { Moment } from '@/domain/reminderTime';
 
 import type { Context, Transaction } from '../context';
@@ -51,9 +51,12 @@ export async function writePenanceForm(
   transaction: Transaction,
   before: Penance,
   form: PenanceForm,
-  means: ReminderMeans,
+  newReminderId: string | null,
 ): Promise<void> {
-  await putPenance(transaction, applyPenanceForm(before, form, transaction.state().now, means));
+  await putPenance(
+    transaction,
+    applyPenanceForm(before, form, transaction.state().now, newReminderId),
+  );
   transaction.set({ justSavedPenanceId: before.id });
 }
 
@@ -79,11 +82,13 @@ export interface PenanceActions {
   remindAgain(penance: Penance, newTime: Moment): Promise<void>;
   /** Marks the present penance day, unless another is given. */
   mark(id: string, day?: Day): Promise<void>;
-  undoMark(id: string, day?: Day): Promise<void>;
-  notePrayed(id: string, prayed: PrayerCounts, day: Day): Promise<void>;
+  setDaysDone(id: string, daysDone: number): Promise<void>;
+  undo(id: string): Promise<void>;
+  /** Answers that the day which the card asks about is not done. */
+  leaveUnmarked(id: string): Promise<void>;
+  /** Never fails: a full disk or a damaged file stops nobody praying, and Amen reports it. */
+  notePlace(id: string, place: Place): Promise<unknown>;
   sayAmen(id: string, day: Day): Promise<void>;
-  /** Takes back an "Amen", or answers that a day whose prayers were said is not done. */
-  forgetAmen(id: string, day: Day): Promise<void>;
   remove(id: string): Promise<void>;
   /** The Penance screen has scrolled to the one just saved. */
   clearJustSaved(): void;
@@ -95,7 +100,7 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
   const update = (id: string, change: (penance: Penance) => Penance): Promise<void> =>
     transact((transaction) => putPenance(transaction, change(storedPenance(transaction, id))));
 
-  async function changeMarks(
+  async function changeCount(
     id: string,
     change: (penance: Penance, now: Instant) => Penance,
   ): Promise<void> {
@@ -105,12 +110,12 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
   }
 
   const save: PenanceActions['save'] = async (slot, form) => {
-    const mayNotify = await reminders.checkPermissionFor(form);
+    const reminderId = await reminders.newIdIfPermitted(form);
     await transact(async (transaction) => {
       const before = slot.recordId
         ? storedPenance(transaction, slot.recordId)
         : blankPenance(slot.id, form.givenOn ?? selectToday(transaction.state()));
-      await writePenanceForm(transaction, before, form, { mayNotify, newId: device.newId });
+      await writePenanceForm(transaction, before, form, reminderId);
       await transaction.eraseDraft(slot.id);
     });
     reminders.followChange(form);
@@ -126,20 +131,20 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
       ),
 
     mark: (id, day) =>
-      changeMarks(id, (penance, now) =>
-        withMark(penance, day ?? dayOfPenance(penance, now), now),
-      ).then(device.lightHaptic),
+      changeCount(id, (penance, now) => withMark(penance, day ?? penanceDay(now), now)).then(
+        device.lightHaptic,
+      ),
 
-    undoMark: (id, day) =>
-      changeMarks(id, (penance, now) => withMarkUndone(penance, day ?? dayOfPenance(penance, now))),
+    setDaysDone: (id, daysDone) =>
+      changeCount(id, (penance, now) => withDaysDone(penance, daysDone, now)),
+
+    undo: (id) => changeCount(id, withUndo),
+    leaveUnmarked: (id) => update(id, withQuestionAnswered),
+    notePlace: (id, place) =>
+      Promise.allSettled([update(id, (penance) => ({ ...penance, place }))]),
 
     sayAmen: (id, day) =>
-      changeMarks(id, (penance, now) => withAmen(penance, day, now)).then(device.lightHaptic),
-
-    forgetAmen: (id, day) => update(id, (penance) => withoutFinishedDay(penance, day)),
-
-    notePrayed: (id, prayed, prayedOn) =>
-      update(id, (penance) => ({ ...penance, prayed, prayedOn })),
+      changeCount(id, (penance, now) => withAmen(penance, day, now)).then(device.lightHaptic),
 
     async remove(id) {
       await transact((transaction) => erasePenances(transaction, [id]));

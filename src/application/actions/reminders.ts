@@ -10,8 +10,8 @@ export interface ReminderActions {
   caveat: string | null;
   /** Makes the phone's reminders match the database. Resolves to whether it managed to. */
   sync(): Promise<boolean>;
-  /** Before a form is saved: resolves to whether a new time in it can be honoured. */
-  checkPermissionFor(form: ReminderForm): Promise<boolean>;
+  /** Before a form is saved: resolves to an id for a new reminder, or null if none may be set. */
+  newIdIfPermitted(form: ReminderForm): Promise<string | null>;
   /** After penances have changed: syncs behind the screen, and says what could not be done. */
   followChange(form?: ReminderForm): void;
   requestPermission(): Promise<void>;
@@ -61,12 +61,12 @@ export function reminderActions(context: Context): ReminderActions {
     openSettings: notifier.openSettings,
     sync,
 
-    async checkPermissionFor(form) {
+    async newIdIfPermitted(form) {
       if (setsNewReminder(form)) {
         requireAccess(memory.getState().entitlement);
         await attempt(refreshPermission());
       }
-      return isPermitted();
+      return isPermitted() ? context.device.newId() : null;
     },
 
     followChange(form) {

@@ -2,7 +2,7 @@ import { isPastUndo } from '@/domain/penance';
 import { expiredItems } from '@/domain/retention';
 
 import type { Context, Transaction } from '../context';
-import { selectRetention } from '../selectors';
+import { selectDraftOf, selectRetention } from '../selectors';
 import type { State } from '../state';
 import { eraseItems } from './list';
 import { erasePenances } from './penance';
@@ -11,8 +11,12 @@ function expiredItemIds(state: State): string[] {
   return expiredItems(state.confessed, selectRetention(state), state.now).map(({ id }) => id);
 }
 
-function donePenanceIds({ penances, now }: State): string[] {
-  return penances.filter((penance) => isPastUndo(penance, now)).map(({ id }) => id);
+/** An unsaved edit may hold something more to do. */
+function donePenanceIds(state: State): string[] {
+  const ids = state.penances
+    .filter((penance) => isPastUndo(penance, state.now))
+    .map(({ id }) => id);
+  return ids.filter((id) => !selectDraftOf(state, id));
 }
 
 export function eraseExpiredItems(transaction: Transaction): Promise<void> {

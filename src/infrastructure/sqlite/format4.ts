@@ -1,5 +1,6 @@
 // Format 4 gives an item its marks, After Confession one draft, and the mode's place its read rows.
 // A row that is not JSON is left as it is, and reads as damaged.
+import { COUNT_PENANCE_DAYS } from './format4Penances';
 
 const json = (column: string): string => `iif(json_valid(${column}), ${column}, '{}')`;
 
@@ -58,4 +59,5 @@ export const FORMAT_4 = [
   LIST_THE_READ_ROWS,
   KEEP_ONE_CONFESSION_DRAFT,
   NARROW_THAT_DRAFT,
+  ...COUNT_PENANCE_DAYS,
 ];

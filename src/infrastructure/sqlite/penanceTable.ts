@@ -1,11 +1,12 @@
+import { is } from 'superstruct';
+
 import type { PenanceTable } from '@/application/ports/storage';
 import { isDay, type ClockTime, type Day, type Instant } from '@/domain/day';
 import { blankPenance, type Penance, type Reminder } from '@/domain/penance';
-import { DAILY_RANGE } from '@/domain/penanceForm';
 import { isClockTime } from '@/domain/reminderTime';
 
 import { removeRows, upsert, type Sql } from './sql';
-import { DAYS, holdsNul, MARKS, parseStored, PRAYER_COUNTS } from './stored';
+import { DAY_COUNT, FINISH, holdsNul, parseStored, PLACE, PRAYER_COUNTS } from './stored';
 
 /** A single reminder has an instant, and a daily one a clock time. */
 interface ReminderColumns {
@@ -15,7 +16,7 @@ interface ReminderColumns {
   reminderNotBefore: Day | null;
 }
 
-type Json = 'prayers' | 'marks' | 'prayed' | 'finishedOn';
+type Json = 'prayers' | 'place' | 'finish';
 
 interface Row
   extends Omit<Penance, Json | 'reminder' | 'damaged'>, Record<Json, string>, ReminderColumns {
@@ -40,24 +41,23 @@ function columnsOf(reminder: Reminder | null): ReminderColumns {
 }
 
 /** The reminder plan counts through days, and would never finish on some damaged values. */
-function isPlausible({ days, reminderTime, reminderNotBefore }: Row): boolean {
+function isPlausible(row: Row): boolean {
+  const { reminderTime, reminderNotBefore } = row;
   return (
-    days <= DAILY_RANGE.max &&
+    is(row, DAY_COUNT) &&
     (reminderTime === null || isClockTime(reminderTime)) &&
     (reminderNotBefore === null || isDay(reminderNotBefore))
   );
 }
 
 function fromRow(row: Row): Penance {
-  const { id, text, assignedOn, days, doneAt, prayedOn } = row;
+  const { id, text, assignedOn, days, daysDone, markedOn } = row;
   const prayers = parseStored(row.prayers, PRAYER_COUNTS);
-  const marks = parseStored(row.marks, MARKS);
-  if (row.damaged || !prayers || !marks || !isPlausible(row))
+  if (row.damaged || !prayers || !isPlausible(row))
     return { ...blankPenance(id, assignedOn), damaged: true };
-  // The place in the prayers is not worth calling the rest damaged for.
-  const prayed = parseStored(row.prayed, PRAYER_COUNTS) ?? {};
-  const finishedOn = parseStored(row.finishedOn, DAYS) ?? [];
-  const progress = { days, marks, doneAt, prayed, prayedOn, finishedOn };
+  // Neither is worth calling the rest damaged for.
+  const [place, finish] = [parseStored(row.place, PLACE), parseStored(row.finish, FINISH)];
+  const progress = { days, daysDone, markedOn, place, finish };
   return { id, text, prayers, assignedOn, ...progress, reminder: reminderIn(row) };
 }
 
@@ -65,22 +65,20 @@ export function penanceTable(sql: Sql): PenanceTable {
   return {
     async all() {
       const rows = await sql.all<Row>(
-        `SELECT id, text, prayers, assignedOn, days, marks, doneAt, prayed, prayedOn, finishedOn,
+        `SELECT id, text, prayers, assignedOn, days, daysDone, markedOn, place, finish,
                 notificationId, reminderAt, reminderTime, reminderNotBefore,
-                ${holdsNul('text')} AS damaged
-         FROM penances ORDER BY rowid DESC`,
+                ${holdsNul('text')} AS damaged FROM penances ORDER BY rowid DESC`,
       );
       return rows.map(fromRow);
     },
 
-    save: ({ prayers, marks, prayed, finishedOn, reminder, damaged: _, ...rest }) =>
+    save: ({ prayers, place, finish, reminder, damaged: _, ...rest }) =>
       upsert(sql, 'penances', {
         ...rest,
         ...columnsOf(reminder),
         prayers: JSON.stringify(prayers),
-        marks: JSON.stringify(marks),
-        prayed: JSON.stringify(prayed),
-        finishedOn: JSON.stringify(finishedOn),
+        place: JSON.stringify(place),
+        finish: JSON.stringify(finish),
       }),
 
     remove: (ids) => removeRows(sql, 'penances', ids),

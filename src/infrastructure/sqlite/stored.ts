@@ -9,6 +9,7 @@ import {
   optional,
   record,
   refine,
+  size,
   string,
   type,
   type Struct,
@@ -18,16 +19,22 @@ import { DAMAGED_RECORD } from '@/application/failure';
 import { isDay } from '@/domain/day';
 import type { DraftKind, Forms } from '@/domain/draft';
 import { ESTIMATE_UNITS, type EstimateUnit } from '@/domain/estimate';
+import { DAILY_RANGE } from '@/domain/penanceForm';
 import { MAX_PRAYER_COUNT } from '@/domain/prayers';
 import { Refusal } from '@/domain/refusal';
 
 const day = refine(string(), 'day', isDay);
 const unit = enums(Object.keys(ESTIMATE_UNITS) as EstimateUnit[]);
-const count = refine(number(), 'count', (value) => value >= 0 && value <= MAX_PRAYER_COUNT);
+const upTo = (most: number): Struct<number, null> => size(number(), 0, most);
 
-export const PRAYER_COUNTS = record(string(), count);
-export const MARKS = array(nullable(day));
-export const DAYS = array(day);
+export const PRAYER_COUNTS = record(string(), upTo(MAX_PRAYER_COUNT));
+export const PLACE = type({ day, said: PRAYER_COUNTS, needsAnswer: boolean() });
+export const DAY_COUNT = type({
+  days: upTo(DAILY_RANGE.max),
+  daysDone: upTo(DAILY_RANGE.max),
+  markedOn: nullable(day),
+});
+export const FINISH = type({ at: number(), before: DAY_COUNT });
 export const CHANGE_TIMES = record(string(), number());
 export const MANUAL_ESTIMATE = type({ value: number(), unit, enteredOn: day });
 

@@ -11,6 +11,7 @@ import { layout } from './layout';
 export interface FrameProps {
   /** Shows the Back button. */
   back?: boolean;
+  besideBack?: ReactNode;
   /** Pinned at the foot. */
   footer?: ReactNode;
   children: ReactNode;
@@ -44,13 +45,14 @@ export function Footer({ children, onLayout }: ViewProps): ReactElement {
 }
 
 /** The one owner of a screen's insets. Its child is the part that scrolls. */
-export function Frame({ back, footer, children }: FrameProps): ReactElement {
+export function Frame({ back, besideBack, footer, children }: FrameProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[useStyles().frame, { paddingTop: top }]}>
       {back && (
         <TopBar>
           <BackButton />
+          {besideBack}
         </TopBar>
       )}
       {children}

@@ -46,10 +46,10 @@ interface ScrollingProps extends FrameProps {
   overTabs?: boolean;
 }
 
-export function ScrollingFrame({ back, footer, overTabs, children }: ScrollingProps): ReactElement {
-  const scroller = useScroller(overTabs ? 'tabs' : footer ? 'footer' : 'nothing');
+export function ScrollingFrame({ overTabs, children, ...frame }: ScrollingProps): ReactElement {
+  const scroller = useScroller(overTabs ? 'tabs' : frame.footer ? 'footer' : 'nothing');
   return (
-    <Frame back={back} footer={footer}>
+    <Frame {...frame}>
       <ScrollView {...scroller.props} tabIndex={Platform.OS === 'web' ? 0 : undefined}>
         <View style={layout.stack}>
           <ScrollerContext value={scroller}>{children}</ScrollerContext>

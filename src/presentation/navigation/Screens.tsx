@@ -15,6 +15,7 @@ import { EntryEditorScreen } from '../screens/journal/EntryEditorScreen';
 import { JournalScreen } from '../screens/journal/JournalScreen';
 import { FinalReviewScreen } from '../screens/list/FinalReviewScreen';
 import { ItemEditorScreen } from '../screens/list/ItemEditorScreen';
+import { DaysDoneScreen } from '../screens/penance/DaysDoneScreen';
 import { PenanceEditorScreen } from '../screens/penance/PenanceEditorScreen';
 import { PrayNowScreen } from '../screens/penance/PrayNowScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -64,6 +65,7 @@ export const Screens = memo(function Screens(): ReactElement {
       <Stack.Screen name="WhatHappens" getComponent={() => WhatHappensScreen} />
       <Stack.Screen name="Help" getComponent={() => HelpScreen} />
       <Stack.Screen name="PenanceEditor" getComponent={() => PenanceEditorScreen} />
+      <Stack.Screen name="DaysDone" getComponent={() => DaysDoneScreen} />
       <Stack.Screen name="PrayNow" getComponent={() => PrayNowScreen} />
       <Stack.Screen name="Journal" getComponent={() => JournalScreen} />
       <Stack.Screen name="EntryEditor" getComponent={() => EntryEditorScreen} />

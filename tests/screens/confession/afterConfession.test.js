@@ -155,7 +155,7 @@ describe('After Confession', () => {
     await tap('I went to confession');
     expect(controls('Remind me')).toEqual([]);
     await tap('Hail Mary', 'Hail Mary', 'Hail Mary', 'Save');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n3 Hail Marys\nGiven today\nPray now/);
+    expect(visibleText()).toMatch(/^Go in peace[^]*118:1\n3 Hail Marys\nGiven today\nPray now/);
   });
 });
 
@@ -197,12 +197,11 @@ describe('the closing page', () => {
     await launchWith((app) => app.addPenance({ text: 'An older one' }));
     await awayFor(DAY);
     await tap('I went to confession', 'Hail Mary', 'Save');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nGiven today\nPray now/);
+    expect(visibleText()).toMatch(/^Go in peace[^]*118:1\n1 Hail Mary\nGiven today\nPray now/);
     expect(visibleText()).not.toContain('An older one');
     await tap('Pray now', 'Amen', 'Close');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Hail Mary\nGiven today\nDone\./);
-    await tap('Undo');
-    expect(dump().penances).toMatchObject([{ marks: '[]' }, { marks: '[]' }]);
+    expect(visibleText()).toContain('Peace be with you');
+    expect(dump().penances).toMatchObject([{ daysDone: 0 }, { daysDone: 1 }]);
   });
 
   test('one begun there and resumed as a draft keeps the confession’s date', async () => {
@@ -220,7 +219,7 @@ describe('the closing page', () => {
     await tap('I went to confession');
     await pick('Date', '2027-01-02T12:00');
     await tap('Save', 'Add a penance', 'Glory Be', 'Save');
-    expect(visibleText()).toMatch(/^Go in peace\n.*\n1 Glory Be/);
+    expect(visibleText()).toMatch(/^Go in peace[^]*118:1\n1 Glory Be/);
     expect(dump().penances).toMatchObject([{ assignedOn: '2027-01-02' }]);
   });
 });

@@ -147,8 +147,15 @@ describe('setting one', () => {
     await write('A kindness');
     await tap('Remind me', 'Buy');
     expect(valueOf('In your own words')).toBe('A kindness');
-    await tap('Remind me', 'Save');
+    expect(control('Remind me')).toBeChecked();
+    await tap('Save');
     expect(notifications.pending.size).toBe(1);
+  });
+
+  test('back from Unlock without buying, it is still off', async () => {
+    await launchWith();
+    await tap('Penance', 'Add penance', 'Remind me', 'Back');
+    expect(control('Remind me')).not.toBeChecked();
   });
 });
 
@@ -205,7 +212,7 @@ describe('when its time comes', () => {
   test('nothing is delivered: the penance still shows, and offers "Remind me again"', async () => {
     await withReminderAtOne();
     await awayFor(DAY);
-    expect(visibleText()).toContain('Penance\nOpen');
+    expect(visibleText()).toContain('Penance\nStill to do');
     await tap('Penance');
     expect(visibleText()).toContain('A kindness');
     await tap('Actions for penance', 'Remind me again', 'This evening');

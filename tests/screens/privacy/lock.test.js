@@ -241,7 +241,7 @@ describe('unlocking', () => {
   test('returns to the tab that was left, and not to the one last asked for by name', async () => {
     await tap('I went to confession');
     await write('A secret penance');
-    await tap('Save', 'Close', 'Penance, Open', 'Home');
+    await tap('Save', 'Close', 'Penance, Still to do', 'Home');
     await awayFor(3 * MINUTE);
     expect(title()).toBe('Peace be with you');
     expect(visibleText()).not.toContain('secret');

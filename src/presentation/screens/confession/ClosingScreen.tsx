@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { THANKS } from '@/content/confessionWords';
+
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
+import { Spoken } from '../../components/reading/Spoken';
+import { Text } from '../../components/Text';
 import { useAppState } from '../../hooks/useApp';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpen } from '../../navigation/useOpen';
-import { PenanceCard } from '../penance/PenanceCard';
+import { namedCards, PenanceCard } from '../penance/PenanceCard';
 
 export function ClosingScreen({ route, navigation }: ScreenProps<'Closing'>): ReactElement {
   const { day } = route.params;
@@ -19,8 +23,14 @@ export function ClosingScreen({ route, navigation }: ScreenProps<'Closing'>): Re
       intro="Stay a moment, if you like. The Lord is near."
       footer={<Button label="Close" kind="tinted" onPress={close} />}
     >
-      {given.map((penance) => (
-        <PenanceCard key={penance.id} penance={penance} />
+      <Spoken>
+        <Text>{THANKS.words}</Text>
+        <Text variant="note" tone="dim">
+          {THANKS.source}
+        </Text>
+      </Spoken>
+      {namedCards(given).map((card) => (
+        <PenanceCard key={card.penance.id} {...card} />
       ))}
       <Button
         label={given.length > 0 ? 'Add another penance' : 'Add a penance'}

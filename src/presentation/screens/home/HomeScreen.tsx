@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { selectListRows, selectToday } from '@/application/selectors';
 import type { State } from '@/application/state';
 import { awaitsMark, isOpen } from '@/domain/penance';
-import { dayOfPenance } from '@/domain/penanceDay';
+import { penanceDay } from '@/domain/penanceDay';
 import { countWithNoun } from '@/domain/wording';
 
 import { Button, IconButton } from '../../components/Button';
@@ -28,8 +28,8 @@ function selectPenanceDetail({ penances, drafts, now }: State): string {
   const waits = Object.values(drafts).some(
     ({ kind }) => kind === 'penance' || kind === 'confession',
   );
-  const today = penances.some((one) => awaitsMark(one, dayOfPenance(one, now)))
-    ? 'Open'
+  const today = penances.some((one) => awaitsMark(one, penanceDay(now)))
+    ? 'Still to do'
     : 'Done for today';
   const parts = [penances.some(isOpen) && today, waits && 'Something is not saved yet'];
   return parts.filter(Boolean).join('. ') || 'None';

@@ -1,63 +1,82 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { PRAYERS } from '@/content/penancePrayers';
 import type { Day } from '@/domain/day';
-import { awaitsMark, type Penance } from '@/domain/penance';
+import {
+  awaitsMark,
+  isDaily,
+  placeBeforeAmen,
+  prayersAreDone,
+  type Penance,
+} from '@/domain/penance';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { layout } from '../../components/layout';
-import { Problem } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useApp } from '../../hooks/useApp';
+import { useApp, useAppState } from '../../hooks/useApp';
 import { useTask } from '../../hooks/useTask';
+import { PrayerFoot } from './PrayerFoot';
 import { usePenanceDay } from './usePenanceDay';
 
-const THE_END = 'That was the last prayer';
-
-/** Says that the penance is marked or, where there is more to it than prayers, asks. */
+/**
+ * Says that the penance is marked or, where it has words too, asks. The thumb was tapping the page
+ * or the foot's right half, so nothing that marks or undoes stands in either.
+ */
 export function AfterAmen({ penance, day }: { penance: Penance; day: Day }): ReactElement {
-  const { id, text } = penance;
+  const { id, text, assignedOn } = penance;
   const { penance: actions } = useApp();
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
   const task = useTask();
-  const { doneFor } = usePenanceDay(penance);
+  const { doneFor, nameOf } = usePenanceDay(penance);
   const asks = awaitsMark(penance, day);
-  const outcome = asks ? `You also noted: ${text}` : doneFor(day);
-  useAnnouncement(asks ? THE_END : outcome);
+  const question = `Is your penance done${isDaily(penance) ? ` for ${nameOf(day)}` : ''}?`;
+  const headline = asks ? question : doneFor(day);
+  useAnnouncement(headline);
 
-  const undo = (): Promise<void> => (asks ? actions.forgetAmen : actions.undoMark)(id, day);
-  const footer = (
-    <>
-      <Problem text={task.problem} />
-      <View style={layout.wrap}>
-        <Button label="Undo" kind="tinted" style={layout.grow} onPress={() => task.run(undo)} />
-        <Button
-          label="Close"
-          kind={asks ? 'tinted' : 'filled'}
-          style={layout.grow}
-          onPress={goBack}
-        />
-      </View>
-    </>
+  const anotherWaits = useAppState(({ penances }) =>
+    penances.some((one) => one.id !== id && one.assignedOn === assignedOn && awaitsMark(one, day)),
   );
+  function close(): void {
+    const isOverGoInPeace = navigation.getState()?.routes.at(-2)?.name === 'Closing';
+    if (!isOverGoInPeace || anotherWaits) return navigation.goBack();
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+  }
 
+  const undo = (): Promise<unknown> =>
+    asks ? actions.notePlace(id, placeBeforeAmen(PRAYERS, penance, day)) : actions.undo(id);
+  const footer = (
+    <PrayerFoot
+      problem={task.problem}
+      aside={asks && { label: 'Mark done', onPress: () => task.run(() => actions.mark(id, day)) }}
+      onward={{ label: asks ? 'Not yet' : 'Close', kind: 'tinted', onPress: close }}
+    />
+  );
+  const mayUndo = !asks || prayersAreDone(penance, day);
   return (
-    <Page back title="Amen" footer={footer}>
-      <EmptyState icon="leaf-outline" headline={THE_END} text={outcome}>
-        {asks && (
-          <>
-            <Button label="Prayers done, keep the rest" onPress={goBack} />
-            <Button
-              label="Mark done"
-              kind="tinted"
-              onPress={() => task.run(() => actions.mark(id, day).then(goBack))}
-            />
-          </>
-        )}
-      </EmptyState>
+    <Page
+      back
+      title="Amen"
+      besideBack={
+        mayUndo && (
+          <Button
+            label="Undo"
+            kind="text"
+            variant="footMinor"
+            style={layout.target}
+            onPress={() => task.run(undo)}
+          />
+        )
+      }
+      footer={footer}
+    >
+      <EmptyState
+        icon="leaf-outline"
+        headline={headline}
+        text={asks ? text && `You noted: “${text}”` : 'Thanks be to God.'}
+      />
     </Page>
   );
 }

@@ -1,8 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { awaitsMark, dayToAskAbout, isDaily, prayersAreDone, type Penance } from '@/domain/penance';
-import { DAY_TURNS_AT, dayOfPenance } from '@/domain/penanceDay';
+import {
+  awaitsMark,
+  dayToAskAbout,
+  isDaily,
+  placeOn,
+  prayersAreDone,
+  type Penance,
+} from '@/domain/penance';
+import { DAY_TURNS_AT, penanceDay } from '@/domain/penanceDay';
 import { hasPrayers } from '@/domain/prayers';
 
 import { Button, type ButtonKind } from '../../components/Button';
@@ -16,7 +23,7 @@ import { usePenanceDay } from './usePenanceDay';
 
 /** What is left to do today, or that it is done. It never has more than two buttons. */
 export function CardFoot({ penance, name }: { penance: Penance; name: string }): ReactElement {
-  const { id, marks } = penance;
+  const { id } = penance;
   const { penance: actions, clock, attempt } = useApp();
   const open = useOpen();
   const { day, isPastMidnight, nameOf, doneFor } = usePenanceDay(penance);
@@ -44,11 +51,11 @@ export function CardFoot({ penance, name }: { penance: Penance; name: string }):
       <>
         <Notice
           icon="help-circle-outline"
-          text={`You finished the prayers for ${nameOf(unanswered)}. Is that day done?`}
+          text={`You reached the last prayer for ${nameOf(unanswered)}. Is that day done?`}
         />
         <View style={layout.wrap}>
           {button('Yes, mark it', 'filled', () => actions.mark(id, unanswered))}
-          {button('No, leave it', 'tinted', () => actions.forgetAmen(id, unanswered))}
+          {button('No, leave it', 'tinted', () => actions.leaveUnmarked(id))}
         </View>
       </>
     );
@@ -57,31 +64,33 @@ export function CardFoot({ penance, name }: { penance: Penance; name: string }):
   if (!awaiting) {
     return (
       <Notice announced={appearedAwaiting} icon="checkmark-circle" text={doneFor(day)}>
-        {button('Undo', 'text', () => actions.undoMark(id))}
+        {button('Undo', 'text', () => actions.undo(id))}
       </Notice>
     );
   }
 
   const prayed = prayersAreDone(penance, day);
-  const lastMark = marks.at(-1);
+  const { said, needsAnswer } = placeOn(penance, day);
   const turnsAt = clockReading(DAY_TURNS_AT, clock.uses24Hours());
-  const whichDay = [
-    lastMark && `Your last mark counted for ${nameOf(lastMark)}.`,
-    isPastMidnight && `Until ${turnsAt}, this counts for ${nameOf(day)}.`,
-  ].filter(Boolean);
-  const pray = (): void =>
-    open.screen('PrayNow', { id, begunOn: dayOfPenance(penance, clock.now()) });
+  const pray = (): void => open.screen('PrayNow', { id, begunOn: penanceDay(clock.now()) });
 
   return (
     <>
-      {isDaily(penance) && whichDay.length > 0 && (
+      {isDaily(penance) && isPastMidnight && (
         <Text variant="detail" tone="primary">
-          {whichDay.join(' ')}
+          {`Until ${turnsAt}, this counts for ${nameOf(day)}.`}
         </Text>
       )}
-      {prayed && <Notice icon="checkmark-circle" text="The prayers are done." />}
+      {(prayed || needsAnswer) && (
+        <Notice
+          icon="checkmark-circle"
+          text={prayed ? 'The prayers are done.' : 'You reached the last prayer.'}
+        />
+      )}
       <View style={layout.wrap}>
-        {hasPrayers(penance.prayers) && !prayed && button('Pray now', 'filled', pray)}
+        {hasPrayers(penance.prayers) &&
+          !prayed &&
+          button(hasPrayers(said) ? 'Continue' : 'Pray now', 'filled', pray)}
         {button('Mark done', 'tinted', () => actions.mark(id))}
       </View>
     </>

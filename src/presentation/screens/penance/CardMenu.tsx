@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { selectPurchased } from '@/application/selectors';
+import { PRAYERS } from '@/content/penancePrayers';
 import {
   awaitsMark,
+  isDaily,
   isOpen,
-  markableDayBefore,
+  placeBeforeAmen,
   prayersAreDone,
   type Penance,
 } from '@/domain/penance';
+import { penanceDay } from '@/domain/penanceDay';
 import { reminderMoment } from '@/domain/reminderPlan';
 import { reminderPresets } from '@/domain/reminderTime';
 
@@ -15,17 +18,15 @@ import { IconButton } from '../../components/Button';
 import { useAsk, useConfirm, type Option } from '../../components/sheet/useAsk';
 import { useApp } from '../../hooks/useApp';
 import { useOpen } from '../../navigation/useOpen';
-import { usePenanceDay } from './usePenanceDay';
 
 export function CardMenu({ penance, name }: { penance: Penance; name: string }): ReactElement {
-  const { id, marks, damaged } = penance;
+  const { id, days, daysDone, damaged } = penance;
   const { penance: actions, reminders, memory, clock, attempt } = useApp();
   const open = useOpen();
   const ask = useAsk();
   const confirm = useConfirm();
-  const { day, isPastMidnight, nameOf } = usePenanceDay(penance);
 
-  const option = (label: string, work: () => Promise<void>): Option => ({
+  const option = (label: string, work: () => Promise<unknown>): Option => ({
     label,
     onChosen: () => attempt(work()),
   });
@@ -37,14 +38,6 @@ export function CardMenu({ penance, name }: { penance: Penance; name: string }):
       action: 'Delete',
     };
     if (await confirm(question)) await actions.remove(id);
-  }
-
-  async function takeBack(): Promise<void> {
-    const last = marks.at(-1);
-    const message = last ? `It was made for ${nameOf(last)}.` : undefined;
-    if (await confirm({ title: 'Take back the last mark?', message, action: 'Take it back' })) {
-      await actions.undoMark(id, last ?? undefined);
-    }
   }
 
   function remindAgain(): void {
@@ -66,22 +59,19 @@ export function CardMenu({ penance, name }: { penance: Penance; name: string }):
   }
 
   function show(): void {
-    const before = markableDayBefore(penance, day);
-    const awaiting = awaitsMark(penance, day);
+    const day = penanceDay(clock.now());
     const options = [
       reminderOption(),
-      before &&
-        option(`Mark ${isPastMidnight ? nameOf(before) : 'yesterday'} done`, () =>
-          actions.mark(id, before),
-        ),
-      awaiting &&
+      awaitsMark(penance, day) &&
         prayersAreDone(penance, day) &&
-        option('Undo “Amen”', () => actions.forgetAmen(id, day)),
-      // A last mark that is today's has its Undo on the card.
-      isOpen(penance) &&
-        marks.length > 0 &&
-        marks.at(-1) !== day &&
-        option('Undo the last mark', takeBack),
+        option('Undo “Amen”', () => actions.notePlace(id, placeBeforeAmen(PRAYERS, penance, day))),
+      isDaily(penance) && {
+        label: 'Change days done',
+        onChosen: () => open.screen('DaysDone', { id, days, daysDone }),
+      },
+      isDaily(penance) &&
+        isOpen(penance) &&
+        option('I have finished this penance', () => actions.setDaysDone(id, days)),
       !damaged && { label: 'Edit', onChosen: () => open.editor('penance', { recordId: id }) },
       { ...option('Delete', remove), kind: 'danger' as const },
     ];

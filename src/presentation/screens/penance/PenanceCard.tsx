@@ -21,20 +21,37 @@ import { ReminderStatus } from './ReminderStatus';
 const DAMAGED = 'This penance is damaged and cannot be read. You can delete it and write it again.';
 const NAME_LENGTH = 40;
 
-export const PenanceCard = memo(function PenanceCard({
-  penance,
-}: {
-  penance: Penance;
-}): ReactElement {
-  const { text, days, marks, assignedOn, damaged } = penance;
+type Props = { penance: Penance; name: string };
+
+function nameOf({ prayers, text, days }: Penance): string {
+  const parts = [
+    prayersInWords(PRAYERS, prayers),
+    opening(text, NAME_LENGTH),
+    days > 1 && `each day for ${days} days`,
+  ];
+  return parts.filter(Boolean).join(', ') || 'A penance';
+}
+
+/** A name for each card's controls, with a number after any that repeats another. */
+export function namedCards(penances: Penance[]): Props[] {
+  const times = new Map<string, number>();
+  return penances.map((penance) => {
+    const name = nameOf(penance);
+    const count = (times.get(name) ?? 0) + 1;
+    times.set(name, count);
+    return { penance, name: count > 1 ? `${name} (${count})` : name };
+  });
+}
+
+export const PenanceCard = memo(function PenanceCard({ penance, name }: Props): ReactElement {
+  const { text, days, daysDone, assignedOn, damaged } = penance;
   const dates = useDateWords();
   const today = useAppState(selectToday);
   const prayers = prayersInWords(PRAYERS, penance.prayers);
-  const name = [prayers, opening(text, NAME_LENGTH)].filter(Boolean).join(', ') || 'A penance';
   const details = [
     !damaged && `Given ${dates.onPastDay(assignedOn, today)}`,
     isDaily(penance) &&
-      `Each day for ${days} days${marks.length > 0 ? `, ${marks.length} done` : ''}`,
+      (daysDone > 0 ? `${daysDone} of ${days} days done` : `Each day for ${days} days`),
   ];
 
   return (

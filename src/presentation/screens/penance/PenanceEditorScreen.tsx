@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { daysDroppedBy, penanceForm, type PenanceForm } from '@/domain/penanceForm';
-import { dayOfPenance } from '@/domain/penanceDay';
+import { penanceDay } from '@/domain/penanceDay';
 import { inOneHour } from '@/domain/reminderTime';
 import { countWithNoun } from '@/domain/wording';
 
@@ -27,7 +27,7 @@ export function PenanceEditorScreen({ route }: ScreenProps<'PenanceEditor'>): Re
 
   async function save(): Promise<void> {
     const dropped = stored
-      ? daysDroppedBy(editor.form, stored, dayOfPenance(stored, memory.getState().now))
+      ? daysDroppedBy(editor.form, stored, penanceDay(memory.getState().now))
       : 0;
     const question = {
       title: 'Turn “Each day” off?',

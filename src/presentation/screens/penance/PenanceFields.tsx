@@ -1,19 +1,24 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isDaily, type Penance } from '@/domain/penance';
-import { PENANCE_TEXT, type PenanceForm } from '@/domain/penanceForm';
+import { DAILY_RANGE, PENANCE_TEXT, type PenanceForm } from '@/domain/penanceForm';
 
+import { Chips } from '../../components/Chips';
 import { Group } from '../../components/Group';
 import { SwitchRow } from '../../components/Row';
 import { InView } from '../../components/scroll/InView';
 import { TextField } from '../../components/TextField';
 import type { DraftForm } from '../../hooks/useEditor';
 import { useGate } from '../../hooks/useGate';
-import { DaysField } from './DaysField';
+import { space } from '../../theme/scales';
+import { DayCounter } from './DayCounter';
 import { PrayerChoices } from './PrayerChoices';
 import { ReminderFields } from './ReminderFields';
 
 const USUAL_DAYS = 7;
+/** A triduum, a week, a novena and a month. */
+const COMMON_LENGTHS = [3, 7, 9, 30];
 
 interface Props {
   editor: DraftForm<PenanceForm>;
@@ -58,8 +63,21 @@ export function PenanceFields(props: Props): ReactElement {
           }}
         />
         {daily && (
-          <InView active={turnedOnHere}>
-            <DaysField days={form.days} onChange={(days) => update({ days })} />
+          <InView active={turnedOnHere} style={styles.days}>
+            <DayCounter
+              count={form.days}
+              {...DAILY_RANGE}
+              inWords={(days) => `For ${days} days`}
+              onChange={(days) => update({ days })}
+            />
+            <Chips
+              label="Number of days"
+              chips={COMMON_LENGTHS.map((days) => ({
+                label: `${days} days`,
+                chosen: days === form.days,
+                onPress: () => update({ days }),
+              }))}
+            />
           </InView>
         )}
         {(offersUnlock || !paywalled || form.remind) && (
@@ -69,3 +87,5 @@ export function PenanceFields(props: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ days: { padding: space.m, gap: space.m } });

@@ -7,12 +7,12 @@ import { DraftNotices } from '../../components/form/DraftNotices';
 import { ScrollingFrame } from '../../components/Page';
 import { InView } from '../../components/scroll/InView';
 import { useApp, useAppState } from '../../hooks/useApp';
-import { PenanceCard } from './PenanceCard';
+import { namedCards, PenanceCard } from './PenanceCard';
 
 const EMPTY = {
   icon: 'leaf-outline',
   headline: 'No penance recorded',
-  text: 'A finished penance is erased, so if yours has gone from here, that is why. When you are given one, you can keep it here.',
+  text: 'When you are given a penance, you can keep it here until it is complete.',
 } as const;
 
 export function PenanceScreen(): ReactElement {
@@ -43,9 +43,9 @@ export function PenanceScreen(): ReactElement {
           />
         )}
       </CollectionHeader>
-      {penances.map((penance) => (
+      {namedCards(penances).map(({ penance, name }) => (
         <InView key={penance.id} cue={penance.id === justSavedId}>
-          <PenanceCard penance={penance} />
+          <PenanceCard penance={penance} name={name} />
         </InView>
       ))}
     </ScrollingFrame>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { awaitsMark, prayersAreDone, type Penance } from '@/domain/penance';
+import { awaitsMark, dayToAskAbout, prayersAreDone, type Penance } from '@/domain/penance';
 import { dayBeingPrayed } from '@/domain/penanceDay';
 import { hasPrayers } from '@/domain/prayers';
 
@@ -12,12 +12,17 @@ import { AfterAmen } from './AfterAmen';
 import { Prayers } from './Prayers';
 
 function PrayNow({ penance, begunOn }: { penance: Penance; begunOn: string }): ReactElement {
-  const day = useAppState(({ now }) => dayBeingPrayed(penance, begunOn, now));
+  const day = useAppState(({ now }) => dayBeingPrayed(begunOn, now));
   useAwake();
+  // The day can turn while the last prayer is on screen.
+  const unanswered = dayToAskAbout(penance, day);
   const isOver =
-    !awaitsMark(penance, day) || prayersAreDone(penance, day) || !hasPrayers(penance.prayers);
+    unanswered ||
+    !awaitsMark(penance, day) ||
+    prayersAreDone(penance, day) ||
+    !hasPrayers(penance.prayers);
   return isOver ? (
-    <AfterAmen penance={penance} day={day} />
+    <AfterAmen penance={penance} day={unanswered ?? day} />
   ) : (
     <Prayers key={day} penance={penance} day={day} />
   );
@@ -28,7 +33,7 @@ export function PrayNowScreen({ route }: ScreenProps<'PrayNow'>): ReactElement {
   const penance = useAppState((state) => state.penances.find((candidate) => candidate.id === id));
   if (penance) return <PrayNow penance={penance} begunOn={begunOn} />;
   return (
-    <Page back title="Amen" intro="This penance was done, and has been erased.">
+    <Page back title="Amen" intro="Your penance is complete.">
       {null}
     </Page>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { PRAYERS } from '@/content/penancePrayers';
-import { withPrayerCount, type PrayerCounts } from '@/domain/prayers';
+import { bookCovering, withPrayerCount, type PrayerCounts } from '@/domain/prayers';
 
 import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
@@ -16,9 +16,10 @@ interface Props {
 }
 
 export function PrayerChoices({ caption, counts, onChange }: Props): ReactElement {
+  const choices = bookCovering(PRAYERS, counts).filter(({ offered }) => offered !== 'onlyInSets');
   const remembered = useScreenMemory('morePrayers');
   const [showsAll, setShowsAll] = useState(
-    () => !!remembered.get() || PRAYERS.some(({ id, quick }) => !quick && counts[id]),
+    () => !!remembered.get() || choices.some(({ id, offered }) => !offered && counts[id]),
   );
 
   function showAll(): void {
@@ -28,14 +29,16 @@ export function PrayerChoices({ caption, counts, onChange }: Props): ReactElemen
 
   return (
     <Group caption={caption}>
-      {PRAYERS.filter(({ quick }) => quick || showsAll).map(({ id, name }) => (
-        <PrayerCounter
-          key={id}
-          name={name}
-          count={counts[id] ?? 0}
-          onChange={(count) => onChange(withPrayerCount(counts, id, count))}
-        />
-      ))}
+      {choices
+        .filter(({ offered }) => offered || showsAll)
+        .map(({ id, name }) => (
+          <PrayerCounter
+            key={id}
+            name={name}
+            count={counts[id] ?? 0}
+            onChange={(count) => onChange(withPrayerCount(counts, id, count))}
+          />
+        ))}
       {!showsAll && (
         <Row
           label="More prayers"

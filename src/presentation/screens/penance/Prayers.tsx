@@ -1,93 +1,72 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { PRAYERS } from '@/content/penancePrayers';
 import type { Day } from '@/domain/day';
-import { prayedSoFar, type Penance } from '@/domain/penance';
+import { placeOn, type Penance } from '@/domain/penance';
 import {
   isAllPrayed,
   nameWithCount,
   placeAmong,
   prayerSteps,
-  type PrayerCounts,
+  type PrayersSaid,
 } from '@/domain/prayers';
 
-import { Button } from '../../components/Button';
 import { BackButton, Frame } from '../../components/Frame';
-import { Problem } from '../../components/Notice';
 import { Pane } from '../../components/reading/Pane';
 import { leadingButton, useReading } from '../../components/reading/useReading';
 import { useApp } from '../../hooks/useApp';
 import { useTask } from '../../hooks/useTask';
-import { space } from '../../theme/scales';
 import { Beads } from './Beads';
+import { PrayerFoot } from './PrayerFoot';
 
 /** A day's prayers, one screen at a time. */
 export function Prayers({ penance, day }: { penance: Penance; day: Day }): ReactElement | null {
-  const { id, prayers } = penance;
-  const { penance: actions, device, attempt } = useApp();
+  const { id, prayers, text } = penance;
+  const { penance: actions, device } = useApp();
   const task = useTask();
-  const steps = useMemo(() => prayerSteps(PRAYERS, prayers), [prayers]);
-  // The next prayer does not wait for its place to be written, so a full disk stops nobody praying.
-  const [prayed, setPrayed] = useState(prayedSoFar(penance, day));
-  const index = placeAmong(steps, prayed);
+  const [start] = useState(placeOn(penance, day));
+  // The next prayer does not wait for its place to be written.
+  const [said, setSaid] = useState(start.said);
+  const steps = useMemo(() => prayerSteps(PRAYERS, prayers, start.day), [prayers, start]);
+  const index = placeAmong(steps, said);
   const [previous, step] = [steps[index - 1], steps[index]];
-  const title = step && nameWithCount(step.name, step.bead, step.beads);
+  const isLast = !!step && isAllPrayed(prayers, { ...said, [step.prayerId]: step.to });
   const reading = useReading(String(index));
-  if (!step || !title) return null;
 
-  const afterThis = { ...prayed, [step.prayerId]: step.to };
-  const isLast = isAllPrayed(prayers, afterThis);
+  useEffect(() => {
+    void actions.notePlace(id, { day: start.day, said, needsAnswer: isLast });
+  }, [actions, id, start, said, isLast]);
+  if (!step) return null;
 
-  function moveTo(next: PrayerCounts): void {
-    setPrayed(next);
+  function moveTo(change: PrayersSaid): void {
+    setSaid({ ...said, ...change });
     device.lightHaptic();
-    void attempt(actions.notePrayed(id, next, day));
   }
-
+  const back = {
+    label: 'Previous',
+    repeatable: true,
+    disabled: !previous,
+    onPress: () =>
+      previous && moveTo({ [step.prayerId]: step.from, [previous.prayerId]: previous.from }),
+  };
   const onward = isLast
     ? leadingButton(reading, 'Amen', () => task.run(() => actions.sayAmen(id, day)))
-    : leadingButton(reading, 'Next', () => moveTo(afterThis));
-
-  const footer = (
-    <>
-      <Problem text={task.problem} />
-      <View style={styles.pair}>
-        <Button
-          repeatable
-          label="Previous"
-          kind="tinted"
-          variant="footMain"
-          disabled={!previous}
-          style={styles.half}
-          onPress={() =>
-            previous &&
-            moveTo({ ...prayed, [step.prayerId]: step.from, [previous.prayerId]: previous.from })
-          }
-        />
-        <Button {...onward} variant="footMain" style={styles.half} />
-      </View>
-    </>
-  );
+    : leadingButton(reading, 'Next', () => moveTo({ [step.prayerId]: step.to }));
+  const isBeginning = index === 0 || index === placeAmong(steps, start.said);
+  const directions = [isBeginning && text && `You noted: “${text}”`, step.note];
 
   return (
-    <Frame footer={footer}>
+    <Frame footer={<PrayerFoot problem={task.problem} aside={back} onward={onward} />}>
       <Pane
         reading={reading}
         leading={<BackButton />}
         caption={step.within}
-        title={title}
+        title={nameWithCount(step.name, step.bead, step.beads)}
         underTitle={step.beads > 1 && <Beads bead={step.bead} beads={step.beads} />}
-        before={step.note}
+        before={directions.filter(Boolean).join('\n\n')}
         words={step.text}
         onTapWords={onward.onPress}
       />
     </Frame>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.s },
-  // Equal halves, so that neither moves when the label changes.
-  half: { flex: 1, paddingHorizontal: space.xs },
-});

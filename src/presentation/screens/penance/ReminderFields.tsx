@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { selectToday } from '@/application/selectors';
@@ -16,6 +17,7 @@ import { InView } from '../../components/scroll/InView';
 import { useApp, useAppState } from '../../hooks/useApp';
 import type { DraftForm } from '../../hooks/useEditor';
 import { useGate } from '../../hooks/useGate';
+import { useScreenMemory } from '../../hooks/useScreenMemory';
 import { useTask } from '../../hooks/useTask';
 import { space } from '../../theme/scales';
 import { NotificationsOff } from './NotificationsOff';
@@ -97,14 +99,24 @@ export function ReminderFields({ editor, stored, atReminder }: Props): ReactElem
     void asking.run(reminders.requestPermission);
   }
 
+  // Someone who went from this switch to Unlock, and bought it, has asked for a reminder.
+  const wentToUnlock = useScreenMemory('wentToUnlock');
+  const navigation = useNavigation();
+  const onReturn = useEffectEvent(() => {
+    if (wentToUnlock.get() && !gate.paywalled) turnOn();
+    wentToUnlock.set(0);
+  });
+  useEffect(() => navigation.addListener('focus', () => onReturn()), [navigation]);
+
+  function toggle(): void {
+    if (on) return editor.update({ remind: false, newTime: null });
+    wentToUnlock.set(Number(gate.paywalled));
+    gate.guard(turnOn)();
+  }
+
   return (
     <>
-      <SwitchRow
-        label="Remind me"
-        on={on}
-        paywalled={gate.paywalled && !on}
-        onPress={on ? () => editor.update({ remind: false, newTime: null }) : gate.guard(turnOn)}
-      />
+      <SwitchRow label="Remind me" on={on} paywalled={gate.paywalled && !on} onPress={toggle} />
       {on && (
         <InView active={isWanted} cue={refusal} style={styles.fields}>
           <Problem text={asking.problem} />

@@ -12,7 +12,8 @@ import { useAppState } from '../../hooks/useApp';
 import { useReminderWords } from './useReminderWords';
 
 const OFF = 'Notifications are off. This reminder cannot come until they are on.';
-const GONE_BY = 'The reminder’s time has gone by. The three dots can set another.';
+const GONE_BY =
+  'The reminder’s time has gone by. For another, choose “Remind me again” in this card’s menu.';
 const NOT_SET = 'The reminder could not be set. The app will try again when you next open it.';
 
 export function ReminderStatus({ penance }: { penance: Penance }): ReactElement | null {

@@ -1,12 +1,10 @@
 import { selectToday } from '@/application/selectors';
 import { daysBetween, type Day } from '@/domain/day';
-import { isOpen, UNDO_MINUTES, type Penance } from '@/domain/penance';
-import { dayOfPenance } from '@/domain/penanceDay';
+import { isOpen, type Penance } from '@/domain/penance';
+import { penanceDay } from '@/domain/penanceDay';
 
 import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
-
-const FINISHED = `Done. You can undo this for ${UNDO_MINUTES} minutes, and after that the app erases it.`;
 
 interface PenanceDay {
   /** The day that a mark made now counts for. */
@@ -20,7 +18,7 @@ interface PenanceDay {
 export function usePenanceDay(penance: Penance): PenanceDay {
   const dates = useDateWords();
   const today = useAppState(selectToday);
-  const day = useAppState(({ now }) => dayOfPenance(penance, now));
+  const day = useAppState(({ now }) => penanceDay(now));
 
   function nameOf(other: Day): string {
     if (other === today) return 'today';
@@ -31,6 +29,7 @@ export function usePenanceDay(penance: Penance): PenanceDay {
     day,
     isPastMidnight: day !== today,
     nameOf,
-    doneFor: (marked) => (isOpen(penance) ? `Done for ${nameOf(marked)}.` : FINISHED),
+    doneFor: (marked) =>
+      isOpen(penance) ? `Done for ${nameOf(marked)}.` : 'Your penance is complete',
   };
 }
