@@ -141,6 +141,8 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await stop('about', 'About');
   await tap('Privacy policy');
   await stop('privacy-policy', 'Privacy policy');
+  await tap('Back', 'Licences');
+  await stop('licences', 'Licences');
   await tap('Back', 'Back', 'Delete everything');
   await field('Type DELETE to confirm').fill(words.title);
   await tap('Delete everything');

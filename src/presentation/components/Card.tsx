@@ -28,6 +28,10 @@ export function NoteCard({ title, body }: Note): ReactElement {
   );
 }
 
+export function NoteCards({ notes }: { notes: Note[] }): ReactNode {
+  return notes.map((note, index) => <NoteCard key={index} {...note} />);
+}
+
 interface LinkCardProps {
   icon: IconName;
   title: string;

@@ -18,12 +18,11 @@ import { ItemEditorScreen } from '../screens/list/ItemEditorScreen';
 import { DaysDoneScreen } from '../screens/penance/DaysDoneScreen';
 import { PenanceEditorScreen } from '../screens/penance/PenanceEditorScreen';
 import { PrayNowScreen } from '../screens/penance/PrayNowScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
+import { AboutScreen, LicencesScreen, PrivacyPolicyScreen } from '../screens/settings/AboutScreen';
 import { CorrectDateScreen } from '../screens/settings/CorrectDateScreen';
 import { DeleteEverythingScreen } from '../screens/settings/DeleteEverythingScreen';
 import { EstimateScreen } from '../screens/settings/EstimateScreen';
 import { HistoryScreen } from '../screens/settings/HistoryScreen';
-import { PrivacyPolicyScreen } from '../screens/settings/PrivacyPolicyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { UnlockScreen } from '../screens/settings/UnlockScreen';
 import { NIGHT } from '../theme/colours';
@@ -76,6 +75,7 @@ export const Screens = memo(function Screens(): ReactElement {
       <Stack.Screen name="Unlock" getComponent={() => UnlockScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="PrivacyPolicy" getComponent={() => PrivacyPolicyScreen} />
+      <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
       <Stack.Screen name="DeleteEverything" getComponent={() => DeleteEverythingScreen} />
     </Stack.Navigator>
   );

@@ -50,6 +50,7 @@ export type Routes = {
   Unlock: undefined;
   About: undefined;
   PrivacyPolicy: undefined;
+  Licences: undefined;
   DeleteEverything: undefined;
 };
 

@@ -55,7 +55,8 @@ export function Shell({ app }: { app: Application }): ReactElement {
     <AppContext value={app}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
+          {/* Preloading can flash the iOS keyboard at launch. */}
+          <KeyboardProvider preload={false}>
             <ThemedShell />
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -45,3 +45,12 @@ test('a phone with no browser says that the link did not work', async () => {
   await tap('Privacy policy online');
   expect(toasts.mock.lastCall[0]).toBe('That did not work. Please try again.');
 });
+
+test('Licences shows the notices of the typeface, the icons and the libraries', async () => {
+  await openAbout('');
+  await tap('Licences');
+  expect(visibleText()).toMatch(/Nunito Project Authors[^]*PERMISSION & CONDITIONS/);
+  expect(visibleText()).toMatch(
+    /Ionicons\n.*Copyright[^]*zustand\n[^]*Permission is hereby granted/,
+  );
+});

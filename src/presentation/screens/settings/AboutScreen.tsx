@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { ABOUT, DISCLAIMER, HELP, PRIVACY } from '@/content/notes';
+import { PRIVACY_POLICY } from '@/content/privacyPolicy';
 
-import { NoteCard } from '../../components/Card';
+import LICENCES from '../../../../assets/licences.json';
+import { NoteCards } from '../../components/Card';
 import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
@@ -15,8 +17,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
   const { openPolicy } = device;
   return (
     <Page back title="About" intro="Private Confession Prep">
-      <NoteCard {...DISCLAIMER} />
-      <NoteCard {...PRIVACY} />
+      <NoteCards notes={[DISCLAIMER, PRIVACY]} />
       <Group>
         <Row label="Privacy policy" onPress={() => navigation.navigate('PrivacyPolicy')} />
         {openPolicy && (
@@ -27,10 +28,21 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
             onPress={() => attempt(openPolicy())}
           />
         )}
+        <Row label="Licences" onPress={() => navigation.navigate('Licences')} />
       </Group>
-      {[...HELP, ...ABOUT].map((note) => (
-        <NoteCard key={note.title} {...note} />
-      ))}
+      <NoteCards notes={[...HELP, ...ABOUT]} />
     </Page>
   );
 }
+
+export const PrivacyPolicyScreen = (): ReactElement => (
+  <Page back {...PRIVACY_POLICY}>
+    <NoteCards notes={PRIVACY_POLICY.notes} />
+  </Page>
+);
+
+export const LicencesScreen = (): ReactElement => (
+  <Page back title="Licences" intro="This app is made with these fonts, icons and libraries.">
+    <NoteCards notes={LICENCES} />
+  </Page>
+);
