@@ -6,11 +6,21 @@ const STAND_INS = {
   '@react-native-community/datetimepicker': 'picker',
 };
 
-const project = (displayName, platform, folders) => ({
+/** These meet a part that differs between the phones, so they run on both. */
+const ON_BOTH = [
+  'adapters/**/*',
+  'screens/{controls,privacy}/*',
+  'screens/{acceptance,travel}',
+  'screens/confession/{mode,largeButton}',
+  'screens/penance/{reminders,reminderTimes}',
+  'screens/settings/{correctDate,settings,unlock}',
+];
+
+const project = (displayName, platform, patterns) => ({
   displayName,
   preset: `jest-expo/${platform}`,
-  roots: folders.map((folder) => `<rootDir>/tests/${folder}`),
-  testMatch: ['**/*.test.js'],
+  roots: ['<rootDir>/tests'],
+  testMatch: patterns.map((pattern) => `<rootDir>/tests/${pattern}.test.js`),
   testEnvironment: '<rootDir>/tests/support/environment.js',
   resolver: '<rootDir>/tests/support/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
@@ -33,8 +43,8 @@ const project = (displayName, platform, folders) => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    project('ios', 'ios', ['screens', 'adapters']),
-    project('android', 'android', ['screens', 'adapters']),
-    project('shared', 'ios', ['rules', 'storage', 'project']),
+    project('ios', 'ios', ['{screens,adapters}/**/*']),
+    project('android', 'android', ON_BOTH),
+    project('shared', 'ios', ['{rules,storage,project}/*']),
   ],
 };

@@ -125,6 +125,8 @@ export async function detours(page, url, look) {
   await stop('screen-failed', 'Something went wrong');
 
   await reopenAfter('DELETE FROM penances; DELETE FROM settings');
+  await stop('home-in-doubt', control('Check them in Settings'));
+  await tap('Check them in Settings');
   await stop('settings-in-doubt', control('Keep these settings'));
   await tap('Keep these settings');
   await control('Keep these settings').waitFor({ state: 'hidden' });

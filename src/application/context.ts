@@ -2,13 +2,13 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Instant } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
-import type { Settings } from '@/domain/settings';
+import type { Choices } from '@/domain/settings';
 
 import { failureMessage } from './failure';
-import { withPatience } from './patience';
 import type { Ports } from './ports';
 import type { Tables } from './ports/storage';
 import type { State } from './state';
+import { withTimeout } from './timeout';
 import { without } from './without';
 
 /** One transaction in progress. State changes only if all of it commits. */
@@ -17,7 +17,7 @@ export interface Transaction {
   /** The state with this transaction's changes so far, and the present time. */
   state(): State;
   set(change: Partial<State>): void;
-  saveSettings(change: Partial<Settings>): Promise<void>;
+  saveSettings(change: Partial<Choices>): Promise<void>;
   /** Typing goes on outside the queue, so `change` is made again to the draft as it is at the commit. */
   changeDraft(id: string, change: (draft: Draft) => Draft): Promise<void>;
   /** Takes a draft's id, or that of its record. */
@@ -31,7 +31,7 @@ export interface Context extends Ports {
   memory: StoreApi<State>;
   transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
   /** For a call to the phone or its store, which may never be answered. */
-  patiently<T>(call: Promise<T>): Promise<T>;
+  withTimeout<T>(call: Promise<T>): Promise<T>;
   showToast(text: string): void;
   dismissToast(): void;
   /** For work that no form is waiting on: a failure reaches the person as a toast. */
@@ -59,8 +59,8 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
           state,
           set,
           async saveSettings(change) {
-            set({ settings: { ...state().settings, ...change, inDoubt: false } });
-            await tables.settings.save(state().settings);
+            await tables.settings.change(change);
+            set({ settings: await tables.settings.get() });
           },
           async changeDraft(id, change) {
             const draft = state().drafts[id];
@@ -108,7 +108,7 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
     ...ports,
     memory,
     transact,
-    patiently: (call) => withPatience(memory, call),
+    withTimeout: (call) => withTimeout(memory, call),
     showToast,
     dismissToast,
     attempt,

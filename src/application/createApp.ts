@@ -14,16 +14,14 @@ import { purchaseActions, type PurchaseActions } from './actions/purchase';
 import { reminderActions, type ReminderActions } from './actions/reminders';
 import { revealActions, type RevealActions } from './actions/reveal';
 import { settingsActions, type SettingsActions } from './actions/settings';
-import { timeZoneActions } from './actions/timeZone';
 import { createContext, type Context } from './context';
 import type { Ports } from './ports';
 import { initialState } from './state';
 
+type Shared = 'memory' | 'device' | 'clock' | 'showToast' | 'dismissToast' | 'attempt';
+
 /** All that the screens can reach. */
-export interface Application extends Pick<
-  Context,
-  'memory' | 'device' | 'clock' | 'showToast' | 'dismissToast' | 'attempt'
-> {
+export interface Application extends Pick<Context, Shared> {
   dayFirst: boolean;
   confession: ConfessionActions;
   drafts: DraftActions;
@@ -45,43 +43,24 @@ export function createApp(ports: Ports): Application {
   const { device, clock } = ports;
   const memory = createStore(() => initialState(clock.now(), device.phase()));
   const context = createContext(ports, memory);
-  const drafts = draftActions(context);
-  const timeZone = timeZoneActions(context);
-  const lock = lockActions(context);
-  const purchase = purchaseActions(context);
   const reminders = reminderActions(context);
   const reveal = revealActions(context);
-  const mode = modeActions(context, reveal);
-
-  return {
-    memory,
-    device,
-    clock,
-    showToast: context.showToast,
-    dismissToast: context.dismissToast,
-    attempt: context.attempt,
+  const app = {
+    ...context,
     dayFirst: clock.writesDayFirst(),
-    drafts,
-    lock,
-    mode,
-    purchase,
-    reminders,
-    reveal,
-    penance: penanceActions(context, reminders),
     confession: confessionActions(context, reminders),
+    drafts: draftActions(context),
     erase: eraseActions(context, reminders),
     history: historyActions(context),
     journal: journalActions(context),
-    lifecycle: lifecycleActions(context, {
-      drafts,
-      lock,
-      mode,
-      purchase,
-      reminders,
-      reveal,
-      timeZone,
-    }),
     list: listActions(context),
+    lock: lockActions(context),
+    mode: modeActions(context, reveal),
+    penance: penanceActions(context, reminders),
+    purchase: purchaseActions(context),
+    reminders,
+    reveal,
     settings: settingsActions(context),
   };
+  return { ...app, lifecycle: lifecycleActions(context, app) };
 }

@@ -1,8 +1,8 @@
 // The changes that can move the date that Home counts from. The action that makes one and the
 // question that comes before it both go by `afterDateChange`.
-import { latestCredibleDay, type Day } from '@/domain/day';
+import type { Day } from '@/domain/day';
 
-import { selectLastConfession, selectToday } from './selectors';
+import { selectLastConfession } from './selectors';
 import type { State } from './state';
 
 export interface DateChange {
@@ -13,32 +13,19 @@ export interface DateChange {
   forget?: true;
 }
 
-function changed(state: State, change: Partial<State['settings']>): State {
-  return { ...state, settings: { ...state.settings, ...change } };
-}
-
-/** The last confession goes with the history date that it matches, and the latest left succeeds it. */
-function afterErasing(state: State, erase: Day | 'all'): State {
-  const last = state.settings.lastConfessionMarkedAt;
-  const goes = (day: Day): boolean => erase === 'all' || day === erase;
-  const recentDates = state.recentDates.filter((day) => !goes(day));
-  const lastGoes = state.recentDates.some((day) => day === last && goes(day));
-  const lastConfessionMarkedAt = lastGoes
-    ? latestCredibleDay(recentDates, selectToday(state))
-    : last;
-  return changed({ ...state, recentDates }, { lastConfessionMarkedAt });
-}
-
-export function afterDateChange(
-  before: State,
-  { erase, historyEnabled, forget }: DateChange,
-): State {
-  if (forget) return changed(before, { manualEstimate: null, lastConfessionMarkedAt: null });
-  const state = erase ? afterErasing(before, erase) : before;
-  if (historyEnabled === undefined) return state;
-  if (historyEnabled) return changed(state, { historyEnabled });
-  // Home goes on counting from the same date, unless the person has cleared it.
-  const last = state.settings.lastConfessionMarkedAt;
-  const lastConfessionMarkedAt = last && (selectLastConfession(state) ?? last);
-  return changed(state, { historyEnabled, lastConfessionMarkedAt });
+export function afterDateChange(before: State, change: DateChange): State {
+  const { erase, forget, historyEnabled = before.settings.historyEnabled } = change;
+  const erased = before.recentDates.filter((day) => erase === 'all' || day === erase);
+  const recentDates = before.recentDates.filter((day) => !erased.includes(day));
+  const settings = { ...before.settings };
+  // A date that is deleted from history is kept nowhere else.
+  if (forget || erased.some((day) => day === settings.lastConfessionMarkedAt)) {
+    Object.assign(settings, { manualEstimate: null, lastConfessionMarkedAt: null });
+  }
+  // As history is turned off, Home goes on counting from the same date, or from an estimate.
+  if (!historyEnabled && !settings.manualEstimate) {
+    const last = selectLastConfession({ ...before, recentDates, settings });
+    settings.lastConfessionMarkedAt = last ?? settings.lastConfessionMarkedAt;
+  }
+  return { ...before, recentDates, settings: { ...settings, historyEnabled } };
 }

@@ -12,7 +12,7 @@ export function failureMessage(error: unknown): string {
     case 'full':
       return 'The device’s storage is full, so this was not saved. Free some space and try again.';
     case 'damaged':
-      return 'Part of your notes could not be read, and may be damaged. Nothing has been changed. If it happens again, choose Repair on Home.';
+      return 'The file that holds your notes may be damaged, so nothing has been changed. Try again, or choose Repair on Home.';
     default:
       return 'The device’s storage failed, so nothing was changed. Check that it is not full, and try again.';
   }

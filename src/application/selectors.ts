@@ -21,6 +21,10 @@ export const selectPurchased = (state: State): boolean => allows(state.entitleme
 export const selectRetention = (state: State): Retention =>
   retentionInForce(state.settings.retention, state.entitlement);
 
+/** Where the settings cannot be read, a phone that has a lock asks for it. */
+export const selectLockOn = ({ settings, deviceHasLock }: State): boolean =>
+  settings.appLock || (settings.inDoubt && deviceHasLock);
+
 export const selectHistoryOn = (state: State): boolean =>
   state.settings.historyEnabled && selectPurchased(state);
 

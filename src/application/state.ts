@@ -26,10 +26,13 @@ export interface MaskedRecord {
   /** The same item on two screens is never revealed on both. */
   screen: 'list' | 'mode' | 'review' | 'nextTime' | 'journal';
   id: string;
+  /** All of a long journal entry, and not only its beginning. */
+  whole?: boolean;
 }
 
 export interface Revealed extends MaskedRecord {
   text: string;
+  isCut?: boolean;
 }
 
 /** What the person has written or chosen. Delete everything puts all of it back to `EMPTY`. */

@@ -5,17 +5,12 @@ export interface Note {
 
 export const PRIVACY: Note = {
   title: 'What you write stays here',
-  body: 'There is no account, no cloud and no advertising. The app keeps your words on this device and never uploads them. You can erase them at any time. They are in no backup, so your list and journal will not move to a new phone, and go if you remove the app.',
+  body: 'There is no account, and the app never uploads your words. They are not backed up, so they will not move to a new phone. Removing the app erases them.',
 };
 
 export const DISCLAIMER: Note = {
   title: 'A help, not a replacement',
   body: 'This app does not replace the sacrament, a priest, absolution, spiritual direction, therapy, medical care or emergency help. If you are distressed, please speak to a priest, a spiritual director or a health professional.',
-};
-
-export const LOCK: Note = {
-  title: 'If others use this phone',
-  body: 'You can turn on an app lock in Settings. It asks for a face, fingerprint or passcode that unlocks this phone.',
 };
 
 export const NOT_THE_WHOLE =
@@ -70,9 +65,5 @@ export const ABOUT: Note[] = [
   {
     title: 'The psalms',
     body: 'They are from the Douay-Rheims Bible in Bishop Challoner’s revision, without their headings. It numbers them 22 and 50, where most Bibles today have 23 and 51, so Pray now gives both numbers. The line of thanks after confession is its Psalm 117:1, now usually 118:1.',
-  },
-  {
-    title: 'Credits',
-    body: 'The typeface is Nunito (SIL Open Font License), and the icons are Ionicons (MIT License).',
   },
 ];

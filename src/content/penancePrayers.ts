@@ -61,7 +61,7 @@ export const PRAYERS: Prayer[] = [
   {
     id: 'psalm23',
     name: 'Psalm 23',
-    note: 'Known as “The Lord is my shepherd”. This is the Douay-Rheims Psalm 22. Your own Bible’s wording does as well.',
+    note: 'Known as “The Lord is my shepherd”. This is the Douay-Rheims Psalm 22. Your own Bible’s wording is fine too.',
     parts: [
       verses(
         'The Lord ruleth me: and I shall want nothing.',
@@ -80,7 +80,7 @@ export const PRAYERS: Prayer[] = [
   {
     id: 'psalm51',
     name: 'Psalm 51',
-    note: 'This is the Douay-Rheims Psalm 50. Your own Bible’s wording does as well.',
+    note: 'This is the Douay-Rheims Psalm 50. Your own Bible’s wording is fine too.',
     parts: [
       verses(
         'Have mercy on me, O God, according to thy great mercy. And according to the multitude of thy tender mercies blot out my iniquity.',

@@ -51,7 +51,7 @@ export const APOSTLES_CREED: Prayer = {
 export const ROSARY: Prayer = {
   id: 'rosary',
   name: 'The Rosary',
-  note: 'The mysteries that follow are the usual ones for the day. Others do as well.',
+  note: 'The mysteries that follow are the usual ones for the day. Any other mysteries will do as well.',
   set: [
     ['apostlesCreed', 1],
     ['ourFather', 1],

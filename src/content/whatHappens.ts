@@ -5,7 +5,7 @@ import { CLOSING_WORDS, OPENING_WORDS } from './confessionWords';
 export const WHAT_HAPPENS: Note[] = [
   {
     title: '1. You begin',
-    body: `Kneel behind the screen, or sit facing the priest. Make the Sign of the Cross and say, “${OPENING_WORDS}” Then say roughly how long it has been. He may read a line of Scripture.`,
+    body: `Kneel behind the screen, or sit facing the priest. Make the Sign of the Cross and say, “${OPENING_WORDS}” Then say roughly how long it has been, or that this is your first confession. He may read a line of Scripture.`,
   },
   {
     title: '2. You tell your sins',
@@ -37,6 +37,10 @@ export const WHAT_HAPPENS: Note[] = [
   },
   {
     title: 'If you once held one back',
-    body: 'If you knowingly left a serious sin out of an earlier confession, say so, and he will help you make that confession again. Forgetting is not holding back.',
+    body: 'If you knowingly left a serious sin out of an earlier confession, say so. He will help you make that confession again, along with any that you have made since. Forgetting is not holding back.',
+  },
+  {
+    title: 'God wants to forgive you',
+    body: 'No sin is greater than his mercy, and no absence is too long. Come as you are. He is glad that you have come.',
   },
 ];

@@ -1,5 +1,5 @@
 import type { Day } from './day';
-import { acceptText, opening, type TextRule } from './text';
+import { acceptText, cutToLength, type TextRule } from './text';
 
 export const ENTRY_TITLE: TextRule = { max: 80, tooLong: 'The title is too long.' };
 export const ENTRY_BODY: TextRule = {
@@ -24,6 +24,8 @@ export function acceptEntry(form: EntryForm): EntryForm {
   return { title: acceptText(form.title, ENTRY_TITLE), body: acceptText(form.body, ENTRY_BODY) };
 }
 
-export function entryPreview({ title, body }: EntryForm): string {
-  return [title, opening(body, PREVIEW_LENGTH)].filter(Boolean).join('\n');
+/** What its row shows: the beginning, unless the whole is asked for. */
+export function entryWords(entry: EntryForm, whole?: boolean): { text: string; isCut: boolean } {
+  const body = whole ? entry.body : cutToLength(entry.body, PREVIEW_LENGTH);
+  return { text: [entry.title, body].filter(Boolean).join('\n'), isCut: body !== entry.body };
 }

@@ -2,7 +2,7 @@ import type { Day } from './day';
 import type { ManualEstimate } from './estimate';
 import type { Retention } from './retention';
 
-export interface Settings {
+export interface Choices {
   onboardingDone: boolean;
   historyEnabled: boolean;
   manualEstimate: ManualEstimate | null;
@@ -10,7 +10,10 @@ export interface Settings {
   appLock: boolean;
   /** The one confession date that is kept even with history off. */
   lastConfessionMarkedAt: Day | null;
-  /** The stored settings were damaged. Until they are saved again, nothing is swept. */
+}
+
+export interface Settings extends Choices {
+  /** The stored retention or lock cannot be read, and the person has not yet chosen it again. */
   inDoubt: boolean;
 }
 

@@ -31,7 +31,7 @@ export function characterCount(raw: string): number {
 }
 
 /** The text, or as much of it as fits and an ellipsis. */
-export function opening(text: string, length: number): string {
+export function cutToLength(text: string, length: number): string {
   const characters = Array.from(text);
   return characters.length > length ? `${characters.slice(0, length).join('')}…` : text;
 }

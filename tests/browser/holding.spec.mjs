@@ -6,7 +6,7 @@ test('letting go of Done answers nothing', async ({ page, person, thumb, openWit
   await openWith({ items: listOf(3) });
   await thumb.tap('Confession Mode');
   await thumb.holdDone();
-  await thumb.tap('Stay here');
+  await thumb.tap('Stay in Confession Mode');
   await thumb.holdDone();
   await thumb.tap('Yes');
   await expect(person.heading('After Confession')).toBeVisible();
@@ -60,7 +60,7 @@ test('a control that arrives under a finger is not pressed when it lifts', async
   await thumb.tap('Confession Mode');
   await person.control('Done').dispatchEvent('click');
   const spot = await thumb.spotOf('Yes');
-  await thumb.tap('Stay here');
+  await thumb.tap('Stay in Confession Mode');
   // As a key would, this opens the question the moment that the finger lands.
   await person.control('Done').evaluate((done) => {
     addEventListener('touchstart', () => done.click(), { once: true });

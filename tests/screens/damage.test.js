@@ -9,6 +9,7 @@ import { ErrorBoundary } from '@/presentation/shell/ErrorBoundary';
 import { damage, failReads, flipBit, pageHolding, rootOf } from '../support/damage';
 import { dump, seed } from '../support/headless';
 import {
+  addItem,
   control,
   controls,
   launch,
@@ -52,13 +53,12 @@ test.each([
 );
 
 describe('Repair', () => {
-  test('is offered once damage is met, and says how many records it would erase', async () => {
+  test('is offered on Home, and says how many records it would erase', async () => {
     await seed(withItems(['Alpha', `Harmed ${'é'.repeat(490)}`]));
     damage(disk.files(), pageHolding(disk.files(), 'Harmed'));
     const before = disk.files();
     await launch();
-    expect(controls('Repair')).toEqual([]);
-    await tap('My List', 'Item 2', 'Home', 'Repair');
+    await tap('Repair');
     expect(visibleText()).toContain('1 record cannot be read');
     await tap('Cancel');
     expect(disk.files()).toEqual(before);
@@ -99,7 +99,7 @@ describe('a table of one row that reads as empty', () => {
   test('settings: the lock is asked for, nothing is swept, and Home says so', async () => {
     await launchWithout('settings');
     expect(visibleText()).toContain('Your settings could not be read');
-    await tap('Keep these settings');
+    await tap('Repair', 'Check them in Settings', 'Keep these settings');
     await restart();
     expect(visibleText()).not.toContain('could not be read');
     expect([authentication.prompts, disk.holds('Confessed')]).toEqual([2, true]);
@@ -111,6 +111,95 @@ describe('a table of one row that reads as empty', () => {
     expect(control('Keep for 30 days')).toBeChecked();
   });
 });
+
+describe('settings in doubt', () => {
+  async function launchAfter(harm) {
+    await seed(async (app) => {
+      await app.addItem('Kept');
+      await app.confess('2027-01-06', 'keep');
+    });
+    disk.query(harm);
+    skip(10 * DAY);
+    await launch();
+  }
+  const HARMS = [
+    `UPDATE settings SET retention = 'dayz7'`,
+    'UPDATE settings SET appLock = 4',
+    'DELETE FROM settings',
+  ];
+
+  test.each(HARMS)('after %s, no save but a choice in Settings ends it', async (harm) => {
+    await launchAfter(harm);
+    await tap('My List');
+    await addItem('New');
+    await tap(
+      'Mark all confessed',
+      'Save',
+      'Close',
+      'Today',
+      'Save',
+      'Settings',
+      'Manual estimate',
+    );
+    await type('How many', '3');
+    await tap('Save', 'Clear the estimate', 'Clear');
+    authentication.prompts = 0;
+    await restart();
+    expect(visibleText()).toContain('Your settings could not be read');
+    expect([authentication.prompts, disk.holds('Kept')]).toEqual([1, true]);
+    expect(dump().settings[0].appLock).not.toBe(255);
+
+    await tap('Settings', 'App lock');
+    authentication.prompts = 0;
+    await restart();
+    expect([authentication.prompts, visibleText().includes('not be read')]).toEqual([0, false]);
+  });
+
+  test('choosing the retention again stores no lock', async () => {
+    await launchAfter(HARMS[0]);
+    await tap('Settings', 'Keep for 7 days', 'Delete 1 item');
+    expect(control('App lock')).not.toBeChecked();
+    expect(dump().settings).toMatchObject([{ appLock: 0, retention: 'days7' }]);
+  });
+});
+
+test('on a file that fails its check, the mode and Pray now work and nothing is written', async () => {
+  await seed(async (app) => {
+    await threeItems(app);
+    await app.addPenance({ prayers: { hailMary: 2 } });
+  });
+  flipBit(disk.files(), 'quiet-prep.db', 39, 0);
+  const before = disk.files();
+  await launch();
+  await tap('Penance', 'Pray now', 'Next');
+  expect(title()).toBe('Hail Mary, 2 of 2');
+  await tap('Back', 'Confession Mode');
+  expect(await revealedList()).toEqual(['Alpha', 'Beta', 'Gamma']);
+  expect(visibleText()).not.toContain('damaged');
+  expect(disk.files()).toEqual(before);
+});
+
+test('a save that fails on a garbled schema offers Repair, and works after it', async () => {
+  await seedItem();
+  const column = disk.files()['quiet-prep.db'].indexOf('promptId TEXT');
+  flipBit(disk.files(), 'quiet-prep.db', column, 0);
+  await launch();
+  await tap('My List');
+  await addItem('Beta');
+  await tap('Repair', 'Save');
+  expect(await revealedList()).toEqual(['Alpha', 'Beta']);
+});
+
+test.each([{ hailMarx: 1 }, { gloryBe: 1, hailMarx: 1 }])(
+  'the stored prayers %j can be prayed to an Amen',
+  async (prayers) => {
+    await launchWith((app) => app.addPenance({ prayers }));
+    await tap('Penance', 'Pray now', ...(prayers.gloryBe ? ['Next'] : []));
+    expect([title(), controls('Back').length]).toEqual(['Unknown prayer', 1]);
+    await tap('Amen');
+    expect(visibleText()).toContain('Your penance is complete');
+  },
+);
 
 test('the refusal of a wrong word goes once the word is changed', async () => {
   await launchWith();

@@ -224,7 +224,7 @@ test('an item swept while its editor is open is not written back', async () => {
   const { onChangeText } = controls(WORDS)[0].props;
   await awayFor(8 * DAY);
   await happen(() => onChangeText('Erased words, and x'));
-  expect(visibleText()).toContain('This was deleted while it was open');
+  expect(visibleText()).toContain('while it was open, so it has been deleted');
   expect(wholeTree()).not.toContain('Erased words');
   expect(disk.holds('Erased words')).toBe(false);
   await tap('Back');
@@ -264,7 +264,12 @@ test.each([
   ['its JSON', '"text":"Lost', '"text"!"Lost', []],
   ['its shape', '"text":"Lost', '"texx":"Lost', []],
   ['its kind', 'harmeditem', 'harmeditex', []],
-  ['its key', 'harmeditem', 'har\xffeditem', ['Repair', 'Discard the draft', 'Discard']],
+  [
+    'its key',
+    'harmeditem',
+    'har\xffeditem',
+    ['Repair', 'Repair and erase 1 record', 'Discard the draft', 'Discard'],
+  ],
 ])(
   'a draft with one bad byte in %s costs only that draft, and the person is told',
   async (_, from, to, repairing) => {

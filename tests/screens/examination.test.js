@@ -1,4 +1,4 @@
-import { launchWith, tap, title, visibleText, write } from '../support/phone';
+import { launchUnlocked, launchWith, tap, title, visibleText, write } from '../support/phone';
 import { disk } from '../support/standIns/sqlite';
 
 test('each section leads to the next, and the last says that it is enough', async () => {
@@ -29,5 +29,22 @@ test('the editor shows the question above an empty field, and stores none of it'
 test('"What happens" is free, and opens from Prepare', async () => {
   await launchWith();
   await tap('Prepare', 'What happens');
-  expect(visibleText()).toMatch(/Sign of the Cross[^]*seal[^]*roughly how often/);
+  expect(visibleText()).toMatch(/Sign of the Cross[^]*seal[^]*roughly how often[^]*his mercy.*$/);
+});
+
+test.each([
+  ['free', launchWith, 'Family'],
+  ['whole', launchUnlocked, 'Desires of the Heart'],
+])('the %s examination ends in reassurance, and leads to My List', async (_, launch, last) => {
+  await launch();
+  await tap('Prepare', last);
+  expect(visibleText()).toMatch(/That is enough.*\n.*mercy\.\nGo to My List\nFeeling anxious\?$/);
+  await tap('Go to My List');
+  expect(title()).toBe('My List');
+});
+
+test('Prepare says above its padlocks that two sections are not a whole examination', async () => {
+  await launchWith();
+  await tap('Prepare');
+  expect(visibleText()).toMatch(/Family[^]*not a whole examination[^]*Honesty/);
 });

@@ -1,6 +1,6 @@
 import { DAY } from '@/domain/day';
 
-import { at, dump, seed } from '../support/headless';
+import { at, dump, seed, slot } from '../support/headless';
 import {
   kill,
   launch,
@@ -59,15 +59,18 @@ describe('the journal', () => {
     const long = `${'A long thought. '.repeat(200)}The end`;
     await launchUnlocked(async (app) => {
       await app.addEntry('', long);
+      app.drafts.write(slot('entry', dump().journalEntries[0].id), { title: '', body: 'A draft' });
       skip(DAY);
-      await app.addEntry('', 'Short');
+      await app.addEntry('', 'Short, and trailing off…');
     });
     await tap('Journal', 'Entry, tap to reveal, January 7, 2027');
     expect(visibleText()).not.toContain('Read the rest');
     await tap('Entry, tap to reveal, January 6, 2027');
     expect(visibleText()).not.toContain('The end');
     await tap('Read the rest');
-    expect(valueOf('Entry')).toBe(long);
+    expect(visibleText()).toContain(long);
+    expect(visibleText()).not.toContain('Read the rest');
+    expect(dump().drafts).toHaveLength(1);
   });
 
   test('the first screen, Unlock and the empty Journal say that it will not reach a new phone', async () => {

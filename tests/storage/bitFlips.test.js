@@ -2,19 +2,12 @@
 import { DAY } from '@/domain/day';
 import { PAGE_BYTES } from '@/infrastructure/sqlite/migrations';
 
-import { failReads, filled, flipBit, seeded } from '../support/damage';
+import { failReads, filled, flipBit, seeded, wordsOnDisk } from '../support/damage';
 import { idle, startHeadless } from '../support/headless';
 import { authentication } from '../support/standIns/authentication';
 import { disk } from '../support/standIns/sqlite';
 
 const DRAWS = Number(process.env.DRAWS ?? 60);
-const wordsOnDisk = () =>
-  [
-    ...disk
-      .files()
-      ['quiet-prep.db'].toString('latin1')
-      .matchAll(/Secret [\w ]+/g),
-  ].flat();
 
 /** Locked, with one confessed item that is due to be swept and one that has 20 days to go. */
 async function lockedPhone() {

@@ -79,6 +79,7 @@ export const rootOf = (table) =>
 export async function repairAgreeing(app) {
   const unreadable = await app.lifecycle.repair([]);
   if (unreadable) expect(await app.lifecycle.repair(unreadable)).toBeNull();
+  await idle();
   return unreadable?.length ?? 0;
 }
 
@@ -91,3 +92,9 @@ export function failReads(count, skipped = 0) {
     }
   };
 }
+
+export const wordsOnDisk = () =>
+  disk
+    .files()
+    ['quiet-prep.db'].toString('latin1')
+    .match(/Secret [\w ]+/g) ?? [];

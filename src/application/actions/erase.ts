@@ -21,7 +21,9 @@ export function eraseActions(
       // The words are gone by now. If this write fails, it costs only a second welcome.
       const [cancelled] = await Promise.all([
         reminders.sync(),
-        Promise.allSettled([transact(({ saveSettings }) => saveSettings(settings))]),
+        Promise.allSettled([
+          transact(({ saveSettings }) => saveSettings({ onboardingDone: true })),
+        ]),
       ]);
       showToast(
         cancelled

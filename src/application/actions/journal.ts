@@ -2,6 +2,7 @@ import { dayOf } from '@/domain/day';
 import type { DraftSlot } from '@/domain/draft';
 import { requireAccess } from '@/domain/entitlement';
 import { acceptEntry, type EntryForm, type EntryStub } from '@/domain/journal';
+import { Refusal } from '@/domain/refusal';
 
 import type { Context, Transaction } from '../context';
 import { reread, withNextBatch, type Pager } from '../paging';
@@ -46,11 +47,12 @@ export function journalActions({ memory, storage, transact }: Context): JournalA
         const { tables, state } = transaction;
         const { now } = state();
         const entry = acceptEntry(form);
-        if (slot.recordId) await tables.journal.rewrite(slot.recordId, entry, now);
-        else {
+        if (!slot.recordId) {
           const stub = { id: slot.id, writtenOn: dayOf(now) };
           await tables.journal.add(stub, entry, now);
           changeRows(transaction, (rows) => [stub, ...rows]);
+        } else if (!(await tables.journal.rewrite(slot.recordId, entry, now))) {
+          throw new Refusal('This entry has been deleted.');
         }
         await transaction.eraseDraft(slot.id);
       }),

@@ -1,26 +1,19 @@
 import { MINUTE } from '@/domain/day';
+import { Refusal } from '@/domain/refusal';
 
 import type { Context } from '../context';
+import type { Application } from '../createApp';
 import type { Phase } from '../ports/device';
-import type { DraftActions } from './drafts';
-import type { LockActions } from './lock';
-import type { ModeActions } from './mode';
-import { openingActions } from './opening';
-import type { PurchaseActions } from './purchase';
-import type { ReminderActions } from './reminders';
-import type { RevealActions } from './reveal';
+import { faultOf } from '../ports/storage';
+import { selectLockOn } from '../selectors';
+import { loadStored } from './loading';
 import { sweep } from './sweep';
-import type { TimeZoneActions } from './timeZone';
+import { timeZoneActions } from './timeZone';
 
-interface Collaborators {
-  drafts: DraftActions;
-  lock: LockActions;
-  mode: ModeActions;
-  purchase: PurchaseActions;
-  reminders: ReminderActions;
-  reveal: RevealActions;
-  timeZone: TimeZoneActions;
-}
+const BEYOND_REPAIR =
+  'The repair did not work, and nothing has been changed. You can try again, or erase everything and start afresh.';
+
+type Others = Pick<Application, 'drafts' | 'lock' | 'mode' | 'purchase' | 'reminders' | 'reveal'>;
 
 export interface LifecycleActions {
   /** Returns the way to stop. */
@@ -30,12 +23,11 @@ export interface LifecycleActions {
   repair(mayLose: string[]): Promise<string[] | null>;
 }
 
-export function lifecycleActions(
-  context: Context,
-  { drafts, lock, mode, purchase, reminders, reveal, timeZone }: Collaborators,
-): LifecycleActions {
+export function lifecycleActions(context: Context, others: Others): LifecycleActions {
   const { memory, storage, device, clock, attempt } = context;
-  const opening = openingActions(context, lock);
+  const { drafts, lock, mode, purchase, reminders, reveal } = others;
+  const timeZone = timeZoneActions(context);
+  let openedBefore = false;
   let wasAway = false;
   let nextTick: ReturnType<typeof setTimeout>;
 
@@ -63,12 +55,20 @@ export function lifecycleActions(
 
   async function open(): Promise<void> {
     const shielded = shield();
-    const fault = await opening.load();
-    memory.setState({ now: clock.now(), ...(fault && { status: fault }) });
+    const fault = await loadStored(context);
+    if (memory.getState().settings.inDoubt) await attempt(lock.checkDevice());
+    const state = memory.getState();
+    // Whoever has passed the lock is not asked again after Try again or a repair.
+    const admitted = openedBefore && state.deviceHasLock && !state.locked;
+    openedBefore = true;
+    memory.setState({ now: clock.now(), locked: selectLockOn(state) && !admitted });
+    if (!fault) await Promise.all([shielded, mode.resume()]);
+    memory.setState({ status: fault ?? 'ready' });
     if (fault) return attempt(lock.promptOnce());
-    await Promise.all([shielded, mode.resume(), attempt(sweep(context))]);
-    memory.setState({ status: 'ready' });
     catchUp();
+    void attempt(sweep(context));
+    // Behind Home, which can then offer Repair before anything is typed.
+    void Promise.allSettled([storage.check()]);
   }
 
   function onPhase(phase: Phase): void {
@@ -97,7 +97,9 @@ export function lifecycleActions(
     open,
 
     async repair(mayLose) {
-      const unreadable = await opening.repair(mayLose);
+      const unreadable = await storage.repair(mayLose).catch((error: unknown) => {
+        throw faultOf(error) === 'full' ? error : new Refusal(BEYOND_REPAIR);
+      });
       if (unreadable) return unreadable;
       // The screens are closed meanwhile, so each reads its rows again.
       memory.setState({ status: 'opening', revealed: null });
@@ -106,6 +108,7 @@ export function lifecycleActions(
     },
 
     start() {
+      storage.onDamage(() => memory.setState({ metDamage: true }));
       void open();
       tick();
       void timeZone.hasCarriedTap().then((tapped) => tapped && onReminderTap());

@@ -3,6 +3,8 @@ import { Refusal } from '@/domain/refusal';
 
 import type { Context } from '../context';
 import type { Phase } from '../ports/device';
+import { selectLockOn } from '../selectors';
+import { saveLock } from './settings';
 
 export interface LockActions {
   /** Notes a change of phase, and says whether the app is locked after it. */
@@ -16,7 +18,7 @@ export interface LockActions {
 }
 
 export function lockActions(context: Context): LockActions {
-  const { memory, lock, clock, device, transact, patiently } = context;
+  const { memory, lock, clock, device, transact, withTimeout } = context;
   const readClocks = (): ClockPair => ({ wall: clock.now(), monotonic: device.monotonicNow() });
   const isCovered = (): boolean => memory.getState().phase !== 'active';
   let leftAt: ClockPair | null = null;
@@ -36,7 +38,7 @@ export function lockActions(context: Context): LockActions {
     if (prompting) return false;
     prompting = true;
     try {
-      if (!(await patiently(confirmOwner()))) return false;
+      if (!(await withTimeout(confirmOwner()))) return false;
     } catch {
       throw new Refusal('The phone could not ask who you are. Please try again.');
     } finally {
@@ -55,14 +57,14 @@ export function lockActions(context: Context): LockActions {
     authenticate,
 
     trackPhase(phase) {
-      const { locked, settings } = memory.getState();
+      const { locked } = memory.getState();
       // `inactive` is also the other pane of a split screen, where anyone may be at work.
       if (phase === 'background' || (phase === 'inactive' && !prompting)) leftAt ??= readClocks();
       if (phase === 'background' || leftAt === null) return locked;
       const ended = graceHasEnded(leftAt, readClocks());
       if (phase === 'active') leftAt = null;
       if (ended && !prompting) offered = false;
-      return locked || (ended && settings.appLock);
+      return locked || (ended && selectLockOn(memory.getState()));
     },
 
     async promptOnce() {
@@ -77,7 +79,7 @@ export function lockActions(context: Context): LockActions {
       if (!(await authenticate())) {
         throw new Refusal('The phone did not confirm that it is you, so the lock is unchanged.');
       }
-      await transact(({ saveSettings }) => saveSettings({ appLock }));
+      await transact((transaction) => saveLock(transaction, appLock));
     },
   };
 }

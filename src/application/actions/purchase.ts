@@ -22,9 +22,9 @@ export interface PurchaseActions {
 }
 
 export function purchaseActions(context: Context): PurchaseActions {
-  const { memory, billing, transact, patiently, clock } = context;
+  const { memory, billing, transact, withTimeout, clock } = context;
   const fromStore = <T>(call: Promise<T>): Promise<T> =>
-    patiently(call).catch((error: unknown) => {
+    withTimeout(call).catch((error: unknown) => {
       throw error instanceof StorageFailure ? error : new Refusal(UNAVAILABLE);
     });
 

@@ -21,17 +21,17 @@ export interface ReminderActions {
 }
 
 export function reminderActions(context: Context): ReminderActions {
-  const { memory, notifier, patiently, clock, attempt, showToast } = context;
+  const { memory, notifier, withTimeout, clock, attempt, showToast } = context;
   const isPermitted = (): boolean => memory.getState().permission === 'granted';
   const inTurn = createQueue();
 
   async function refreshPermission(): Promise<void> {
-    memory.setState({ permission: await patiently(notifier.permission()) });
+    memory.setState({ permission: await withTimeout(notifier.permission()) });
   }
 
   async function matchPlan(): Promise<boolean> {
     await refreshPermission();
-    const existing = await patiently(notifier.list());
+    const existing = await withTimeout(notifier.list());
     const state = memory.getState();
     const plan = planReminders(selectPurchased(state) ? state.penances : [], clock.now());
     const wanted = state.permission === 'granted' ? plan.upcoming : [];
@@ -41,10 +41,10 @@ export function reminderActions(context: Context): ReminderActions {
       ...existing.pending.filter((id) => !mayStay.has(id)),
       ...existing.delivered.filter((id) => !plan.due.includes(id)),
     ];
-    const cancelled = await Promise.allSettled(stale.map((id) => patiently(notifier.cancel(id))));
+    const cancelled = await Promise.allSettled(stale.map((id) => withTimeout(notifier.cancel(id))));
     // All are scheduled again: after a force stop Android still lists alarms that are gone.
     const scheduled = await Promise.allSettled(
-      wanted.map(({ at, id }) => patiently(notifier.schedule(at, id))),
+      wanted.map(({ at, id }) => withTimeout(notifier.schedule(at, id))),
     );
     return [...cancelled, ...scheduled].every(({ status }) => status === 'fulfilled');
   }
@@ -80,7 +80,7 @@ export function reminderActions(context: Context): ReminderActions {
     },
 
     async requestPermission() {
-      memory.setState({ permission: await patiently(notifier.requestPermission()) });
+      memory.setState({ permission: await withTimeout(notifier.requestPermission()) });
     },
 
     clearTap: () => memory.setState({ reminderTapped: false }),

@@ -1,5 +1,5 @@
 import { requireAccess } from '@/domain/entitlement';
-import { entryPreview } from '@/domain/journal';
+import { entryWords } from '@/domain/journal';
 import type { ItemForm } from '@/domain/list';
 import { Refusal } from '@/domain/refusal';
 import { cleanText } from '@/domain/text';
@@ -30,31 +30,30 @@ export function revealActions({ memory, storage, device }: Context): RevealActio
     if (memory.getState().revealed) memory.setState({ revealed: null });
   }
 
-  async function wordsOf(
-    { screen, id }: MaskedRecord,
-    tables: Tables,
-  ): Promise<string | undefined> {
+  async function withWords(record: MaskedRecord, tables: Tables): Promise<Revealed | null> {
+    const { screen, id } = record;
     const state = memory.getState();
     if (screen === 'journal') {
       requireAccess(state.entitlement);
       const entry = await tables.journal.find(id);
-      return entry ? entryPreview(entry) : undefined;
+      return entry && { ...record, ...entryWords(entry, record.whole) };
     }
     // Beside its notice in My List, an edit waits to be opened. Elsewhere the latest words count.
     const draft = state.drafts[id] ?? (screen === 'list' ? undefined : selectDraftOf(state, id));
     const latest = draft && cleanText((draft.form as ItemForm).text);
-    return latest || (await tables.items.find(id))?.text;
+    const text = latest || (await tables.items.find(id))?.text;
+    return text === undefined ? null : { ...record, text };
   }
 
   async function show(record: MaskedRecord, also?: Partial<State>): Promise<void> {
     const request = (wanted = { ...record });
     const others = (): string[] => memory.getState().unreadableIds.filter((id) => id !== record.id);
     try {
-      const text = await storage.read((tables) => wordsOf(record, tables));
-      if (text === undefined) throw new Refusal(DAMAGED_RECORD);
+      const revealed = await storage.read((tables) => withWords(record, tables));
+      if (!revealed) throw new Refusal(DAMAGED_RECORD);
       // The person may have left, or touched another row, while the database was busy.
       if (wanted !== request) return;
-      memory.setState({ revealed: { ...record, text }, unreadableIds: others(), ...also });
+      memory.setState({ revealed, unreadableIds: others(), ...also });
       device.lightHaptic();
     } catch (error) {
       if (wanted !== request) return;

@@ -3,15 +3,20 @@ import { requireAccess } from '@/domain/entitlement';
 import { acceptEstimate, type EstimateForm } from '@/domain/estimate';
 import { RETENTIONS, type Retention } from '@/domain/retention';
 
-import type { Context } from '../context';
-import { selectToday } from '../selectors';
+import type { Context, Transaction } from '../context';
+import { selectLockOn, selectToday } from '../selectors';
 import { eraseExpiredItems } from './sweep';
+
+/** Stores the lock with the retention beside it. Any doubt that was left would hold the lock on. */
+export function saveLock({ state, saveSettings }: Transaction, appLock: boolean): Promise<void> {
+  return saveSettings({ appLock, retention: state().settings.retention });
+}
 
 export interface SettingsActions {
   finishOnboarding(): Promise<void>;
   setEstimate(slot: DraftSlot<'estimate'>, form: EstimateForm): Promise<void>;
-  /** Saves the settings as they stand, which ends any doubt about them. */
-  keep(): Promise<void>;
+  /** The person chooses the lock and the retention that Settings shows, which ends any doubt. */
+  confirmAsShown(): Promise<void>;
   setRetention(retention: Retention): Promise<void>;
 }
 
@@ -28,7 +33,8 @@ export function settingsActions({ transact }: Context): SettingsActions {
         await eraseDraft(slot.id);
       }),
 
-    keep: () => transact(({ saveSettings }) => saveSettings({})),
+    confirmAsShown: () =>
+      transact((transaction) => saveLock(transaction, selectLockOn(transaction.state()))),
 
     setRetention: (retention) =>
       transact(async (transaction) => {

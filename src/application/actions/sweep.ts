@@ -29,7 +29,6 @@ export async function sweep({ memory, transact }: Context): Promise<void> {
   const due = expiredItemIds(state).length + donePenanceIds(state).length;
   if (due === 0 || state.settings.inDoubt) return;
   await transact(async (transaction) => {
-    await transaction.tables.requireSound();
     await eraseExpiredItems(transaction);
     await erasePenances(transaction, donePenanceIds(transaction.state()));
   });

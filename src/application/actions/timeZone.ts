@@ -19,7 +19,7 @@ export interface TimeZoneActions {
 }
 
 export function timeZoneActions(context: Context): TimeZoneActions {
-  const { memory, patiently, storage, device, notifier, clock, showToast } = context;
+  const { memory, withTimeout, storage, device, notifier, clock, showToast } = context;
   const hasUnstoredTyping = (): boolean => selectHasUnstoredTyping(memory.getState());
   /** What the app was showing, while its screens are closed for a reload. */
   let closedOver: State['status'] | null = null;
@@ -65,7 +65,7 @@ export function timeZoneActions(context: Context): TimeZoneActions {
 
     async hasCarriedTap() {
       // Without an answer the app opens on Home. The sync that follows reports the failure.
-      const listed = await patiently(notifier.list()).catch(() => null);
+      const listed = await withTimeout(notifier.list()).catch(() => null);
       return !!listed?.pending.includes(CARRIED_TAP_ID);
     },
   };

@@ -4,7 +4,7 @@ import type { Entitlement } from '@/domain/entitlement';
 import type { EntryForm, EntryStub } from '@/domain/journal';
 import type { ActiveItem, ConfessedItem, ItemMarks, ItemWords, LastChange } from '@/domain/list';
 import type { Penance } from '@/domain/penance';
-import type { Settings } from '@/domain/settings';
+import type { Choices, Settings } from '@/domain/settings';
 import type { StoredPlace } from '@/domain/stepping';
 
 /** `damaged` is SQLite's word on the file's structure. It says the same of a passing read error. */
@@ -16,6 +16,9 @@ export class StorageFailure extends Error {
     super(`Storage failed: ${fault}`);
   }
 }
+
+export const faultOf = (error: unknown): StorageFault =>
+  error instanceof StorageFailure ? error.fault : 'unknown';
 
 export interface ItemTable {
   active(): Promise<ActiveItem[]>;
@@ -29,7 +32,7 @@ export interface ItemTable {
   reposition(positions: Map<string, number>): Promise<void>;
   confess(ids: string[], now: Instant): Promise<void>;
   /** Makes a confessed item active again. */
-  putBack(item: ActiveItem): Promise<void>;
+  putBack(item: ActiveItem): Promise<unknown>;
   remove(ids: string[]): Promise<void>;
 }
 
@@ -50,7 +53,8 @@ export interface JournalTable {
   newest(limit: number, offset: number): Promise<EntryStub[]>;
   find(id: string): Promise<EntryForm | null>;
   add(stub: EntryStub, form: EntryForm, now: Instant): Promise<void>;
-  rewrite(id: string, form: EntryForm, now: Instant): Promise<void>;
+  /** Resolves to whether it is still there. */
+  rewrite(id: string, form: EntryForm, now: Instant): Promise<boolean>;
   remove(id: string): Promise<void>;
 }
 
@@ -77,6 +81,12 @@ export interface SingleRow<T> {
   save(value: T): Promise<void>;
 }
 
+export interface SettingsRow {
+  get(): Promise<Settings>;
+  /** Writes these alone, so that no guess takes the place of a choice that cannot be read. */
+  change(choices: Partial<Choices>): Promise<void>;
+}
+
 export interface Tables {
   items: ItemTable;
   itemMarks: ItemMarkTable;
@@ -84,11 +94,9 @@ export interface Tables {
   journal: JournalTable;
   history: HistoryTable;
   drafts: DraftTable;
-  settings: SingleRow<Settings>;
+  settings: SettingsRow;
   entitlement: SingleRow<Entitlement>;
   modePlace: SingleRow<StoredPlace | null>;
-  /** Reads the whole file, and fails if its structure is broken anywhere. */
-  requireSound(): Promise<void>;
 }
 
 /** Every call waits its turn in one queue. */
@@ -109,6 +117,8 @@ export interface Storage {
    */
   erase(onErased: () => void): Promise<void>;
   read<T>(work: (tables: Tables) => Promise<T>): Promise<T>;
+  /** Checks the whole file, as the first write otherwise would. Nothing is written until it passes. */
+  check(): Promise<void>;
   /** One transaction. `onDurable` runs after the commit and before the next call's turn. */
   write<T>(work: (tables: Tables) => Promise<T>, onDurable: (result: T) => void): Promise<void>;
 }

@@ -7,11 +7,11 @@ export const CHASTITY: SectionText = {
   prompts: {
     faithfulness: [
       'Have I been unfaithful to marriage vows or a promise of celibacy, my own or someone else’s?',
-      'This means an affair, in person or online, when you or the other person was married or had promised God to stay single. Tell the priest which promise was broken and roughly how often, without names.',
+      'This means an affair, in person or online, when you or the other person was married (adultery) or had promised God to stay single. Tell the priest which promise was broken and roughly how often, without names.',
     ],
     intimacy: [
       'Have I chosen sexual intimacy outside marriage?',
-      'This asks only about what you freely chose. Say what kind of act it was, roughly how often, and whether you or the other person was married, but give no names and no description.',
+      'This asks only about what you freely chose, such as sex before marriage. Say what kind of act it was, roughly how often, and whether you or the other person was married, but give no names and no description.',
     ],
     media: [
       'Have I sought out or shared pornography?',
@@ -19,7 +19,7 @@ export const CHASTITY: SectionText = {
     ],
     alone: [
       'Have I chosen to be unchaste when alone?',
-      'Habit, anxiety and loneliness can lessen a person’s freedom. What happens in sleep or against your will is no choice at all.',
+      'The usual word is masturbation, and it needs no description. Habit, anxiety and loneliness can lessen a person’s freedom, and what happens in sleep or against your will is no choice at all.',
     ],
     thoughts: [
       'Have I deliberately dwelt on lustful thoughts?',

@@ -27,7 +27,7 @@ export const GOD: SectionText = {
     ],
     name: [
       'Have I used God’s name with contempt, or treated holy things with scorn?',
-      'A word that slips out differs from one that is meant. Unwanted thoughts are not something you chose.',
+      'When it is meant, this is called blasphemy, and a word that slips out is different. Unwanted thoughts are not something you chose.',
     ],
     mass: [
       'Have I chosen not to go to Mass on a Sunday without a serious reason?',

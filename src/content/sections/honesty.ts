@@ -15,7 +15,7 @@ export const HONESTY: SectionText = {
     ],
     slander: [
       'Have I spread something untrue about another person?',
-      'This can happen in talk or online. The priest can help you see whether there is a way to put it right.',
+      'This is slander, and it can happen in talk or online. The priest can help you see whether there is a way to put it right.',
     ],
     judgment: [
       'Have I decided the worst about someone without fair grounds?',

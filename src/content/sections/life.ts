@@ -15,11 +15,11 @@ export const LIFE: SectionText = {
     ],
     life: [
       'Have I taken part in ending a human life, before birth or at any time after, or encouraged it?',
-      'Miscarriage is not this, nor is declining burdensome treatment, and fear or pressure can lessen a person’s freedom. Nothing here is beyond God’s mercy, and a priest can help you find healing.',
+      'This includes abortion and euthanasia, though fear or pressure can lessen a person’s freedom, and nothing is beyond God’s mercy. Miscarriage is not a sin, nor is declining burdensome treatment.',
     ],
     safety: [
       'Have I recklessly put others in serious danger?',
-      'Driving drunk or far too fast is one example. The small risks of ordinary life are not this, nor is an accident that you could not foresee.',
+      'Driving drunk or far too fast is one example. The small risks of ordinary life are not sins, nor is an accident that you could not foresee.',
     ],
     substances: [
       'Have I chosen to misuse alcohol or drugs?',

@@ -7,7 +7,7 @@ export const WORK: SectionText = {
   prompts: {
     taking: [
       'Have I taken or kept something that was not mine?',
-      'This includes what was borrowed and what was copied. The priest can suggest a discreet way to give it back or make up for it.',
+      'Stealing includes keeping what was borrowed, and copying what should have been paid for. The priest can suggest a discreet way to give it back or make up for it.',
     ],
     effort: [
       'Have I chosen not to give honest effort to my work, study or duties?',

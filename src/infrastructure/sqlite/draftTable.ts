@@ -4,6 +4,7 @@ import type { DraftTable } from '@/application/ports/storage';
 import { isDay } from '@/domain/day';
 import type { Draft } from '@/domain/draft';
 
+import { columnsFor } from './columns';
 import { EACH_ID, upsert, type Sql } from './sql';
 import { FORMS, parseStored } from './stored';
 
@@ -13,6 +14,15 @@ interface Row extends Omit<Draft, 'recordId' | 'form'> {
   form: string;
 }
 
+const DRAFT = columnsFor<Omit<Draft, 'cleared'>>({
+  id: 'id',
+  kind: 'kind',
+  recordId: 'recordId',
+  position: 'position',
+  changedAt: 'changedAt',
+  changedOn: 'changedOn',
+  form: 'form',
+});
 const ID = /^[\w-]+$/;
 
 function readDraft({ rowid: _, recordId, ...row }: Row): Draft | null {
@@ -27,29 +37,19 @@ function readDraft({ rowid: _, recordId, ...row }: Row): Draft | null {
 
 export function draftTable(sql: Sql): DraftTable {
   const rows = (): Promise<Row[]> =>
-    sql.all(
-      'SELECT rowid, id, kind, recordId, position, changedAt, changedOn, form FROM drafts ORDER BY rowid',
-    );
+    sql.all(`SELECT rowid, ${DRAFT.select} FROM drafts ORDER BY rowid`);
 
   return {
     async all() {
       const drafts = (await rows()).map(readDraft);
-      return {
-        readable: drafts.filter((draft) => draft !== null),
-        anyDamaged: drafts.includes(null),
-      };
+      return { readable: drafts.filter((draft) => !!draft), anyDamaged: drafts.includes(null) };
     },
 
-    save: ({ recordId = null, form, cleared: _, ...rest }) =>
-      upsert(sql, 'drafts', { ...rest, recordId, form: JSON.stringify(form) }),
+    save: (draft) => upsert(sql, 'drafts', DRAFT.row(draft)),
 
     async remove(ids) {
-      const each = JSON.stringify(ids);
-      await sql.run(
-        `DELETE FROM drafts WHERE id IN ${EACH_ID} OR recordId IN ${EACH_ID}`,
-        each,
-        each,
-      );
+      const source = `DELETE FROM drafts WHERE id IN ${EACH_ID} OR recordId IN ${EACH_ID}`;
+      await sql.run(source, JSON.stringify(ids), JSON.stringify(ids));
     },
 
     async removeDamaged() {

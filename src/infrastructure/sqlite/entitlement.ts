@@ -3,17 +3,25 @@
 import type { SingleRow } from '@/application/ports/storage';
 import { FREE_TIER, type Entitlement } from '@/domain/entitlement';
 
+import { columnsFor } from './columns';
 import { deleteFile, withConnection } from './connection';
 import { inTransaction, upsert, type Sql } from './sql';
 import { ENTITLEMENT, parseStored } from './stored';
 
 const COPY_FILE = 'unlock.db';
+const COLUMNS = columnsFor<Entitlement>({
+  unlocked: 'unlocked',
+  productId: 'productId',
+  purchaseToken: 'purchaseToken',
+  verifiedAt: 'verifiedAt',
+  unfinishedSince: 'unfinishedSince',
+});
 
 /** Null if there is no copy, or if it cannot be read for any reason. */
 function readCopy(): Promise<Entitlement | null> {
   return withConnection(COPY_FILE, async (sql) => {
     const row = await sql.first<{ json: string }>('SELECT json FROM entitlement WHERE id = 1');
-    return parseStored(row?.json ?? null, ENTITLEMENT);
+    return parseStored(row?.json, ENTITLEMENT);
   }).catch(() => null);
 }
 
@@ -21,7 +29,8 @@ async function writeCopy(entitlement: Entitlement): Promise<void> {
   const json = JSON.stringify({ ...FREE_TIER, ...entitlement });
   const copy = await readCopy();
   if (JSON.stringify(copy) === json) return;
-  if (!copy) await deleteFile(COPY_FILE);
+  // Only an unlock is worth guarding from a kill. Any other copy is made anew, in case it is damaged.
+  if (!copy?.unlocked) await deleteFile(COPY_FILE);
   await withConnection(COPY_FILE, (sql) =>
     inTransaction(sql, async () => {
       await sql.script(
@@ -40,9 +49,7 @@ export async function updateEntitlementCopy(entitlement: Entitlement): Promise<v
 /** An unlock in either file counts, since losing it would shorten how long items are kept. */
 export async function storedEntitlement(sql: Sql): Promise<Entitlement | null> {
   const reading = sql
-    .first<Entitlement>(
-      'SELECT unlocked, productId, purchaseToken, verifiedAt, unfinishedSince FROM entitlement',
-    )
+    .first<Entitlement>(`SELECT ${COLUMNS.select} FROM entitlement`)
     .then((row) => row && { ...row, unlocked: !!row.unlocked });
   const own = await reading.catch(() => null);
   if (own?.unlocked) return own;
@@ -53,6 +60,6 @@ export async function storedEntitlement(sql: Sql): Promise<Entitlement | null> {
 export function entitlementRow(sql: Sql): SingleRow<Entitlement> {
   return {
     get: async () => (await storedEntitlement(sql)) ?? FREE_TIER,
-    save: (entitlement) => upsert(sql, 'entitlement', { id: 1, ...entitlement }),
+    save: (entitlement) => upsert(sql, 'entitlement', { id: 1, ...COLUMNS.row(entitlement) }),
   };
 }

@@ -1,46 +1,45 @@
 import type { ItemTable } from '@/application/ports/storage';
-import type { ItemWords } from '@/domain/list';
+import type { ActiveItem, ConfessedItem, ItemWords } from '@/domain/list';
 
-import { EACH_ID, removeRows, upsert, type Sql } from './sql';
-import { holdsNul, requireIntact } from './stored';
+import { columnsFor } from './columns';
+import { EACH_ID, removeRows, update, upsert, type Sql } from './sql';
+import { findIntact, holdsNul } from './stored';
+
+const ACTIVE = columnsFor<ActiveItem>({
+  id: 'id',
+  position: 'position',
+  changedAt: 'updatedAt',
+  changedOn: 'updatedOn',
+});
+const CONFESSED = columnsFor<ConfessedItem>({ id: 'id', confessedAt: 'confessedAt' });
+const WORDS = columnsFor<ItemWords>({ text: 'text', promptId: 'promptId' });
+const IS_ACTIVE = { status: 'active', confessedAt: null };
 
 export function itemTable(sql: Sql): ItemTable {
   return {
     active: () =>
-      sql.all(`SELECT id, position, updatedAt AS changedAt, updatedOn AS changedOn FROM listItems
-               WHERE status = 'active' ORDER BY position`),
+      sql.all(`SELECT ${ACTIVE.select} FROM listItems WHERE status = 'active' ORDER BY position`),
 
     confessed: () =>
-      sql.all(`SELECT id, confessedAt FROM listItems WHERE status = 'confessed'
+      sql.all(`SELECT ${CONFESSED.select} FROM listItems WHERE status = 'confessed'
                ORDER BY confessedAt DESC, position`),
 
-    find: async (id) =>
-      requireIntact<ItemWords>(
-        await sql.first(
-          `SELECT text, promptId, ${holdsNul('text')} AS damaged FROM listItems WHERE id = ?`,
-          id,
-        ),
-      ),
+    find: (id) => findIntact(sql, `${WORDS.select} FROM listItems`, holdsNul('text'), id),
 
     async damagedIds() {
       const damaged = `SELECT id FROM listItems WHERE status = 'active' AND ${holdsNul('text')}`;
       return (await sql.all<{ id: string }>(damaged)).map(({ id }) => id);
     },
 
-    async add({ id, position, changedAt, changedOn }, { text, promptId }) {
-      const times = { createdAt: changedAt, updatedAt: changedAt, updatedOn: changedOn };
-      await upsert(sql, 'listItems', { id, position, status: 'active', ...times, promptId, text });
+    add(item, words) {
+      const row = { ...ACTIVE.row(item), ...WORDS.row(words), ...IS_ACTIVE };
+      return upsert(sql, 'listItems', row, { createdAt: item.changedAt });
     },
 
     async rewrite(id, text, { changedAt, changedOn }) {
-      const changed = await sql.run(
-        'UPDATE listItems SET text = ?1, updatedAt = ?2, updatedOn = ?3 WHERE id = ?4 AND text != ?1',
-        text,
-        changedAt,
-        changedOn,
-        id,
-      );
-      return changed > 0;
+      const source = `UPDATE listItems SET text = ?1, updatedAt = ?2, updatedOn = ?3
+                      WHERE id = ?4 AND text != ?1`;
+      return (await sql.run(source, text, changedAt, changedOn, id)) > 0;
     },
 
     async reposition(positions) {
@@ -52,25 +51,11 @@ export function itemTable(sql: Sql): ItemTable {
     },
 
     async confess(ids, now) {
-      await sql.run(
-        `UPDATE listItems SET status = 'confessed', confessedAt = ? WHERE id IN ${EACH_ID}`,
-        now,
-        JSON.stringify(ids),
-      );
+      const source = `UPDATE listItems SET status = 'confessed', confessedAt = ? WHERE id IN ${EACH_ID}`;
+      await sql.run(source, now, JSON.stringify(ids));
     },
 
-    async putBack({ id, position, changedAt, changedOn }) {
-      await sql.run(
-        `UPDATE listItems
-         SET status = 'active', confessedAt = NULL, position = ?, updatedAt = ?, updatedOn = ?
-         WHERE id = ? AND status = 'confessed'`,
-        position,
-        changedAt,
-        changedOn,
-        id,
-      );
-    },
-
+    putBack: (item) => update(sql, 'listItems', { ...ACTIVE.row(item), ...IS_ACTIVE }),
     remove: (ids) => removeRows(sql, 'listItems', ids),
   };
 }

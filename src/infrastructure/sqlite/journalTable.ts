@@ -1,43 +1,23 @@
 import type { JournalTable } from '@/application/ports/storage';
-import type { EntryForm } from '@/domain/journal';
-import { Refusal } from '@/domain/refusal';
+import type { EntryForm, EntryStub } from '@/domain/journal';
 
-import { removeRows, upsert, type Sql } from './sql';
-import { holdsNul, requireIntact } from './stored';
+import { columnsFor } from './columns';
+import { removeRows, update, upsert, type Sql } from './sql';
+import { findIntact, holdsNul } from './stored';
+
+const TABLE = 'journalEntries';
+const STUB = columnsFor<EntryStub>({ id: 'id', writtenOn: 'writtenOn' });
+const WORDS = columnsFor<EntryForm>({ title: 'title', body: 'body' });
+/** The order of writing, which is the order of dates unless the phone's clock was wrong. */
+const NEWEST = `SELECT ${STUB.select} FROM ${TABLE} ORDER BY rowid DESC LIMIT ? OFFSET ?`;
 
 export function journalTable(sql: Sql): JournalTable {
   return {
-    // The order of writing, which is the order of dates unless the phone's clock was wrong.
-    newest: (limit, offset) =>
-      sql.all(
-        'SELECT id, writtenOn FROM journalEntries ORDER BY rowid DESC LIMIT ? OFFSET ?',
-        limit,
-        offset,
-      ),
-
-    find: async (id) =>
-      requireIntact<EntryForm>(
-        await sql.first(
-          `SELECT title, body, ${holdsNul('title', 'body')} AS damaged
-         FROM journalEntries WHERE id = ?`,
-          id,
-        ),
-      ),
-
-    add: (stub, { title, body }, now) =>
-      upsert(sql, 'journalEntries', { ...stub, createdAt: now, updatedAt: now, title, body }),
-
-    async rewrite(id, { title, body }, now) {
-      const changed = await sql.run(
-        'UPDATE journalEntries SET updatedAt = ?, title = ?, body = ? WHERE id = ?',
-        now,
-        title,
-        body,
-        id,
-      );
-      if (changed === 0) throw new Refusal('This entry has been deleted.');
-    },
-
-    remove: (id) => removeRows(sql, 'journalEntries', [id]),
+    newest: (limit, offset) => sql.all(NEWEST, limit, offset),
+    find: (id) => findIntact(sql, `${WORDS.select} FROM ${TABLE}`, holdsNul('title', 'body'), id),
+    add: (stub, form, now) =>
+      upsert(sql, TABLE, { ...STUB.row(stub), ...WORDS.row(form), createdAt: now, updatedAt: now }),
+    rewrite: (id, form, now) => update(sql, TABLE, { id, ...WORDS.row(form), updatedAt: now }),
+    remove: (id) => removeRows(sql, TABLE, [id]),
   };
 }

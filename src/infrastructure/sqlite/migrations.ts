@@ -3,7 +3,7 @@ import { StorageFailure } from '@/application/ports/storage';
 import { FORMAT_2 } from './format2';
 import { FORMAT_3 } from './format3';
 import { FORMAT_4 } from './format4';
-import { inTransaction, pragma, requireSound, type Sql } from './sql';
+import { inTransaction, pragma, type Sql } from './sql';
 
 /*
  * Why `spacer`: when SQLite 3.50 rebalances a table it can leave a stale copy of a row in the unused
@@ -83,12 +83,11 @@ export const MIGRATIONS: (string | ((sql: Sql) => Promise<void>))[][] = [
 ];
 
 /** Resolves to whether there was anything to do. */
-export async function migrate(sql: Sql): Promise<boolean> {
+export async function migrate(sql: Sql, format: number = MIGRATIONS.length): Promise<boolean> {
   const version = (await pragma(sql, 'user_version')) ?? 0;
-  if (version === MIGRATIONS.length) return false;
-  if (version > MIGRATIONS.length) throw new StorageFailure('newer');
-  await requireSound(sql);
-  for (const [index, steps] of MIGRATIONS.slice(version).entries()) {
+  if (version === format) return false;
+  if (version > format) throw new StorageFailure('newer');
+  for (const [index, steps] of MIGRATIONS.slice(version, format).entries()) {
     await inTransaction(sql, async () => {
       for (const step of steps) await (typeof step === 'string' ? sql.script(step) : step(sql));
       await sql.script(`PRAGMA user_version = ${version + index + 1}`);

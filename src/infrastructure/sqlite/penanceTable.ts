@@ -5,6 +5,7 @@ import { isDay, type ClockTime, type Day, type Instant } from '@/domain/day';
 import { blankPenance, type Penance, type Reminder } from '@/domain/penance';
 import { isClockTime } from '@/domain/reminderTime';
 
+import { columnsFor } from './columns';
 import { removeRows, upsert, type Sql } from './sql';
 import { DAY_COUNT, FINISH, holdsNul, parseStored, PLACE, PRAYER_COUNTS } from './stored';
 
@@ -22,6 +23,18 @@ interface Row
   extends Omit<Penance, Json | 'reminder' | 'damaged'>, Record<Json, string>, ReminderColumns {
   damaged: number;
 }
+
+const PENANCE = columnsFor<Omit<Penance, 'reminder' | 'damaged'>>({
+  id: 'id',
+  text: 'text',
+  prayers: 'prayers',
+  assignedOn: 'assignedOn',
+  days: 'days',
+  daysDone: 'daysDone',
+  markedOn: 'markedOn',
+  place: 'place',
+  finish: 'finish',
+});
 
 function reminderIn(columns: ReminderColumns): Reminder | null {
   const { notificationId, reminderAt: at, reminderTime: time, reminderNotBefore } = columns;
@@ -65,22 +78,14 @@ export function penanceTable(sql: Sql): PenanceTable {
   return {
     async all() {
       const rows = await sql.all<Row>(
-        `SELECT id, text, prayers, assignedOn, days, daysDone, markedOn, place, finish,
-                notificationId, reminderAt, reminderTime, reminderNotBefore,
+        `SELECT ${PENANCE.select}, notificationId, reminderAt, reminderTime, reminderNotBefore,
                 ${holdsNul('text')} AS damaged FROM penances ORDER BY rowid DESC`,
       );
       return rows.map(fromRow);
     },
 
-    save: ({ prayers, place, finish, reminder, damaged: _, ...rest }) =>
-      upsert(sql, 'penances', {
-        ...rest,
-        ...columnsOf(reminder),
-        prayers: JSON.stringify(prayers),
-        place: JSON.stringify(place),
-        finish: JSON.stringify(finish),
-      }),
-
+    save: (penance) =>
+      upsert(sql, 'penances', { ...PENANCE.row(penance), ...columnsOf(penance.reminder) }),
     remove: (ids) => removeRows(sql, 'penances', ids),
   };
 }

@@ -1,7 +1,9 @@
 // SQLite cannot change or delete a row whose pages are broken. So a damaged file is copied into
-// memory, table by table, and the copy is written over it. The schema is taken from the file.
+// memory, table by table, and the copy is written over it.
+import { StorageFailure } from '@/application/ports/storage';
+
 import { overwriteFile, withConnection } from './connection';
-import { PAGE_BYTES } from './migrations';
+import { migrate, MIGRATIONS, PAGE_BYTES } from './migrations';
 import { copyTable } from './salvage';
 import { pragma, type Sql } from './sql';
 
@@ -11,20 +13,29 @@ const DETACH_ORPHANS = `
     SELECT 'estimate' UNION SELECT 'confession' UNION SELECT id FROM rebuilt.listItems
     UNION SELECT id FROM rebuilt.penances UNION SELECT id FROM rebuilt.journalEntries)`;
 
+/** Taken from a new database, since the file's own may be garbled. */
+function schemaOf(format: number): Promise<Record<'type' | 'name' | 'source', string>[]> {
+  return withConnection(':memory:', async (sql) => {
+    await migrate(sql, format);
+    return sql.all('SELECT type, name, sql AS source FROM sqlite_schema WHERE sql IS NOT NULL');
+  });
+}
+
 /** Resolves to keys for the rows that could not be copied. */
 async function copyIntoMemory(sql: Sql): Promise<string[]> {
-  const schema = await sql.all<{ type: string; name: string; source: string }>(
-    'SELECT type, name, sql AS source FROM sqlite_schema WHERE sql IS NOT NULL',
-  );
+  const format = (await pragma(sql, 'user_version')) ?? 0;
+  // With no format there is no schema, and an empty copy would pass for a whole one.
+  if (!MIGRATIONS[format - 1]) throw new StorageFailure('damaged');
   await sql.script(`
     ATTACH ':memory:' AS rebuilt;
     PRAGMA rebuilt.page_size = ${PAGE_BYTES};
-    PRAGMA rebuilt.user_version = ${await pragma(sql, 'user_version')};
+    PRAGMA rebuilt.user_version = ${format};
   `);
   const lost = [];
-  for (const { type, name, source } of schema) {
+  for (const { type, name, source } of await schemaOf(format)) {
     await sql.script(source.replace(/^CREATE (UNIQUE )?\w+ /, '$&rebuilt.'));
-    if (type === 'table') lost.push(...(await copyTable(sql, name)));
+    // The place in Confession Mode holds no words, and is not worth a question.
+    if (type === 'table' && name !== 'modePlace') lost.push(...(await copyTable(sql, name)));
   }
   await sql.script(DETACH_ORPHANS);
   return lost;

@@ -1,5 +1,5 @@
 // Copies what can be read of one table from `main` into `rebuilt`.
-import { StorageFailure } from '@/application/ports/storage';
+import { faultOf, StorageFailure } from '@/application/ports/storage';
 
 import type { Sql } from './sql';
 
@@ -8,59 +8,52 @@ const DERIVED: Record<string, string> = {
   'listItems.status': `iif(confessedAt IS NULL, 'active', 'confessed')`,
 };
 
+type RowKey = { n: number; id: string };
+
 /** Resolves to null where the file is too damaged to answer. */
 function unlessDamaged<T>(reading: Promise<T>): Promise<T | null> {
   return reading.catch((error: unknown) => {
-    if (error instanceof StorageFailure && error.fault === 'damaged') return null;
+    if (faultOf(error) === 'damaged') return null;
     throw error;
   });
 }
 
-async function rowids(sql: Sql, source: string): Promise<number[]> {
-  const rows = await sql.all<{ n: number }>(`SELECT rowid AS n FROM ${source}`);
-  return rows.map(({ n }) => n);
-}
+const keysIn = (sql: Sql, source: string): Promise<RowKey[]> =>
+  sql.all(`SELECT rowid AS n, CAST(id AS TEXT) AS id FROM ${source}`);
 
-/** The rows that the table, and each of its indexes, says that it has. */
-async function rollCalls(sql: Sql, table: string): Promise<number[][]> {
-  const indexes = await sql.all<{ name: string }>(
-    `SELECT name FROM pragma_index_list(?, 'main')`,
-    table,
-  );
-  const calls = [];
+/** Every row that the table, or any of its indexes, says that it has. */
+async function expectedRows(sql: Sql, table: string): Promise<RowKey[]> {
+  const indexes = await sql.all<{ name: string }>(`PRAGMA rebuilt.index_list(${table})`);
+  const lists = [];
   for (const by of ['NOT INDEXED', ...indexes.map(({ name }) => `INDEXED BY ${name}`)]) {
-    const found = await unlessDamaged(rowids(sql, `main.${table} ${by}`));
-    if (found) calls.push(found);
+    lists.push(await unlessDamaged(keysIn(sql, `main.${table} ${by}`)));
   }
-  if (calls.length > 0) return calls;
+  if (lists.some(Boolean)) return lists.flatMap((list) => list ?? []);
   // Only the tables of one row have no index. Of any other, nobody could say how much is lost.
   if (indexes.length > 0) throw new StorageFailure('damaged');
-  return [[1]];
+  return [{ n: 1, id: '1' }];
 }
 
-/** Resolves to a key for each row that was left behind. */
+/** Columns go by position, as their stored names may be garbled. Resolves to the rows left behind. */
 export async function copyTable(sql: Sql, table: string): Promise<string[]> {
-  const columns = await sql.all<{ name: string }>(
-    `SELECT name FROM pragma_table_info(?, 'main') WHERE name != 'spacer'`,
-    table,
-  );
-  const names = columns.map(({ name }) => name);
-  const values = names.map((name) => DERIVED[`${table}.${name}`] ?? name);
-  const copy = `INSERT OR IGNORE INTO rebuilt.${table} (rowid, ${names.join()})
-                SELECT rowid, ${values.join()} FROM main.${table} NOT INDEXED`;
-  const calls = await rollCalls(sql, table);
+  const columns = await sql.all<{ name: string }>(`PRAGMA rebuilt.table_info(${table})`);
+  const names = columns.map(({ name }) => name).filter((name) => name !== 'spacer');
+  const copy = `
+    WITH old (n, ${columns.map(({ name }) => name).join()})
+      AS (SELECT rowid, * FROM main.${table} NOT INDEXED)
+    INSERT OR IGNORE INTO rebuilt.${table} (rowid, ${names.join()})
+    SELECT n, ${names.map((name) => DERIVED[`${table}.${name}`] ?? name).join()} FROM old`;
+  const expected = await expectedRows(sql, table);
 
-  async function leftBehind(): Promise<number[]> {
-    const copied = new Set(await rowids(sql, `rebuilt.${table}`));
-    // A row whose number is garbled comes across under that number, and is not lost.
-    if (calls.every(({ length }) => length <= copied.size)) return [];
-    return [...new Set(calls.flat())].filter((rowid) => !copied.has(rowid));
+  async function leftBehind(): Promise<RowKey[]> {
+    const copied = new Set((await keysIn(sql, `rebuilt.${table}`)).map(({ id }) => id));
+    return expected.filter(({ id }) => !copied.has(id));
   }
 
   // A scan reaches rows that a search cannot, but it stops at the first broken one.
   await unlessDamaged(sql.run(copy));
-  for (const rowid of await leftBehind()) {
-    await unlessDamaged(sql.run(`${copy} WHERE rowid = ?`, rowid));
+  for (const n of new Set((await leftBehind()).map((row) => row.n))) {
+    await unlessDamaged(sql.run(`${copy} WHERE n = ?`, n));
   }
-  return (await leftBehind()).map((rowid) => `${table} ${rowid}`);
+  return [...new Set((await leftBehind()).map(({ id }) => `${table} ${id}`))];
 }

@@ -1,6 +1,8 @@
 import { StorageFailure } from '@/application/ports/storage';
 
 export type Value = string | number | boolean | null;
+/** By column. */
+export type Row = Record<string, Value>;
 
 /** People's words reach SQLite only as bound values. */
 export interface Sql {
@@ -8,33 +10,41 @@ export interface Sql {
   script(source: string): Promise<void>;
   /** Resolves to the number of rows changed. */
   run(source: string, ...values: Value[]): Promise<number>;
-  all<Row>(source: string, ...values: Value[]): Promise<Row[]>;
-  first<Row>(source: string, ...values: Value[]): Promise<Row | null>;
+  all<T>(source: string, ...values: Value[]): Promise<T[]>;
+  first<T>(source: string, ...values: Value[]): Promise<T | null>;
 }
 
 // Told by the words: `execAsync` gives no code, and Android writes a code as one character.
-const CORRUPT = /disk image is malformed|malformed database schema|not a database|file format/i;
+const CORRUPT = /malformed|not a database|file format/i;
+/** The app's statements are fixed, so only a garbled schema or row can make one of them wrong. */
+const MISFIT =
+  /no such (table|column|function)|has no column|unknown function|constraint|mismatch/i;
 const FULL = /disk is full|QuotaExceeded/i;
 
 /** Keeps the kind of fault and drops the driver's message. */
 export function asStorageFailure(error: unknown): never {
   if (error instanceof StorageFailure) throw error;
-  if (CORRUPT.test(String(error))) throw new StorageFailure('damaged');
-  throw new StorageFailure(FULL.test(String(error)) ? 'full' : 'unknown');
+  const words = String(error);
+  if (CORRUPT.test(words) || MISFIT.test(words)) throw new StorageFailure('damaged');
+  throw new StorageFailure(FULL.test(words) ? 'full' : 'unknown');
 }
 
 export async function pragma<T = number>(sql: Sql, name: string): Promise<T | undefined> {
   return Object.values((await sql.first<Record<string, T>>(`PRAGMA ${name}`)) ?? {})[0];
 }
 
-/** Comes before any change that nobody asked for: in a damaged file, one can erase other rows. */
+const foundSound = new WeakSet<Sql>();
+
+/** Reads the whole file, once for each connection. In a damaged one, any write can erase other rows. */
 export async function requireSound(sql: Sql): Promise<void> {
-  if ((await pragma<string>(sql, 'integrity_check(1)')) !== 'ok') {
-    throw new StorageFailure('damaged');
-  }
+  if (foundSound.has(sql)) return;
+  const verdict = await pragma<string>(sql, 'integrity_check(1)');
+  if (verdict !== 'ok') throw new StorageFailure('damaged');
+  foundSound.add(sql);
 }
 
 export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
+  await requireSound(sql);
   await sql.script('BEGIN IMMEDIATE');
   try {
     const result = await work();
@@ -47,17 +57,27 @@ export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promis
   }
 }
 
-/** Inserts a row, or updates the one with its `id`. The object's keys are the columns. */
-export async function upsert(sql: Sql, table: string, row: Record<string, Value>): Promise<void> {
-  const columns = Object.keys(row);
-  const updates = columns
-    .filter((name) => name !== 'id')
-    .map((name) => `${name} = excluded.${name}`);
+/** Inserts a row, or updates the one with its `id`. `ifNew` gives more columns, for inserting alone. */
+export async function upsert(sql: Sql, table: string, row: Row, ifNew?: Row): Promise<void> {
+  const whole = { ...ifNew, ...row };
+  const columns = Object.keys(whole);
+  const updated = Object.keys(row).filter((name) => name !== 'id');
   await sql.run(
     `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
-     ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
-    ...Object.values(row),
+     ON CONFLICT (id) DO UPDATE SET ${updated.map((name) => `${name} = excluded.${name}`).join()}`,
+    ...Object.values(whole),
   );
+}
+
+/** Changes some columns of the row with this `id`. Resolves to whether there is one. */
+export async function update(
+  sql: Sql,
+  table: string,
+  { id = null, ...row }: Row,
+): Promise<boolean> {
+  const assignments = Object.keys(row).map((name) => `${name} = ?`);
+  const source = `UPDATE ${table} SET ${assignments.join()} WHERE id = ?`;
+  return (await sql.run(source, ...Object.values(row), id)) > 0;
 }
 
 /** For `WHERE id IN`, with a JSON array of ids as the bound value. */

@@ -1,4 +1,4 @@
-import { StorageFailure, type Storage, type Tables } from '@/application/ports/storage';
+import { faultOf, StorageFailure, type Storage, type Tables } from '@/application/ports/storage';
 import { createQueue } from '@/application/queue';
 import type { Entitlement } from '@/domain/entitlement';
 
@@ -6,7 +6,7 @@ import type { Connection } from './connection';
 import { updateEntitlementCopy } from './entitlement';
 import { eraseMainFile, MAIN_FILE, openMainFile } from './mainFile';
 import { rebuild } from './rebuild';
-import { inTransaction, type Sql } from './sql';
+import { inTransaction, requireSound, type Sql } from './sql';
 import { createTables } from './tables';
 
 /** Ends a write that was waiting while everything was erased. */
@@ -33,10 +33,10 @@ export function createSqliteStorage(): Storage {
       connection ??= await openMainFile();
       return await work(connection);
     } catch (error) {
-      const fault = error instanceof StorageFailure && error.fault;
+      const fault = faultOf(error);
       if (fault === 'damaged') onDamage?.();
-      // A browser's quota error is thrown through SQLite, which leaves the connection unusable.
-      if (fault === 'full') await disconnect();
+      // A new connection checks the file again. A browser's quota error leaves this one unusable.
+      if (fault === 'damaged' || fault === 'full') await disconnect();
       throw error;
     }
   }
@@ -99,6 +99,7 @@ export function createSqliteStorage(): Storage {
       }),
 
     read: (work) => inTurn(() => connected((sql) => work(createTables(sql)))),
+    check: () => inTurn(() => connected(requireSound)),
     write,
   };
 }

@@ -23,6 +23,8 @@ import { DAILY_RANGE } from '@/domain/penanceForm';
 import { MAX_PRAYER_COUNT } from '@/domain/prayers';
 import { Refusal } from '@/domain/refusal';
 
+import type { Row, Sql } from './sql';
+
 const day = refine(string(), 'day', isDay);
 const unit = enums(Object.keys(ESTIMATE_UNITS) as EstimateUnit[]);
 const upTo = (most: number): Struct<number, null> => size(number(), 0, most);
@@ -70,7 +72,7 @@ export const FORMS = {
 } satisfies { [K in DraftKind]: Pick<Struct<Forms[K]>, 'TYPE'> };
 
 /** The value in a JSON column, or null if it is not JSON of this shape. */
-export function parseStored<T, S>(json: string | null, shape: Struct<T, S>): T | null {
+export function parseStored<T, S>(json: string | undefined, shape: Struct<T, S>): T | null {
   try {
     const value: unknown = JSON.parse(json ?? '');
     return is(value, shape) ? value : null;
@@ -87,9 +89,16 @@ export function holdsNul(...columns: string[]): string {
   return columns.map((column) => `instr(CAST(${column} AS BLOB), x'00')`).join(' OR ');
 }
 
-export function requireIntact<Row>(found: (Row & { damaged: number }) | null): Row | null {
+/** Reads one record's words. `from` is "columns FROM table". */
+export async function findIntact<T>(
+  sql: Sql,
+  from: string,
+  isDamaged: string,
+  id: string,
+): Promise<T | null> {
+  const found = await sql.first<Row>(`SELECT ${isDamaged} AS damaged, ${from} WHERE id = ?`, id);
   if (!found) return null;
-  const { damaged, ...row } = found;
+  const { damaged, ...words } = found;
   if (damaged) throw new Refusal(DAMAGED_RECORD);
-  return row as Row;
+  return words as T;
 }

@@ -6,9 +6,10 @@ import { historyTable } from './historyTable';
 import { itemMarkTable } from './itemMarkTable';
 import { itemTable } from './itemTable';
 import { journalTable } from './journalTable';
+import { modePlaceRow } from './modePlaceRow';
 import { penanceTable } from './penanceTable';
-import { modePlaceRow, settingsRow } from './singleRows';
-import { requireSound, type Sql } from './sql';
+import { settingsRow } from './settingsRow';
+import type { Sql } from './sql';
 
 export function createTables(sql: Sql): Tables {
   return {
@@ -21,6 +22,5 @@ export function createTables(sql: Sql): Tables {
     settings: settingsRow(sql),
     entitlement: entitlementRow(sql),
     modePlace: modePlaceRow(sql),
-    requireSound: () => requireSound(sql),
   };
 }

@@ -46,7 +46,7 @@ export function RepairNotice(): ReactElement | null {
   return (
     <Notice
       icon="alert-circle-outline"
-      text="Part of your notes could not be read. A repair keeps all that can be, and asks before it gives up anything."
+      text="The file that holds your notes may be damaged, which stops the app from saving. A repair keeps all that can be read, and asks before it erases anything."
     >
       <RepairButton />
     </Notice>

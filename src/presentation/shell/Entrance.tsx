@@ -41,12 +41,10 @@ function Admitted(): ReactElement | null {
       </NightTheme>
     );
   }
-  if (status === 'ready' && !welcomed) return <WelcomeScreen />;
+  const opened = welcomed ? <Navigator saved={saved} /> : <WelcomeScreen />;
   return (
     <ScreenMemoryContext value={screenMemory}>
-      <SheetHost>
-        {status === 'ready' ? <Navigator saved={saved} /> : <StorageTroubleScreen fault={status} />}
-      </SheetHost>
+      <SheetHost>{status === 'ready' ? opened : <StorageTroubleScreen fault={status} />}</SheetHost>
     </ScreenMemoryContext>
   );
 }

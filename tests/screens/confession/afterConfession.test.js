@@ -72,7 +72,7 @@ describe('After Confession', () => {
   test('keeping names the period and changes the setting, so it is really kept', async () => {
     await launchWith((app) => app.addItem('Alpha'));
     await tap('I went to confession');
-    expect(visibleText()).toContain('Keep for 7 days\nChoosing this also changes your setting');
+    expect(visibleText()).toContain('Keep for 7 days\nLater lists will be kept for 7 days too');
     await tap('Keep for 7 days', 'Save', 'Close', 'Confession Mode');
     expect(maskedRows()).toBe(0);
     expect(dump()).toMatchObject({
@@ -102,7 +102,7 @@ describe('After Confession', () => {
   test('while its draft waits, Home says that something is not saved', async () => {
     await launchWith();
     await tap('I went to confession', 'Hail Mary', 'Cancel', 'Keep as a draft');
-    expect(visibleText()).toContain('Penance\nSomething is not saved yet');
+    expect(visibleText()).toContain('Penance\nYou have an unsaved draft');
   });
 
   test('its date and its choice to keep outlast a kill, and the draft finishes the job', async () => {
@@ -179,7 +179,9 @@ describe('Mark all confessed', () => {
       await app.addItem('Alpha');
     });
     await tap('My List', 'Mark all confessed', 'Save', 'Close', 'My List');
-    expect(visibleText()).toMatch(/Confessed\n.*\nWill be deleted on January 13, 2027/);
+    expect(visibleText()).toMatch(
+      /Confessed\n.*need not be confessed again.\n.*\nWill be deleted on January 13, 2027/,
+    );
     await tap('Home');
     expect(visibleText()).toContain('My List\nNo items');
 

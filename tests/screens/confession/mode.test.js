@@ -67,12 +67,12 @@ describe('Confession Mode', () => {
     await launchWith();
     await tap('Confession Mode', 'Done');
     expect(visibleText()).toContain('Press and hold');
-    await tap('Leave Confession Mode', 'Stay here');
+    await tap('Leave Confession Mode', 'Stay in Confession Mode');
     expect(title()).toBe(MODE);
     const event = { nativeEvent: { actionName: 'leave' } };
     await happen(() => fireEvent(control('Done'), 'accessibilityAction', event));
     expect(title()).toBe('Did you make your confession?');
-    await tap('Stay here');
+    await tap('Stay in Confession Mode');
     await happen(() => fireEvent(control('Done'), 'accessibilityTap'));
     expect(title()).toBe('Did you make your confession?');
   });
@@ -180,7 +180,7 @@ describe('with three items', () => {
     ['the background', () => awayFor(1000)],
     ['the prayer', () => tap('Act of Contrition', 'Back')],
     ['the help note', () => tap('Hide', 'Feeling anxious?', 'What happens', 'Back', 'Back')],
-    ['the question on leaving', () => holdDone().then(() => tap('Stay here'))],
+    ['the question on leaving', () => holdDone().then(() => tap('Stay in Confession Mode'))],
   ])('the place outlasts %s', async (_, interruption) => {
     await tap('Next item', 'Next item');
     await interruption();

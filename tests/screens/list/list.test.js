@@ -33,7 +33,7 @@ import { system } from '../../support/standIns/system';
 function holdReads() {
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  disk.beforeStatement = (source) => source.startsWith('SELECT text') && held;
+  disk.beforeStatement = (source) => source.endsWith('FROM listItems WHERE id = ?') && held;
   return () => happen(release);
 }
 

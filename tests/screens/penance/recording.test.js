@@ -182,10 +182,10 @@ test('turning "Each day" off asks before it drops marks, and only then', async (
     'Each day',
     'Save',
   );
-  expect(visibleText()).toContain('This drops the 1 day that you have marked or prayed.');
+  expect(visibleText()).toContain('The app will forget the 1 day that you have done.');
   await tap('Cancel');
   expect(dump().penances).toMatchObject([{ days: 7, daysDone: 1 }]);
-  await tap('Save', 'Turn off and drop the marks');
+  await tap('Save', 'Turn off and clear the count');
   expect(dump().penances).toMatchObject([{ days: 1, daysDone: 0 }]);
   expect(visibleText()).toContain('A psalm\nGiven today\nMark done');
 });

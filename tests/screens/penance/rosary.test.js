@@ -47,7 +47,9 @@ test('a whole Rosary is prayed from Go in peace, with its intention first and on
     'Fourth Glorious Mystery: the Assumption',
     'Fifth Glorious Mystery: the Coronation of Mary',
   ]);
-  expect(screens.filter((text) => text.includes('Others do as well'))).toHaveLength(1);
+  expect(screens.filter((text) => text.includes('other mysteries will do as well'))).toHaveLength(
+    1,
+  );
   await tap('Mark done', 'Close');
   expect(title()).toBe('Peace be with you');
 });

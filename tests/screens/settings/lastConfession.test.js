@@ -60,12 +60,14 @@ describe('the manual estimate', () => {
     expect(visibleText()).toContain('Not set');
   });
 
-  test('with dates in history, clearing the last confession says that those stay', async () => {
-    await launchUnlocked(withDates('2027-01-01'));
+  test('with history on, clearing the last confession deletes that date, and no other', async () => {
+    await launchUnlocked(withDates('2026-11-22', '2027-01-01'));
     await tap('Settings', 'Clear last confession');
-    expect(visibleText()).toContain('Your history keeps its own dates');
+    expect(visibleText()).toMatch(/from History too.*Home will count from November 22, 2026/);
     await tap('Clear', 'Back');
-    expect(visibleText()).toContain('Days since last confession\n5 days');
+    expect(visibleText()).toContain('Days since last confession\n45 days');
+    await tap('Settings', 'Clear last confession', 'Clear', 'Back');
+    expect(visibleText()).toContain('Not set');
   });
 });
 
@@ -167,12 +169,16 @@ describe('a step that changes what Home counts from says so first', () => {
     expect(visibleText()).toContain('Home will count from November 22, 2026.');
   });
 
-  test('turning history off once the last confession is cleared, and History says that it is off', async () => {
-    await launchUnlocked(withDates('2027-01-01'));
-    await tap('Settings', 'Clear last confession', 'Clear', 'Date-only history');
-    expect(visibleText()).toContain(`If you keep them, ${FORGETS}`);
-    await tap('Turn off and keep the dates', 'History');
+  test('with history off, Home never counts from one of its dates', async () => {
+    await launchUnlocked(withDates('2026-10-01', '2026-11-22', '2027-01-01'));
+    await tap('Settings', 'History', 'Delete January 1, 2027', 'Delete', 'Back');
+    await tap('Date-only history', 'Turn off and keep the dates');
+    expect(visibleText()).toContain('Last confession\nNovember 22, 2026');
+    await tap('History');
     expect(visibleText()).toContain('History is off');
+    await tap('Delete November 22, 2026');
+    expect(visibleText()).toContain(FORGETS);
+    await tap('Delete');
     await tap('Back', 'Back');
     expect(visibleText()).toContain('Not set');
   });

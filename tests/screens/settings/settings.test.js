@@ -67,3 +67,9 @@ test('Delete everything refuses a wrong word, takes any case, and turns the lock
   await tap('Delete everything');
   expect(dump()).toMatchObject({ listItems: [], settings: [{ appLock: 0 }] });
 });
+
+test('the purchase says that history is off until it is turned on', async () => {
+  await launchWith();
+  await tap('Settings', 'History', 'Buy');
+  expect(visibleText()).toContain('Thank you. History is off until you turn it on in Settings.');
+});

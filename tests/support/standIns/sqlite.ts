@@ -53,7 +53,7 @@ export async function openDatabaseAsync(
   ...[name]: Parameters<typeof Library.openDatabaseAsync>
 ): Promise<Opened> {
   await disk.beforeFileStep?.(`open ${name}`);
-  const driver = new Database(disk.path(name));
+  const driver = new Database(name === ':memory:' ? undefined : disk.path(name));
   const statements = new Set<Statement>();
 
   function end(): void {

@@ -100,7 +100,7 @@ export function DamagedDraftNotice(): ReactElement {
   return (
     <Notice
       icon="alert-circle-outline"
-      text="An unsaved draft is damaged and cannot be opened. What you saved does not depend on it."
+      text="An unsaved draft is damaged and cannot be opened. Your saved notes are not affected."
     >
       <DiscardButton discard={drafts.discardDamaged} />
     </Notice>

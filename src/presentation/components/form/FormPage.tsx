@@ -12,6 +12,7 @@ import { Button } from '../Button';
 import { layout } from '../layout';
 import { Problem } from '../Notice';
 import { Page } from '../Page';
+import { RepairNotice } from '../Repair';
 import { DraftNotices, ResumedNotice } from './DraftNotices';
 import { FieldsPage, type FieldsPageProps } from './FieldsPage';
 import { LeaveGuard } from './LeaveGuard';
@@ -51,7 +52,7 @@ export function FormPage(props: Props): ReactElement {
   if (recordIsGone) {
     return (
       <Page back title={title.title}>
-        <Problem text="This was deleted while it was open, because its time was up. Nothing of it has been stored again." />
+        <Problem text="The time for keeping this ended while it was open, so it has been deleted." />
       </Page>
     );
   }
@@ -68,6 +69,7 @@ export function FormPage(props: Props): ReactElement {
   );
   return (
     <FieldsPage {...title} footer={footer}>
+      <RepairNotice />
       {editor.draftDay ? (
         <ResumedNotice draftId={id} day={editor.draftDay} />
       ) : (

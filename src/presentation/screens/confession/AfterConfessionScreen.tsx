@@ -12,7 +12,6 @@ import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Footnote } from '../../components/Notice';
 import { DateField } from '../../components/picker/DateField';
-import { RepairNotice } from '../../components/Repair';
 import { InView } from '../../components/scroll/InView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -72,7 +71,6 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
       onSaved={close}
       consequence={wayToTheChoice}
     >
-      <RepairNotice />
       <DateField value={day} onChange={(picked) => editor.update({ day: picked })} />
       {last && isDay(day) && day < last && (
         <Footnote>{`Home goes on counting from ${dates.inFull(last)}. To correct that date, tap the number of days on Home.`}</Footnote>

@@ -11,6 +11,8 @@ import { ChoiceRow, Row } from '../../components/Row';
 import { useAppState } from '../../hooks/useApp';
 import { WHY_IT_STAYS } from './whyItStays';
 
+const ALSO_LATER = 'Later lists will be kept for 7 days too, until you change this in Settings';
+
 function whySomeStay(rows: CleanupRow[]): string {
   return Object.entries(WHY_IT_STAYS)
     .flatMap(([reason, why]) => {
@@ -53,7 +55,7 @@ export function CleanupChoice(props: Props): ReactElement | null {
       />
       <ChoiceRow
         label={RETENTIONS[keeping].label}
-        detail={keeping === inForce ? undefined : 'Choosing this also changes your setting'}
+        detail={keeping === inForce ? undefined : ALSO_LATER}
         chosen={cleanup === 'keep'}
         onPress={() => onChange('keep')}
       />

@@ -71,7 +71,7 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
         { label: 'Yes', kind: 'filled', onChosen: () => open.afterConfession('mode') },
         { label: 'Not now', onChosen: () => navigation.pop() },
       ],
-      cancel: 'Stay here',
+      cancel: 'Stay in Confession Mode',
     });
   }
 

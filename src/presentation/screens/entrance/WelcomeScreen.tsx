@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { DISCLAIMER, LOCK, PRIVACY } from '@/content/notes';
+import { DISCLAIMER, PRIVACY } from '@/content/notes';
 
 import { Button } from '../../components/Button';
 import { NoteCard } from '../../components/Card';
 import { Problem } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { RepairNotice } from '../../components/Repair';
 import { useApp } from '../../hooks/useApp';
 import { useTask } from '../../hooks/useTask';
 
@@ -16,7 +17,7 @@ export function WelcomeScreen(): ReactElement {
     <Page
       caption="Private Confession Prep"
       title="Welcome"
-      intro="A quiet place to get ready for confession, in your own words and your own time."
+      intro="A quiet place to get ready for confession."
       footer={
         <>
           <Problem text={task.problem} />
@@ -24,8 +25,8 @@ export function WelcomeScreen(): ReactElement {
         </>
       }
     >
+      <RepairNotice />
       <NoteCard {...PRIVACY} />
-      <NoteCard {...LOCK} />
       <NoteCard {...DISCLAIMER} />
     </Page>
   );

@@ -26,6 +26,9 @@ function SectionRow({ section }: { section: Section }): ReactElement {
   );
 }
 
+const rows = (isWanted: (section: Section) => boolean): ReactElement[] =>
+  SECTIONS.filter(isWanted).map((section) => <SectionRow key={section.id} section={section} />);
+
 export function PrepareScreen(): ReactElement {
   const { navigate } = useNavigation();
   const { paywalled } = useGate();
@@ -45,10 +48,9 @@ export function PrepareScreen(): ReactElement {
         <AnxiousLink style={layout.grow} />
       </View>
       <Group note={paywalled ? NOT_THE_WHOLE : null}>
-        {SECTIONS.map((section) => (
-          <SectionRow key={section.id} section={section} />
-        ))}
+        {rows((one) => one.isFree || !paywalled)}
       </Group>
+      {paywalled && <Group>{rows((one) => !one.isFree)}</Group>}
     </Page>
   );
 }

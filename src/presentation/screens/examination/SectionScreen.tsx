@@ -19,6 +19,9 @@ import { useOpen } from '../../navigation/useOpen';
 import { space } from '../../theme/scales';
 import { AnxiousLink } from './AnxiousLink';
 
+const ENOUGH =
+  'You have looked honestly, and need not go through these questions again. Trust in God’s mercy.';
+
 function PromptCard(props: { prompt: Prompt; isOpen: boolean; onToggle(): void }): ReactElement {
   const { prompt, isOpen, onToggle } = props;
   const open = useOpen();
@@ -72,6 +75,7 @@ export function SectionScreen({ route, navigation }: ScreenProps<'Section'>): Re
   const section = SECTIONS.find((candidate) => candidate.id === id);
   const next = section && SECTIONS[section.order + 1];
   const { paywalled } = useGate(section);
+  const nextIsLocked = useGate(next).paywalled;
   const prompts = section && !paywalled ? section.prompts : [];
 
   return (
@@ -86,13 +90,15 @@ export function SectionScreen({ route, navigation }: ScreenProps<'Section'>): Re
           }
         />
       ))}
-      {next ? (
-        <NextSection section={next} />
-      ) : (
-        <NoteCard
-          title="That is enough"
-          body="You have looked honestly, and need not go through it again. Leave the rest to God’s mercy."
-        />
+      {next && <NextSection section={next} />}
+      {(!next || nextIsLocked) && (
+        <>
+          <NoteCard title={next ? 'That is enough for now' : 'That is enough'} body={ENOUGH} />
+          <Button
+            label="Go to My List"
+            onPress={() => navigation.popTo('Tabs', { screen: 'List' })}
+          />
+        </>
       )}
       <AnxiousLink />
     </Page>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { selectHasUnstoredTyping } from '@/application/selectors';
@@ -6,11 +7,14 @@ import { Button } from '../../components/Button';
 import { DamagedDraftNotice } from '../../components/form/DraftNotices';
 import { Notice } from '../../components/Notice';
 import { RepairNotice } from '../../components/Repair';
-import { useApp, useAppState } from '../../hooks/useApp';
+import { useAppState } from '../../hooks/useApp';
+
+const IN_DOUBT =
+  'Your settings could not be read. Until you check them, the app deletes nothing by itself.';
 
 /** What has gone wrong out of sight. Usually there is nothing. */
 export function HomeNotices(): ReactElement {
-  const { settings, attempt } = useApp();
+  const { navigate } = useNavigation();
   const hasDamagedDraft = useAppState((state) => state.hasDamagedDraft);
   const inDoubt = useAppState((state) => state.settings.inDoubt);
   const reloadWaits = useAppState((state) => state.zoneIsBehind && selectHasUnstoredTyping(state));
@@ -19,15 +23,8 @@ export function HomeNotices(): ReactElement {
       <RepairNotice />
       {hasDamagedDraft && <DamagedDraftNotice />}
       {inDoubt && (
-        <Notice
-          icon="alert-circle-outline"
-          text="Your settings could not be read, so the app uses careful ones, and erases nothing by itself. Please look them over in Settings."
-        >
-          <Button
-            label="Keep these settings"
-            kind="text"
-            onPress={() => attempt(settings.keep())}
-          />
+        <Notice icon="alert-circle-outline" text={IN_DOUBT}>
+          <Button label="Check them in Settings" kind="text" onPress={() => navigate('Settings')} />
         </Notice>
       )}
       {reloadWaits && (

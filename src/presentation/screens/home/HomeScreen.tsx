@@ -31,7 +31,7 @@ function selectPenanceDetail({ penances, drafts, now }: State): string {
   const today = penances.some((one) => awaitsMark(one, penanceDay(now)))
     ? 'Still to do'
     : 'Done for today';
-  const parts = [penances.some(isOpen) && today, waits && 'Something is not saved yet'];
+  const parts = [penances.some(isOpen) && today, waits && 'You have an unsaved draft'];
   return parts.filter(Boolean).join('. ') || 'None';
 }
 

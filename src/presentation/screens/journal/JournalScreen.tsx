@@ -15,7 +15,7 @@ import { useOpen } from '../../navigation/useOpen';
 const EMPTY = {
   icon: 'book-outline',
   headline: 'No entries',
-  text: 'A place for what you want to keep. Entries stay on this phone only. They are in no backup, and will not move to a new phone.',
+  text: 'A place for what you want to keep. Entries stay on this phone only. They are not backed up, so they will not move to a new one.',
 } as const;
 
 const Header = memo(function Header(): ReactElement {
@@ -28,17 +28,18 @@ const Header = memo(function Header(): ReactElement {
 const EntryRow = memo(function EntryRow({ id, writtenOn }: EntryStub): ReactElement {
   const open = useOpen();
   const day = useDateWords().inFull(writtenOn);
-  const isCut = useAppState((state) =>
-    selectRevealed(state, { screen: 'journal', id })?.text.endsWith('…'),
-  );
+  const { reveal, attempt } = useApp();
+  const record = { screen: 'journal', id } as const;
+  const isCut = useAppState((state) => selectRevealed(state, record)?.isCut);
+  const readWhole = (): Promise<void> => attempt(reveal.show({ ...record, whole: true }));
   const edit = (): void => open.editor('entry', { recordId: id });
   const pencil = (
     <IconButton bare label={`Open the entry of ${day}`} icon="create-outline" onPress={edit} />
   );
   return (
     <>
-      <MaskedRow screen="journal" id={id} name="Entry" caption={day} trailing={pencil} />
-      {isCut && <Button label="Read the rest" kind="text" onPress={edit} />}
+      <MaskedRow {...record} name="Entry" caption={day} trailing={pencil} />
+      {isCut && <Button label="Read the rest" kind="text" onPress={readWhole} />}
     </>
   );
 });

@@ -8,6 +8,7 @@ import { expiryDay } from '@/domain/retention';
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Group';
 import { MaskedRow } from '../../components/MaskedRow';
+import { Footnote } from '../../components/Notice';
 import { UNSAVED } from '../../components/RowFace';
 import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
@@ -48,6 +49,7 @@ export const ConfessedItems = memo(function ConfessedItems(): ReactElement | nul
   return (
     <View style={styles.group}>
       <Caption>Confessed</Caption>
+      <Footnote>What was confessed and absolved need not be confessed again.</Footnote>
       {confessed.slice(0, listed).map((item, index) => (
         <ConfessedRow key={item.id} item={item} name={`Confessed item ${index + 1}`} />
       ))}

@@ -5,7 +5,7 @@ import { selectToday } from '@/application/selectors';
 import { PRAYERS } from '@/content/penancePrayers';
 import { isDaily, isOpen, type Penance } from '@/domain/penance';
 import { prayersInWords } from '@/domain/prayers';
-import { opening } from '@/domain/text';
+import { cutToLength } from '@/domain/text';
 
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
@@ -26,7 +26,7 @@ type Props = { penance: Penance; name: string };
 function nameOf({ prayers, text, days }: Penance): string {
   const parts = [
     prayersInWords(PRAYERS, prayers),
-    opening(text, NAME_LENGTH),
+    cutToLength(text, NAME_LENGTH),
     days > 1 && `each day for ${days} days`,
   ];
   return parts.filter(Boolean).join(', ') || 'A penance';

@@ -31,8 +31,8 @@ export function PenanceEditorScreen({ route }: ScreenProps<'PenanceEditor'>): Re
       : 0;
     const question = {
       title: 'Turn “Each day” off?',
-      message: `This drops the ${countWithNoun(dropped, 'day')} that you have marked or prayed.`,
-      action: 'Turn off and drop the marks',
+      message: `The app will forget the ${countWithNoun(dropped, 'day')} that you have done.`,
+      action: 'Turn off and clear the count',
     };
     if (dropped > 0 && !(await confirm(question))) return;
     editor.finish((slot, form) => actions.save(slot, withTime(form)));

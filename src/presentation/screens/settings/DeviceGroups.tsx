@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Permission } from '@/application/ports/reminders';
+import { selectLockOn } from '@/application/selectors';
 
 import { Group } from '../../components/Group';
 import { Problem } from '../../components/Notice';
@@ -23,7 +24,7 @@ const PERMISSION_WORDS: Record<Permission, string> = {
 export function DeviceGroups(): ReactElement {
   const { lock, reminders, attempt } = useApp();
   const task = useTask();
-  const lockOn = useAppState((state) => state.settings.appLock);
+  const lockOn = useAppState(selectLockOn);
   const deviceHasLock = useAppState((state) => state.deviceHasLock);
   const permission = useAppState((state) => state.permission);
   const openSettings = permission === 'undecided' ? null : reminders.openSettings;

@@ -18,6 +18,7 @@ import { useDateWords } from '../../hooks/useDateWords';
 import { space } from '../../theme/scales';
 import { useDateChange } from './useDateChange';
 
+const IS_OFF = 'History is off. Turn it on in Settings to keep the date of each confession.';
 const FOR_GOOD = 'This cannot be undone.';
 
 const Header = memo(function Header(): ReactElement {
@@ -39,7 +40,7 @@ const Header = memo(function Header(): ReactElement {
         {!on && (
           <Notice
             icon="information-circle-outline"
-            text="History is off. No dates are added, and Home does not count from these."
+            text="History is off, so no more dates are added."
           />
         )}
         <Button label="Clear all" kind="danger" style={styles.clear} onPress={clear} />
@@ -53,7 +54,7 @@ const Header = memo(function Header(): ReactElement {
         <EmptyState
           icon="calendar-outline"
           headline="No dates"
-          text={on ? 'A date is added when you record a confession.' : 'History is off.'}
+          text={on ? 'A date is added when you record a confession.' : IS_OFF}
         >
           <Button label="Back to Settings" kind="tinted" onPress={navigation.goBack} />
         </EmptyState>

@@ -21,11 +21,13 @@ export function LastConfessionGroup(): ReactElement {
   const estimate = useAppState((state) => state.settings.manualEstimate);
   const fromHistory = useAppState((state) => selectHistoryDate(state) !== null);
   const today = useAppState(selectToday);
-  const clearing = kept ? 'Clear last confession' : 'Clear the estimate';
+  const clearing = last ? 'Clear last confession' : 'Clear the estimate';
 
   function clear(): Promise<void> {
-    const message = fromHistory ? 'Your history keeps its own dates.' : 'This cannot be undone.';
-    return confirmAndApply({ forget: true }, { title: `${clearing}?`, message, action: 'Clear' });
+    const erase = (fromHistory && last) || undefined;
+    const message = `${erase ? 'That date is deleted from History too. ' : ''}This cannot be undone.`;
+    const question = { title: `${clearing}?`, message, action: 'Clear' };
+    return confirmAndApply({ forget: true, erase }, question);
   }
 
   return (
@@ -51,7 +53,7 @@ export function LastConfessionGroup(): ReactElement {
             onPress={() => open.editor('estimate', { recordId: THE_ESTIMATE })}
           />
         )}
-        {(kept || estimate) && (
+        {(last || estimate) && (
           <Row label={clearing} tone="danger" trailing={null} onPress={clear} />
         )}
       </Group>

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useApp, useAppState } from '../../hooks/useApp';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme/scales';
 import { DeviceGroups } from './DeviceGroups';
@@ -16,8 +19,19 @@ import { PurchaseGroup } from './PurchaseGroup';
 import { RetentionGroup } from './RetentionGroup';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { settings, attempt } = useApp();
+  const keep = (): Promise<void> => attempt(settings.confirmAsShown());
+  const inDoubt = useAppState((state) => state.settings.inDoubt);
   return (
     <Page back title="Settings">
+      {inDoubt && (
+        <Notice
+          icon="alert-circle-outline"
+          text="Check “Confessed items” and “App lock” below, as they may not be what you chose."
+        >
+          <Button label="Keep these settings" kind="text" onPress={keep} />
+        </Notice>
+      )}
       <LastConfessionGroup />
       <RetentionGroup />
       <HistoryGroup />

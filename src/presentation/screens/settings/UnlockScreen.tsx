@@ -7,7 +7,7 @@ import { Notice, Problem } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { useApp } from '../../hooks/useApp';
+import { useApp, useAppState } from '../../hooks/useApp';
 import { useGate } from '../../hooks/useGate';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,13 +18,14 @@ const BENEFITS: [icon: IconName, label: string, detail: string][] = [
   ['checkmark-done-outline', 'Guided Final Review', 'Your list, one item at a time'],
   ['notifications-outline', 'Penance reminders', 'Discreet, and only on this device'],
   ['book-outline', 'Private journal', 'On this phone only: it will not move to a new one'],
-  ['calendar-outline', 'History', 'Dates only, if you turn it on'],
-  ['time-outline', 'Longer keeping', 'Confessed items for 30 or 90 days, or until deleted'],
+  ['calendar-outline', 'History', 'Dates only. It is off until you turn it on in Settings'],
+  ['time-outline', 'Keep confessed items longer', 'For 30 or 90 days, or until you delete them'],
 ];
 
 export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElement {
   const { purchase, showToast } = useApp();
   const { paywalled } = useGate();
+  const historyOn = useAppState((state) => state.settings.historyEnabled);
   const { price, problem: priceProblem, askAgain } = usePrice();
   const [asked, setAsked] = useState<'buy' | 'restore' | null>(null);
   const task = useTask();
@@ -32,9 +33,10 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
   // Follows the entitlement and not the button, since a purchase can complete at any time.
   useEffect(() => {
     if (paywalled) return;
-    showToast('Unlocked. Thank you.');
+    const history = historyOn ? '' : ' History is off until you turn it on in Settings.';
+    showToast(`Unlocked. Thank you.${history}`);
     navigation.goBack();
-  }, [paywalled, navigation, showToast]);
+  }, [paywalled, historyOn, navigation, showToast]);
 
   const action = (name: 'buy' | 'restore'): Omit<ComponentProps<typeof Button>, 'label'> => ({
     waiting: task.busy && asked === name,
