@@ -35,7 +35,7 @@ export interface Context extends Ports {
   showToast(text: string): void;
   dismissToast(): void;
   /** For work that no form is waiting on: a failure reaches the person as a toast. */
-  attempt(work: Promise<unknown>): Promise<void>;
+  attempt(work: unknown): Promise<void>;
 }
 
 export function createContext(ports: Ports, memory: StoreApi<State>): Context {
@@ -94,23 +94,15 @@ export function createContext(ports: Ports, memory: StoreApi<State>): Context {
 
   const showToast = (text: string): void => memory.setState({ toast: { text } });
 
-  const dismissToast = (): void => memory.setState({ toast: null });
-
-  async function attempt(work: Promise<unknown>): Promise<void> {
-    try {
-      await work;
-    } catch (error) {
-      showToast(failureMessage(error));
-    }
-  }
-
   return {
     ...ports,
     memory,
     transact,
     withTimeout: (call) => withTimeout(memory, call),
     showToast,
-    dismissToast,
-    attempt,
+    dismissToast: () => memory.setState({ toast: null }),
+    async attempt(work) {
+      await Promise.resolve(work).catch((error: unknown) => showToast(failureMessage(error)));
+    },
   };
 }

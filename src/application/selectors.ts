@@ -10,7 +10,7 @@ import {
   type ListRow,
 } from '@/domain/list';
 import { retentionInForce, type Retention } from '@/domain/retention';
-import { sinceLast, type SinceLast } from '@/domain/sinceLast';
+import { daysSince } from '@/domain/sinceLast';
 
 import type { State } from './state';
 
@@ -39,8 +39,8 @@ export const selectLastConfession = (state: State): Day | null =>
     selectToday(state),
   );
 
-export const selectSinceLast = (state: State): SinceLast | null =>
-  sinceLast(state.settings, selectHistoryDate(state), selectToday(state));
+export const selectDaysSince = (state: State): number | null =>
+  daysSince(selectLastConfession(state), state.settings.manualEstimate, selectToday(state));
 
 export const selectDraftOf = (state: State, recordId: string): Draft | undefined =>
   Object.values(state.drafts).find((draft) => draft.recordId === recordId);

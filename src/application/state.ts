@@ -56,8 +56,8 @@ export interface PersonalState {
   unreadableIds: string[];
   /** The date that After Confession last saved, for its closing page. */
   lastRecordedDay: Day | null;
-  /** Until the Penance screen has scrolled to it. */
-  justSavedPenanceId: string | null;
+  /** New at each save, for the Penance screen to scroll to. */
+  lastSavedPenance: { id: string } | null;
   /** The one text that is showing, until anything interrupts it. */
   revealed: Revealed | null;
   /** The newest few dates in history. */
@@ -100,7 +100,7 @@ export const EMPTY: PersonalState = {
   modeProgress: UNBEGUN,
   unreadableIds: [],
   lastRecordedDay: null,
-  justSavedPenanceId: null,
+  lastSavedPenance: null,
   revealed: null,
   recentDates: [],
   journal: null,

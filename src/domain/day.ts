@@ -46,17 +46,14 @@ export function daysBetween(earlier: Day, later: Day): number {
   return (Date.parse(later) - Date.parse(earlier)) / DAY;
 }
 
-function laterDay(a: Day | null, b: Day | null): Day | null {
-  return a !== null && (b === null || a > b) ? a : b;
-}
-
 /** Travel can leave a stored day one ahead of today. Only a wrong clock can do more. */
 export function isFromWrongClock(day: Day, today: Day): boolean {
   return day > today && daysBetween(today, day) > 1;
 }
 
 export function latestCredibleDay(days: (Day | null)[], today: Day): Day | null {
-  return days.filter((day) => day && !isFromWrongClock(day, today)).reduce(laterDay, null);
+  const credible = days.filter((day) => day && !isFromWrongClock(day, today));
+  return credible.sort().at(-1) ?? null;
 }
 
 export function acceptPastDay(day: string, today: Day): Day {

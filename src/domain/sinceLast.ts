@@ -1,23 +1,15 @@
-import { daysBetween, latestCredibleDay, type Day } from './day';
+import { daysBetween, type Day } from './day';
 import { estimatedDay, type ManualEstimate } from './estimate';
-import type { Settings } from './settings';
 import { countWithNoun } from './wording';
 
-export interface SinceLast {
-  days: number;
-  /** False when the figure comes from the person's own estimate. */
-  exact: boolean;
-}
-
-/** `latestInHistory` is null while history is off, empty or behind the unlock. */
-export function sinceLast(
-  { lastConfessionMarkedAt, manualEstimate }: Settings,
-  latestInHistory: Day | null,
+/** From the date of the last confession, or else from an estimate. */
+export function daysSince(
+  last: Day | null,
+  estimate: ManualEstimate | null,
   today: Day,
-): SinceLast | null {
-  const known = latestCredibleDay([latestInHistory, lastConfessionMarkedAt], today);
-  const day = known ?? (manualEstimate && estimatedDay(manualEstimate, today));
-  return day === null ? null : { days: Math.max(0, daysBetween(day, today)), exact: !!known };
+): number | null {
+  const day = last ?? (estimate && estimatedDay(estimate, today));
+  return day === null ? null : Math.max(0, daysBetween(day, today));
 }
 
 const DAYS_A_YEAR = 365.25;
@@ -32,14 +24,13 @@ export function roughly(days: number): string {
 
 /** In the unit that it was given in, until enough days have passed to change what Home says. */
 export function estimateInWords(estimate: ManualEstimate, today: Day): string {
-  const on = (day: Day): string =>
-    roughly(Math.max(0, daysBetween(estimatedDay(estimate, day), day)));
+  const on = (day: Day): string => roughly(daysSince(null, estimate, day) ?? 0);
   if (on(today) !== on(estimate.enteredOn)) return on(today);
   return `About ${countWithNoun(estimate.value, estimate.unit.slice(0, -1))}`;
 }
 
-export function sinceLastSentence(since: SinceLast | null): string {
-  if (since === null) return 'It has been … since my last confession.';
-  if (since.days === 0) return 'Your last confession was today';
-  return `${roughly(since.days)} since your last confession`;
+export function sinceLastSentence(days: number | null): string {
+  if (days === null) return 'It has been … since my last confession.';
+  if (days === 0) return 'Your last confession was today';
+  return `${roughly(days)} since your last confession`;
 }

@@ -5,7 +5,7 @@ import * as day from '@/domain/day';
 import { acceptEstimate, estimatedDay } from '@/domain/estimate';
 import { changeMadeAt } from '@/domain/list';
 import { expiryDay } from '@/domain/retention';
-import { sinceLast, sinceLastSentence } from '@/domain/sinceLast';
+import { daysSince, sinceLastSentence } from '@/domain/sinceLast';
 import { characterCount, cleanText } from '@/domain/text';
 import { clockReading, dateWords } from '@/presentation/format';
 
@@ -14,7 +14,7 @@ import { dateAfter } from './zones';
 const YEAR = Array.from({ length: 365 }, (_, n) => dateAfter('2027-01-01', n));
 /** Before and after the changes of standard offset in the zones that have had one. */
 const PAST = ['1985-06-15', '2001-01-10', '2011-10-02', '2016-09-07', '2022-10-30', '2024-10-06'];
-const since = (date, today) => sinceLast({ lastConfessionMarkedAt: date }, null, today);
+const since = (date, today) => daysSince(date, null, today);
 
 export function dayCases({ at, reading, changes }, check, refusalOf) {
   const around = changes.flatMap((change) => [-61, -1, 0, 61].map((n) => change + n * 60_000));
@@ -55,7 +55,7 @@ export function dayCases({ at, reading, changes }, check, refusalOf) {
 
   for (const date of PAST) {
     const days = (Date.parse('2027-01-06') - Date.parse(date)) / 86_400_000;
-    check(`days since ${date}`, () => since(date, '2027-01-06').days, days);
+    check(`days since ${date}`, () => since(date, '2027-01-06'), days);
     check(`the day after ${date}`, () => day.shiftDay(date, 1), dateAfter(date, 1));
   }
   const dates = ['2028-02-29', '2027-02-29', '2027-13-01', '0027-01-06', '2027-1-6', ''];

@@ -1,11 +1,10 @@
+import { selectDaysSince } from '@/application/selectors';
 import { dayOf, shiftDay } from '@/domain/day';
 import { acceptEstimate } from '@/domain/estimate';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { sinceLast, sinceLastSentence } from '@/domain/sinceLast';
+import { daysSince, sinceLastSentence } from '@/domain/sinceLast';
 
 import { at } from '../support/headless';
 
-const kept = (day) => ({ ...DEFAULT_SETTINGS, lastConfessionMarkedAt: day });
 const TODAY = '2027-01-06';
 
 test.each([
@@ -24,14 +23,12 @@ test.each([
   [913, '2 years'],
   [914, '3 years'],
 ])('%i days is about %s', (days, words) => {
-  const since = sinceLast(kept(shiftDay(TODAY, -days)), null, TODAY);
+  const since = daysSince(shiftDay(TODAY, -days), null, TODAY);
   expect(sinceLastSentence(since)).toBe(`About ${words} since your last confession`);
 });
 
 test.each([TODAY, '2027-01-07'])('%s, which is not in the past, says today', (day) => {
-  expect(sinceLastSentence(sinceLast(kept(day), null, TODAY))).toBe(
-    'Your last confession was today',
-  );
+  expect(sinceLastSentence(daysSince(day, null, TODAY))).toBe('Your last confession was today');
 });
 
 test.each([
@@ -43,17 +40,23 @@ test.each([
   ['Pacific/Kiritimati', '2027-01-05', '2027-01-06T00:00', 1],
 ])('in %s, from %s to %s is %i calendar days', (zone, day, local, days) => {
   global.setTimeZone(zone);
-  expect(sinceLast(kept(day), null, dayOf(at(local))).days).toBe(days);
+  expect(daysSince(day, null, dayOf(at(local)))).toBe(days);
 });
 
 test('the later of the history date and the last confession counts, and either beats an estimate', () => {
-  expect(sinceLast(kept('2027-01-01'), '2027-01-04', TODAY)).toEqual({ days: 2, exact: true });
-  expect(sinceLast(kept('2027-01-05'), '2027-01-04', TODAY)).toEqual({ days: 1, exact: true });
+  const days = (settings, recentDates) =>
+    selectDaysSince({
+      now: at(`${TODAY}T12:00`),
+      entitlement: { unlocked: true },
+      settings: { historyEnabled: true, manualEstimate: null, ...settings },
+      recentDates,
+    });
+  expect(days({ lastConfessionMarkedAt: '2027-01-01' }, ['2027-01-04'])).toBe(2);
+  expect(days({ lastConfessionMarkedAt: '2027-01-05' }, ['2027-01-04'])).toBe(1);
   const manualEstimate = { value: 3, unit: 'weeks', enteredOn: '2026-12-23' };
-  const settings = { ...DEFAULT_SETTINGS, manualEstimate };
-  expect(sinceLast(settings, '2027-01-04', TODAY)).toEqual({ days: 2, exact: true });
-  expect(sinceLast(settings, null, TODAY)).toEqual({ days: 35, exact: false });
-  expect(sinceLast(DEFAULT_SETTINGS, null, TODAY)).toBeNull();
+  expect(days({ manualEstimate }, ['2027-01-04'])).toBe(2);
+  expect(days({ manualEstimate }, [])).toBe(35);
+  expect(days({}, [])).toBeNull();
 });
 
 test.each(['12', ' 12 ', '012', '+12', '12\u00a0', '１２', '١٢', '۱۲'])(

@@ -53,11 +53,9 @@ export async function writePenanceForm(
   form: PenanceForm,
   newReminderId: string | null,
 ): Promise<void> {
-  await putPenance(
-    transaction,
-    applyPenanceForm(before, form, transaction.state().now, newReminderId),
-  );
-  transaction.set({ justSavedPenanceId: before.id });
+  const { now } = transaction.state();
+  await putPenance(transaction, applyPenanceForm(before, form, now, newReminderId));
+  transaction.set({ lastSavedPenance: { id: before.id } });
 }
 
 /** Follows the correction of a confession's date. */
@@ -90,24 +88,20 @@ export interface PenanceActions {
   notePlace(id: string, place: Place): Promise<unknown>;
   sayAmen(id: string, day: Day): Promise<void>;
   remove(id: string): Promise<void>;
-  /** The Penance screen has scrolled to the one just saved. */
-  clearJustSaved(): void;
 }
 
+type Change = (penance: Penance, now: Instant) => Penance;
+
 export function penanceActions(context: Context, reminders: ReminderActions): PenanceActions {
-  const { memory, transact, device, clock } = context;
+  const { transact, device, clock } = context;
 
-  const update = (id: string, change: (penance: Penance) => Penance): Promise<void> =>
-    transact((transaction) => putPenance(transaction, change(storedPenance(transaction, id))));
+  const update = (id: string, change: Change): Promise<void> =>
+    transact((transaction) =>
+      putPenance(transaction, change(storedPenance(transaction, id), transaction.state().now)),
+    );
 
-  async function changeCount(
-    id: string,
-    change: (penance: Penance, now: Instant) => Penance,
-  ): Promise<void> {
-    const now = clock.now();
-    await update(id, (penance) => change(penance, now));
-    reminders.followChange();
-  }
+  const changeCount = (id: string, change: Change): Promise<void> =>
+    update(id, change).then(() => reminders.followChange());
 
   const save: PenanceActions['save'] = async (slot, form) => {
     const reminderId = await reminders.newIdIfPermitted(form);
@@ -130,10 +124,8 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
         { ...penanceForm(penance), newTime },
       ),
 
-    mark: (id, day) =>
-      changeCount(id, (penance, now) => withMark(penance, day ?? penanceDay(now), now)).then(
-        device.lightHaptic,
-      ),
+    mark: (id, day = penanceDay(clock.now())) =>
+      changeCount(id, (penance, now) => withMark(penance, day, now)).then(device.lightHaptic),
 
     setDaysDone: (id, daysDone) =>
       changeCount(id, (penance, now) => withDaysDone(penance, daysDone, now)),
@@ -150,7 +142,5 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
       await transact((transaction) => erasePenances(transaction, [id]));
       reminders.followChange();
     },
-
-    clearJustSaved: () => memory.setState({ justSavedPenanceId: null }),
   };
 }

@@ -1,4 +1,5 @@
-import { DAY, type Instant } from '@/domain/day';
+import { DAY } from '@/domain/day';
+import type { Entitlement } from '@/domain/entitlement';
 import { Refusal } from '@/domain/refusal';
 
 import type { Context } from '../context';
@@ -28,9 +29,9 @@ export function purchaseActions(context: Context): PurchaseActions {
       throw error instanceof StorageFailure ? error : new Refusal(UNAVAILABLE);
     });
 
-  const setUnfinishedSince = (unfinishedSince: Instant | null): Promise<void> =>
+  const change = (fields: Partial<Entitlement>): Promise<void> =>
     transact(({ tables, state, set }) => {
-      set({ entitlement: { ...state().entitlement, unfinishedSince } });
+      set({ entitlement: { ...state().entitlement, ...fields } });
       return tables.entitlement.save(state().entitlement);
     });
 
@@ -41,11 +42,11 @@ export function purchaseActions(context: Context): PurchaseActions {
     async buy() {
       await fromStore(billing.getProduct());
       const earlier = memory.getState().entitlement.unfinishedSince;
-      await setUnfinishedSince(clock.now());
+      await change({ unfinishedSince: clock.now() });
       const outcome = await fromStore(billing.buy());
       if (outcome === 'purchased') return;
       if (outcome !== 'cancelled') throw new Refusal(outcome === 'pending' ? WAITING : UNAVAILABLE);
-      await setUnfinishedSince(earlier);
+      await change({ unfinishedSince: earlier });
       throw new Refusal('Purchase cancelled. Nothing has changed.');
     },
 
@@ -54,26 +55,24 @@ export function purchaseActions(context: Context): PurchaseActions {
       if (outcome === 'cancelled') throw new Refusal('Restore cancelled. Nothing has changed.');
       if (outcome === 'none') throw new Refusal('No purchase was found for this store account.');
       if (outcome === 'pending') {
-        await setUnfinishedSince(clock.now());
+        await change({ unfinishedSince: clock.now() });
         throw new Refusal(WAITING);
       }
     },
 
-    saveReceipt: ({ productId, purchaseToken, acknowledged }) =>
-      transact(({ tables, state, set }) => {
-        const { now } = state();
-        const unfinishedSince = acknowledged ? null : now;
-        const entitlement = { unlocked: true, productId, purchaseToken, verifiedAt: now };
-        set({ entitlement: { ...entitlement, unfinishedSince } });
-        return tables.entitlement.save(state().entitlement);
-      }),
+    saveReceipt({ acknowledged, ...proof }) {
+      const verifiedAt = clock.now();
+      const unfinishedSince = acknowledged ? null : verifiedAt;
+      return change({ ...proof, unlocked: true, verifiedAt, unfinishedSince });
+    },
 
     async resume() {
       const since = memory.getState().entitlement.unfinishedSince;
       if (since === null) return;
       // Nobody asked for this check, and being offline is no error: it runs again next time.
       const outcome = await billing.resume().catch(() => null);
-      if (outcome === 'none' && clock.now() - since > WATCH_FOR) await setUnfinishedSince(null);
+      const hasWaited = clock.now() - since > WATCH_FOR;
+      if (outcome === 'none' && hasWaited) await change({ unfinishedSince: null });
     },
   };
 }

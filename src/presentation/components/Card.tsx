@@ -53,9 +53,7 @@ export function LinkCard({ icon, title, detail, paywalled, onPress }: LinkCardPr
       </View>
       <View style={layout.fill}>
         <Text variant="label">{title}</Text>
-        <Text variant="note" tone="dim">
-          {detail}
-        </Text>
+        <Text variant="note">{detail}</Text>
       </View>
       <Icon name={paywalled ? 'lock-closed' : 'chevron-forward'} tone="dim" size={18} />
     </Touchable>

@@ -7,6 +7,7 @@ import { space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
 import { IconButton } from './Button';
 import { layout } from './layout';
+import { Problem } from './Notice';
 
 export interface FrameProps {
   /** Shows the Back button. */
@@ -14,6 +15,8 @@ export interface FrameProps {
   besideBack?: ReactNode;
   /** Pinned at the foot. */
   footer?: ReactNode;
+  /** Why what the footer does was refused. */
+  problem?: string | null;
   children: ReactNode;
 }
 
@@ -28,7 +31,7 @@ export function TopBar({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** It scrolls within itself when large text would let it take the screen. */
-export function Footer({ children, onLayout }: ViewProps): ReactElement {
+export function Footer(props: ViewProps & Pick<FrameProps, 'problem'>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
@@ -37,15 +40,16 @@ export function Footer({ children, onLayout }: ViewProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       style={[useStyles().footer, { marginBottom: bottom, maxHeight: 0.45 * height }]}
       contentContainerStyle={[layout.column, fixed.footerContent]}
-      onLayout={onLayout}
+      onLayout={props.onLayout}
     >
-      {children}
+      <Problem text={props.problem} />
+      {props.children}
     </ScrollView>
   );
 }
 
 /** The one owner of a screen's insets. Its child is the part that scrolls. */
-export function Frame({ back, besideBack, footer, children }: FrameProps): ReactElement {
+export function Frame({ back, besideBack, footer, problem, children }: FrameProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[useStyles().frame, { paddingTop: top }]}>
@@ -56,7 +60,7 @@ export function Frame({ back, besideBack, footer, children }: FrameProps): React
         </TopBar>
       )}
       {children}
-      {footer && <Footer>{footer}</Footer>}
+      {footer && <Footer problem={problem}>{footer}</Footer>}
     </View>
   );
 }

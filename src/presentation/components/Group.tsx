@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 export function Caption({ children }: { children: string }): ReactElement {
   return (
-    <Text variant="note" tone="dim" level={2} style={useStyles().caption}>
+    <Text variant="note" level={2} style={useStyles().caption}>
       {children}
     </Text>
   );

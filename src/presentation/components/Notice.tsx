@@ -9,7 +9,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 
 /** Why something was refused or failed. It is announced. */
-export function Problem({ text }: { text: string | null }): ReactElement | null {
+export function Problem({ text }: { text?: string | null }): ReactElement | null {
   useAnnouncement(text);
   if (!text) return null;
   return (
@@ -47,7 +47,7 @@ export function Notice({ icon, text, announced, children }: Props): ReactElement
 
 export function Footnote({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Text variant="note" tone="dim" style={useStyles().footnote}>
+    <Text variant="note" style={useStyles().footnote}>
       {children}
     </Text>
   );

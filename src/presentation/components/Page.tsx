@@ -21,11 +21,7 @@ export function Title({ title, caption, intro, action }: TitleProps): ReactEleme
     <View style={styles.title}>
       <View style={[layout.row, styles.line]}>
         <View style={layout.fill}>
-          {caption && (
-            <Text variant="note" tone="dim">
-              {caption}
-            </Text>
-          )}
+          {caption && <Text variant="note">{caption}</Text>}
           <Text variant="title" level={1}>
             {title}
           </Text>

@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { ListRenderItem } from 'react-native';
 
-import { failureMessage } from '@/application/failure';
 import type { Loaded, Pager } from '@/application/paging';
 
+import { useApp } from '../hooks/useApp';
+import { useLoad } from '../hooks/useLoad';
 import { Frame } from './Frame';
 import { Problem } from './Notice';
 import { RowList } from './RowList';
@@ -20,17 +21,8 @@ interface Props<Row> {
 export function PagedScreen<Row extends string | { id: string }>(props: Props<Row>): ReactElement {
   const { pager, loaded, header, renderItem } = props;
   const scroller = useScroller('nothing');
-  const [problem, setProblem] = useState<string | null>(null);
-  const read = useCallback(
-    (rows: Promise<void>) =>
-      void rows.then(
-        () => setProblem(null),
-        (error: unknown) => setProblem(failureMessage(error)),
-      ),
-    [],
-  );
-  useEffect(() => read(pager.load()), [pager, read]);
-
+  const { attempt } = useApp();
+  const { problem } = useLoad(pager.load);
   return (
     <Frame back>
       <RowList
@@ -38,7 +30,7 @@ export function PagedScreen<Row extends string | { id: string }>(props: Props<Ro
         data={loaded?.rows}
         renderItem={renderItem}
         ListHeaderComponent={header}
-        onEndReached={() => loaded?.hasMore && read(pager.loadMore())}
+        onEndReached={() => loaded?.hasMore && attempt(pager.loadMore())}
         ListFooterComponent={problem ? <Problem text={problem} /> : null}
       />
     </Frame>

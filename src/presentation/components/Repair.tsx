@@ -8,30 +8,23 @@ import { Button } from './Button';
 import { Notice, Problem } from './Notice';
 import { useConfirm } from './sheet/useAsk';
 
+const WARNING =
+  'A repair erases what cannot be read, for good, and keeps the rest. The fault may pass, so you can restart the phone and look again first.';
+
 /** Gives up no record without asking, and asks again if others have become unreadable meanwhile. */
 export function RepairButton(): ReactElement {
   const { lifecycle, showToast } = useApp();
   const confirm = useConfirm();
   const task = useTask();
 
-  async function repair(mayLose: string[]): Promise<void> {
-    await task.run(async () => {
+  const repair = (mayLose: string[]): Promise<void> =>
+    task.run(async () => {
       const unreadable = await lifecycle.repair(mayLose);
-      if (unreadable) void askAbout(unreadable);
-      else showToast('Your notes have been repaired.');
+      if (!unreadable) return showToast('Your notes have been repaired.');
+      const records = countWithNoun(unreadable.length, 'record');
+      const [title, action] = [`${records} cannot be read`, `Repair and erase ${records}`];
+      confirm({ title, message: WARNING, action }, () => repair(unreadable));
     });
-  }
-
-  async function askAbout(unreadable: string[]): Promise<void> {
-    const records = countWithNoun(unreadable.length, 'record');
-    const agreed = await confirm({
-      title: `${records} cannot be read`,
-      message:
-        'A repair erases what cannot be read, for good, and keeps the rest. The fault may pass, so you can restart the phone and look again first.',
-      action: `Repair and erase ${records}`,
-    });
-    if (agreed) await repair(unreadable);
-  }
 
   return (
     <>

@@ -26,11 +26,7 @@ export function Row(props: Props): ReactElement {
       {leading}
       <View style={layout.fill}>
         <Text tone={tone}>{label}</Text>
-        {detail && (
-          <Text variant="note" tone="dim">
-            {detail}
-          </Text>
-        )}
+        {detail && <Text variant="note">{detail}</Text>}
       </View>
       {paywalled ? <Icon name="lock-closed" tone="dim" size={18} /> : trailing}
     </>

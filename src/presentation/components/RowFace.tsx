@@ -1,20 +1,17 @@
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ListRow } from '@/domain/list';
 
 import { corner, size, space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
-import { ScrollerContext } from './scroll/useScroller';
+import { InView } from './scroll/InView';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MASK = '••••• tap to reveal';
 
 export const UNSAVED = { item: 'Unfinished', changes: 'Unsaved changes' };
-
-/** Each cue scrolls once. A row that is drawn again after a long scroll must not pull back. */
-export const usedCues = new WeakSet<object>();
 
 export interface RowLooks {
   /** What a screen reader calls it. */
@@ -47,16 +44,8 @@ export function itemLooks({ unsaved }: ListRow, index: number): RowLooks {
 export function RowFace(props: Props): ReactElement {
   const { name, number, caption, large, leading, trailing, words, progress, cue, onPress } = props;
   const styles = useStyles();
-  const scroller = useContext(ScrollerContext);
-  const view = useRef<View>(null);
   const isCurrent = progress === 'current';
   const isRevealed = words !== undefined;
-
-  useEffect(() => {
-    if (!cue || usedCues.has(cue)) return;
-    usedCues.add(cue);
-    scroller?.bringIntoView(view.current);
-  }, [cue, scroller]);
 
   // In the order of the visible text, which voice control goes by.
   const label = [name, !isRevealed && 'tap to reveal', caption, words, isCurrent && 'your place'];
@@ -67,8 +56,8 @@ export function RowFace(props: Props): ReactElement {
     marginRight: trailing ? size.target : 0,
   };
   return (
-    <View
-      ref={view}
+    <InView
+      cue={cue}
       style={[styles.frame, progress && styles[progress], isRevealed && styles.revealed]}
     >
       <Touchable
@@ -88,11 +77,7 @@ export function RowFace(props: Props): ReactElement {
                 {MASK}
               </Text>
             )}
-            {!!caption && (
-              <Text variant="note" tone="dim">
-                {caption}
-              </Text>
-            )}
+            {!!caption && <Text variant="note">{caption}</Text>}
           </View>
         </View>
         {isRevealed && (
@@ -107,7 +92,7 @@ export function RowFace(props: Props): ReactElement {
           {trailing}
         </View>
       )}
-    </View>
+    </InView>
   );
 }
 

@@ -15,14 +15,8 @@ interface Props extends ComponentProps<typeof NativeText> {
   level?: 1 | 2;
 }
 
-export function Text({
-  variant = 'body',
-  tone = 'text',
-  centred,
-  level,
-  style,
-  ...rest
-}: Props): ReactElement {
+export function Text({ variant = 'body', centred, level, style, ...props }: Props): ReactElement {
+  const { tone = variant === 'note' ? 'dim' : 'text', ...rest } = props;
   const styles = useStyles();
   return (
     <NativeText

@@ -51,9 +51,7 @@ export function TextField({ label, value, onChange, rule, height, ...rest }: Pro
   return (
     <View style={styles.field} {...taps.around}>
       <View style={styles.above}>
-        <Text variant="note" tone="dim">
-          {label}
-        </Text>
+        <Text variant="note">{label}</Text>
         {rule && <Counter count={characterCount(value)} max={rule.max} />}
       </View>
       <TextInput

@@ -6,15 +6,13 @@ import { useAppState } from './useApp';
 
 export interface Gate {
   paywalled: boolean;
-  /** Gives a press handler that does the thing, or opens Unlock in its place. */
-  guard(proceed: () => void): () => void;
+  /** The props of a control that does the thing, or shows a padlock and opens Unlock. */
+  guard(proceed: () => void): { paywalled: boolean; onPress(): void };
 }
 
 export function useGate(feature?: Gated): Gate {
   const navigation = useNavigation();
   const paywalled = useAppState((state) => !allows(state.entitlement, feature));
-  return {
-    paywalled,
-    guard: (proceed) => (paywalled ? () => navigation.navigate('Unlock') : proceed),
-  };
+  const unlock = (): void => navigation.navigate('Unlock');
+  return { paywalled, guard: (proceed) => ({ paywalled, onPress: paywalled ? unlock : proceed }) };
 }

@@ -1,20 +1,22 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext } from 'react';
 
-/** Numbers that screens get back after the lock, such as how far each was scrolled. */
-export const ScreenMemoryContext = createContext<Map<string, number> | null>(null);
+/** What screens get back after the lock, such as how far each was scrolled. Never anyone's words. */
+export const ScreenMemoryContext = createContext<Map<string, unknown> | null>(null);
 
-export interface Remembered {
-  get(): number | undefined;
-  set(value: number): void;
+export interface Remembered<T> {
+  get(): T | undefined;
+  set(value: T): T;
 }
 
-export function useScreenMemory(name: string): Remembered {
-  const numbers = useContext(ScreenMemoryContext);
+export function useScreenMemory<T>(name: string): Remembered<T> {
+  const values = useContext(ScreenMemoryContext);
   const key = `${useContext(NavigationRouteContext)?.key}:${name}`;
-  const [remembered] = useState<Remembered>(() => ({
-    get: () => numbers?.get(key),
-    set: (value) => void numbers?.set(key, value),
-  }));
-  return remembered;
+  return {
+    get: () => values?.get(key) as T | undefined,
+    set(value) {
+      values?.set(key, value);
+      return value;
+    },
+  };
 }

@@ -9,15 +9,10 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { modeIsOpen } from '@/application/actions/mode';
 
 import { useApp, useAppState } from '../hooks/useApp';
+import { useScreenMemory } from '../hooks/useScreenMemory';
 import { useTheme } from '../theme/useTheme';
 import { darkStageOf } from './routes';
 import { Screens } from './Screens';
-
-/** Holds the navigation state, in memory only, while the lock screen is up. */
-export interface SavedNavigation {
-  get(): NavigationState | undefined;
-  set(state: NavigationState | undefined): void;
-}
 
 /** The params of Tabs name the tab that was last asked for, and would be obeyed again. */
 function withoutTabRequest(state: NavigationState): NavigationState {
@@ -32,7 +27,8 @@ const NO_TITLE = { enabled: false };
 /** After a kill, or when Android has made the screen anew, only the application knows this. */
 const IN_THE_MODE = { routes: [{ name: 'Tabs' }, { name: 'ConfessionMode' }] };
 
-export function Navigator({ saved }: { saved: SavedNavigation }): ReactElement {
+export function Navigator(): ReactElement {
+  const saved = useScreenMemory<NavigationState | undefined>('navigation');
   const { reveal, mode, reminders, memory } = useApp();
   const { page } = useTheme().colours;
   const navigation = useNavigationContainerRef();

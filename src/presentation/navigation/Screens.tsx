@@ -20,7 +20,7 @@ import { PenanceEditorScreen } from '../screens/penance/PenanceEditorScreen';
 import { PrayNowScreen } from '../screens/penance/PrayNowScreen';
 import { AboutScreen, LicencesScreen, PrivacyPolicyScreen } from '../screens/settings/AboutScreen';
 import { CorrectDateScreen } from '../screens/settings/CorrectDateScreen';
-import { DeleteEverythingScreen } from '../screens/settings/DeleteEverythingScreen';
+import { EraseScreen } from '../screens/settings/ErasePage';
 import { EstimateScreen } from '../screens/settings/EstimateScreen';
 import { HistoryScreen } from '../screens/settings/HistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -76,7 +76,7 @@ export const Screens = memo(function Screens(): ReactElement {
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="PrivacyPolicy" getComponent={() => PrivacyPolicyScreen} />
       <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
-      <Stack.Screen name="DeleteEverything" getComponent={() => DeleteEverythingScreen} />
+      <Stack.Screen name="DeleteEverything" getComponent={() => EraseScreen} />
     </Stack.Navigator>
   );
 });

@@ -1,8 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Animated,
-  Easing,
   I18nManager,
   Platform,
   useWindowDimensions,
@@ -10,21 +9,20 @@ import {
   type ViewProps,
 } from 'react-native';
 
-import { Icon, type IconName } from '../components/Icon';
+import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useReduceMotion } from '../hooks/useAccessibilitySetting';
-import { corner, MOTION_MS, size, space } from '../theme/scales';
+import { useEased } from '../hooks/useEased';
+import { corner, size, space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
 import type { TabRoutes } from './routes';
 
-const TAB_FACES: Record<keyof TabRoutes, { label: string; icon: IconName; chosenIcon: IconName }> =
-  {
-    Home: { label: 'Home', icon: 'home-outline', chosenIcon: 'home' },
-    Prepare: { label: 'Prepare', icon: 'compass-outline', chosenIcon: 'compass' },
-    List: { label: 'My List', icon: 'list-outline', chosenIcon: 'list' },
-    Penance: { label: 'Penance', icon: 'leaf-outline', chosenIcon: 'leaf' },
-  };
+const TAB_FACES = {
+  Home: { label: 'Home', icon: 'home' },
+  Prepare: { label: 'Prepare', icon: 'compass' },
+  List: { label: 'My List', icon: 'list' },
+  Penance: { label: 'Penance', icon: 'leaf' },
+} as const;
 
 const MOON = 52;
 const GAP = 72;
@@ -43,7 +41,7 @@ const Tab = memo(function Tab(
 ): ReactElement {
   const { name, chosen, navigation } = props;
   const styles = useStyles();
-  const { label, icon, chosenIcon } = TAB_FACES[name];
+  const { label, icon } = TAB_FACES[name];
   const tone = chosen ? 'primary' : 'dim';
   return (
     <Touchable
@@ -53,7 +51,7 @@ const Tab = memo(function Tab(
       style={styles.tab}
       onPress={() => navigation.navigate(name)}
     >
-      <Icon name={chosen ? chosenIcon : icon} tone={tone} />
+      <Icon name={chosen ? icon : `${icon}-outline`} tone={tone} />
       <Text variant="tab" tone={tone}>
         {label}
       </Text>
@@ -79,46 +77,12 @@ const Centre = memo(function Centre({ navigation }: Navigation): ReactElement {
   );
 });
 
-/** Slides behind the chosen tab. */
-const Highlight = memo(function Highlight({
-  index,
-  width,
-}: {
-  index: number;
-  width: number;
-}): ReactElement {
-  const styles = useStyles();
-  const still = useReduceMotion();
-  const distance = index * width + (index < 2 ? 0 : GAP);
-  const toValue = I18nManager.isRTL ? -distance : distance;
-  const [translateX] = useState(() => new Animated.Value(toValue));
-  const destination = useRef(toValue);
-
-  useEffect(() => {
-    if (destination.current === toValue) return;
-    destination.current = toValue;
-    Animated.timing(translateX, {
-      toValue,
-      duration: still ? 0 : MOTION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-      // Lists draw no further rows while an interaction runs.
-      isInteraction: false,
-    }).start();
-  }, [translateX, toValue, still]);
-
-  return (
-    <Animated.View
-      testID="tab-highlight"
-      style={[styles.highlight, { width, transform: [{ translateX }] }]}
-    />
-  );
-});
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width - 2 * space.m, WIDEST);
   const tabWidth = (width - 2 * (EDGE + space.xs) - GAP) / state.routes.length;
+  const distance = state.index * tabWidth + (state.index < 2 ? 0 : GAP);
+  const transform = [{ translateX: useEased(I18nManager.isRTL ? -distance : distance) }];
   const tab = (name: keyof TabRoutes): ReactElement => (
     <Tab name={name} chosen={state.routes[state.index]?.name === name} navigation={navigation} />
   );
@@ -126,7 +90,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View style={[styles.dock, { bottom: Math.max(insets.bottom, space.m) }]}>
       <View {...BAR_ROLE} style={[styles.capsule, { width }]}>
-        <Highlight index={state.index} width={tabWidth} />
+        <Animated.View
+          testID="tab-highlight"
+          style={[styles.highlight, { width: tabWidth, transform }]}
+        />
         {tab('Home')}
         {tab('Prepare')}
         <View style={styles.gap} />

@@ -1,13 +1,15 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { layout } from '../components/layout';
 import { PrepareScreen } from '../screens/examination/PrepareScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ListScreen } from '../screens/list/ListScreen';
 import { PenanceScreen } from '../screens/penance/PenanceScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -15,10 +17,13 @@ const OPTIONS = { headerShown: false };
 
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
-const scene = (props: { children: ReactElement }): ReactElement => (
-  <TabScene>{props.children}</TabScene>
-);
+function Scene({ children }: { children: ReactElement }): ReactElement {
+  return <View style={[layout.fill, !useIsFocused() && layout.asleep]}>{children}</View>;
+}
 
+const scene = (props: { children: ReactElement }): ReactElement => <Scene>{props.children}</Scene>;
+
+/** A tab is first drawn when it is visited, so nothing runs behind Home to delay the first tap. */
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={tabBar} screenLayout={scene} screenOptions={OPTIONS}>

@@ -34,7 +34,7 @@ export interface Opener {
 /** Opens screens, so that one opened from a dark one is dark too. */
 export function useOpen(): Opener {
   const navigation = useNavigation();
-  const { device, memory, drafts, confession, attempt } = useApp();
+  const { device, memory, drafts, confession } = useApp();
   const ask = useAsk();
   const dates = useDateWords();
   const { night } = useTheme();
@@ -64,7 +64,7 @@ export function useOpen(): Opener {
         {
           label: 'Discard the draft',
           kind: 'danger',
-          onChosen: () => attempt(drafts.discard(draft.id).then(afresh)),
+          onChosen: () => drafts.discard(draft.id).then(afresh),
         },
       ],
     });

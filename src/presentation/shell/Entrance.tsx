@@ -9,20 +9,10 @@ import {
 import { useAppState } from '../hooks/useApp';
 import { ScreenMemoryContext } from '../hooks/useScreenMemory';
 import { NightTheme } from '../navigation/NightTheme';
-import { Navigator, type SavedNavigation } from '../navigation/Navigator';
+import { Navigator } from '../navigation/Navigator';
 import { LockScreen } from '../screens/entrance/LockScreen';
 import { StorageTroubleScreen } from '../screens/entrance/StorageTroubleScreen';
 import { WelcomeScreen } from '../screens/entrance/WelcomeScreen';
-
-function createSavedNavigation(): SavedNavigation {
-  let state: ReturnType<SavedNavigation['get']>;
-  return {
-    get: () => state,
-    set(next) {
-      state = next;
-    },
-  };
-}
 
 /** Decides what may be drawn at all. Behind the lock screen nothing is mounted. */
 function Admitted(): ReactElement | null {
@@ -30,8 +20,7 @@ function Admitted(): ReactElement | null {
   const locked = useAppState((state) => state.locked);
   const lockedInConfession = useAppState((state) => state.locked && !!state.darkStage);
   const welcomed = useAppState((state) => state.settings.onboardingDone);
-  const [saved] = useState(createSavedNavigation);
-  const [screenMemory] = useState(() => new Map<string, number>());
+  const [screenMemory] = useState(() => new Map<string, unknown>());
 
   if (status === 'opening') return null;
   if (locked) {
@@ -41,7 +30,7 @@ function Admitted(): ReactElement | null {
       </NightTheme>
     );
   }
-  const opened = welcomed ? <Navigator saved={saved} /> : <WelcomeScreen />;
+  const opened = welcomed ? <Navigator /> : <WelcomeScreen />;
   return (
     <ScreenMemoryContext value={screenMemory}>
       <SheetHost>{status === 'ready' ? opened : <StorageTroubleScreen fault={status} />}</SheetHost>

@@ -1,21 +1,6 @@
 import palette from './palette.json';
 
-export interface Colours {
-  page: string;
-  card: string;
-  tint: string;
-  line: string;
-  /** The edge of something that can be typed in, which needs a contrast of 3. */
-  outline: string;
-  text: string;
-  dim: string;
-  primary: string;
-  onPrimary: string;
-  danger: string;
-  thumb: string;
-  scrim: string;
-  shadow: string | undefined;
-}
+export type Colours = typeof LIGHT_COLOURS;
 
 export interface Theme {
   scheme: 'light' | 'dark';
@@ -24,42 +9,39 @@ export interface Theme {
   night?: boolean;
 }
 
-export const LIGHT: Theme = {
-  scheme: 'light',
-  colours: {
-    page: palette.paper,
-    card: palette.white,
-    tint: palette.violetMist,
-    line: palette.linen,
-    outline: palette.heather,
-    text: palette.aubergine,
-    dim: palette.dusk,
-    primary: palette.violet,
-    onPrimary: palette.white,
-    danger: palette.garnet,
-    thumb: palette.white,
-    scrim: `${palette.midnight}80`,
-    shadow: `0 2px 10px ${palette.aubergine}12`,
-  },
+const LIGHT_COLOURS = {
+  page: palette.paper,
+  card: palette.white,
+  tint: palette.violetMist,
+  line: palette.linen,
+  /** The edge of something that can be typed in, which needs a contrast of 3. */
+  outline: palette.heather,
+  text: palette.aubergine,
+  dim: palette.dusk,
+  primary: palette.violet,
+  onPrimary: palette.white,
+  danger: palette.garnet,
+  thumb: palette.white,
+  scrim: `${palette.midnight}80`,
+  shadow: `0 2px 10px ${palette.aubergine}12` as string | undefined,
 };
 
-export const DARK: Theme = {
-  scheme: 'dark',
-  colours: {
-    page: palette.midnight,
-    card: palette.nave,
-    tint: palette.violetShade,
-    line: palette.pew,
-    outline: palette.heather,
-    text: palette.candle,
-    dim: palette.ash,
-    primary: palette.lavender,
-    onPrimary: palette.midnight,
-    danger: palette.rose,
-    thumb: palette.candle,
-    scrim: `${palette.black}B3`,
-    shadow: undefined,
-  },
+const DARK_COLOURS: Colours = {
+  page: palette.midnight,
+  card: palette.nave,
+  tint: palette.violetShade,
+  line: palette.pew,
+  outline: palette.heather,
+  text: palette.candle,
+  dim: palette.ash,
+  primary: palette.lavender,
+  onPrimary: palette.midnight,
+  danger: palette.rose,
+  thumb: palette.candle,
+  scrim: `${palette.black}B3`,
+  shadow: undefined,
 };
 
+export const LIGHT: Theme = { scheme: 'light', colours: LIGHT_COLOURS };
+export const DARK: Theme = { scheme: 'dark', colours: DARK_COLOURS };
 export const NIGHT: Theme = { ...DARK, night: true };

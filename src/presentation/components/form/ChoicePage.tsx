@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useTask } from '../../hooks/useTask';
 import { Button } from '../Button';
 import { layout } from '../layout';
-import { Problem } from '../Notice';
 import { Page, type TitleProps } from '../Page';
 
 /** A form of one date or number. Nothing is typed, so it has no draft. */
@@ -16,13 +15,10 @@ export function ChoicePage(
   const task = useTask();
   const save = (): Promise<void> => task.run(() => props.onSave().then(goBack));
   const footer = (
-    <>
-      <Problem text={task.problem} />
-      <View style={layout.wrap}>
-        <Button label="Cancel" kind="tinted" style={layout.grow} onPress={goBack} />
-        <Button label="Save" style={layout.grow} onPress={save} />
-      </View>
-    </>
+    <View style={layout.wrap}>
+      <Button label="Cancel" kind="tinted" style={layout.grow} onPress={goBack} />
+      <Button label="Save" style={layout.grow} onPress={save} />
+    </View>
   );
-  return <Page {...props} footer={footer} />;
+  return <Page {...props} problem={task.problem} footer={footer} />;
 }

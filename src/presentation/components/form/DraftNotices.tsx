@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { selectItemName } from '@/application/selectors';
+import type { State } from '@/application/state';
 import type { Day } from '@/domain/day';
 import { isUnfinishedItem, type Draft, type DraftKind, type DraftSlot } from '@/domain/draft';
 
@@ -15,40 +16,24 @@ import { layout } from '../layout';
 import { Notice } from '../Notice';
 import { useConfirm } from '../sheet/useAsk';
 
-const SENTENCES: Record<DraftKind, (date: string, isEdit: boolean, item: string) => string> = {
-  item: (date, _, item) => `You have unsaved changes to ${item}, from ${date}.`,
-  entry: (date, isEdit) =>
-    isEdit
-      ? `You have unsaved changes to an entry, from ${date}.`
-      : `You have an unsaved entry from ${date}.`,
-  penance: (date, isEdit) =>
-    isEdit
-      ? `You have unsaved changes to a penance, from ${date}.`
-      : `You have an unsaved penance from ${date}.`,
-  confession: (date) => `You have unsaved notes from After Confession on ${date}.`,
-  estimate: (date) => `You have an unsaved estimate from ${date}.`,
-};
+function unsavedThing({ kind, recordId }: Draft, state: State): string {
+  if (kind === 'confession') return 'unsaved notes from After Confession on';
+  if (!recordId || kind === 'estimate') return `an unsaved ${kind} from`;
+  const names = { item: selectItemName(state, recordId), entry: 'an entry', penance: 'a penance' };
+  return `unsaved changes to ${names[kind]}, from`;
+}
 
 function DiscardButton({ discard }: { discard(): Promise<void> }): ReactElement {
-  const { attempt } = useApp();
   const confirm = useConfirm();
-  async function onPress(): Promise<void> {
-    const title = 'Discard this draft?';
-    if (await confirm({ title, message: 'This cannot be undone.', action: 'Discard' })) {
-      await attempt(discard());
-    }
-  }
+  const onPress = (): void => confirm({ title: 'Discard this draft?', action: 'Discard' }, discard);
   return <Button label="Discard the draft" kind="danger" style={layout.grow} onPress={onPress} />;
 }
 
 function WaitingDraft({ draft, inEditor }: { draft: Draft; inEditor: boolean }): ReactElement {
   const { drafts } = useApp();
   const open = useOpen();
-  const { kind, recordId, changedOn } = draft;
-  const item = useAppState((state) =>
-    kind === 'item' ? selectItemName(state, recordId ?? '') : '',
-  );
-  const text = SENTENCES[kind](useDateWords().inFull(changedOn), !!recordId, item);
+  const thing = useAppState((state) => unsavedThing(draft, state));
+  const text = `You have ${thing} ${useDateWords().inFull(draft.changedOn)}.`;
   return (
     <Notice icon="create-outline" text={text}>
       <View style={layout.wrap}>

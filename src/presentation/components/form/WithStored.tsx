@@ -1,13 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-
-import { failureMessage } from '@/application/failure';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useApp } from '../../hooks/useApp';
+import { useLoad } from '../../hooks/useLoad';
 import { Spinner } from '../Button';
 import { Problem } from '../Notice';
 import { Page } from '../Page';
-
-const DELETED = 'This has been deleted.';
 
 interface Props<Form> {
   title: string;
@@ -23,25 +20,17 @@ interface Props<Form> {
 /** Shows an editor only once its record has been read, so a blank form can never overwrite it. */
 export function WithStored<Form>(props: Props<Form>): ReactElement {
   const { title, params, blank, read, ifUnreadable, children } = props;
-  const { recordId: id, draftId } = params;
   const { memory } = useApp();
-  const [hasDraft] = useState(() => draftId in memory.getState().drafts);
-  const [stored, setStored] = useState<Form | null>(null);
-  const [problem, setProblem] = useState<string | null>(null);
-
-  useEffect(() => {
-    read(id).then(
-      (found) => (found ? setStored(found) : setProblem(DELETED)),
-      (error: unknown) => setProblem(failureMessage(error)),
-    );
-  }, [read, id]);
+  const [hasDraft] = useState(() => params.draftId in memory.getState().drafts);
+  const { value: stored, problem: failure } = useLoad(() => read(params.recordId));
+  const problem = stored === null ? 'This has been deleted.' : failure;
 
   if (stored) return children(stored);
   if (problem && hasDraft) return children(blank);
   return (
     <Page back title={title}>
       {problem ? <Problem text={problem} /> : <Spinner />}
-      {problem && problem !== DELETED && ifUnreadable}
+      {failure && ifUnreadable}
     </Page>
   );
 }

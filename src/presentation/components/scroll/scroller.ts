@@ -41,7 +41,7 @@ function contentOf(node: Scrollable | null): HostInstance | undefined {
 }
 
 /** Follows one scrolling view, and takes it back to where it was before the lock. */
-export function createScroller(saved: Remembered, covered: number): Scroller {
+export function createScroller(saved: Remembered<number>, covered: number): Scroller {
   let node: Scrollable | null = null;
   let offset = 0;
   let viewport = 0;

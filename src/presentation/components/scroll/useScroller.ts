@@ -16,7 +16,7 @@ export type Foot = 'tabs' | 'footer' | 'nothing';
 /** The props it gives keep the content's end clear of the bars. */
 export function useScroller(foot: Foot): Scroller {
   const { bottom } = useSafeAreaInsets();
-  const saved = useScreenMemory('scroll');
+  const saved = useScreenMemory<number>('scroll');
   const covered = { tabs: bottom + size.tabBar + space.xl, footer: 0, nothing: bottom }[foot];
   const [scroller] = useState(() => createScroller(saved, covered));
   return useMemo(

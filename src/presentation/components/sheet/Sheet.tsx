@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, type ReactElement } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useReduceMotion } from '../../hooks/useAccessibilitySetting';
+import { useApp } from '../../hooks/useApp';
 import { useBackKey } from '../../hooks/useBackKey';
-import { corner, MOTION_MS, size, space } from '../../theme/scales';
+import { useEased } from '../../hooks/useEased';
+import { corner, size, space } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -12,28 +13,14 @@ import { Touchable } from '../Touchable';
 import { moveFocusTo } from './focus';
 import type { Question } from './useAsk';
 
-function useRise(): Animated.Value {
-  const still = useReduceMotion();
-  const [offset] = useState(() => new Animated.Value(still ? 0 : space.xxl));
-  useEffect(() => {
-    if (still) return offset.setValue(0);
-    const [easing, useNativeDriver] = [Easing.out(Easing.cubic), Platform.OS !== 'web'];
-    Animated.timing(offset, { toValue: 0, duration: MOTION_MS, easing, useNativeDriver }).start();
-  }, [offset, still]);
-  return offset;
-}
+type Props = { question: Question; onClose(): void };
 
-export function Sheet({
-  question,
-  onClose,
-}: {
-  question: Question;
-  onClose(): void;
-}): ReactElement {
+export function Sheet({ question, onClose }: Props): ReactElement {
+  const { attempt } = useApp();
   const { title, message, options, cancel = 'Cancel', onCancel } = question;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const translateY = useRise();
+  const translateY = useEased(0, space.xxl);
 
   const dismiss = useCallback(() => {
     onClose();
@@ -70,7 +57,7 @@ export function Sheet({
                 style={kind !== 'filled' && styles.outlined}
                 onPress={() => {
                   onClose();
-                  onChosen();
+                  void attempt(onChosen());
                 }}
               />
             ))}

@@ -7,6 +7,7 @@ import type { ButtonKind } from '../Button';
 export interface Option {
   label: string;
   kind?: ButtonKind;
+  /** If it fails, a toast says so. */
   onChosen(): unknown;
 }
 
@@ -34,25 +35,13 @@ export function useAsk(): (question: Question) => void {
   return (question) => show({ ...question, theme });
 }
 
-export interface Confirmation extends Pick<Question, 'title' | 'message'> {
-  action: string;
-  kind?: ButtonKind;
-}
+export type Confirmation = { title: string; message?: string; action?: string; kind?: ButtonKind };
 
-export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
+export const FOR_GOOD = 'This cannot be undone.';
+
+/** Asks before an act of one option. Unless it says otherwise, that act deletes for good. */
+export function useConfirm(): (confirmation: Confirmation, onChosen: () => unknown) => void {
   const ask = useAsk();
-  return ({ action, kind = 'danger', ...question }) =>
-    new Promise((resolve) =>
-      ask({
-        ...question,
-        options: [{ label: action, kind, onChosen: () => resolve(true) }],
-        onCancel: () => resolve(false),
-      }),
-    );
-}
-
-/** Every deletion of a record is confirmed in the same words. */
-export function useConfirmDelete(): (title: string) => Promise<boolean> {
-  const confirm = useConfirm();
-  return (title) => confirm({ title, message: 'This cannot be undone.', action: 'Delete' });
+  return ({ title, message = FOR_GOOD, action = 'Delete', kind = 'danger' }, onChosen) =>
+    ask({ title, message, options: [{ label: action, kind, onChosen }] });
 }

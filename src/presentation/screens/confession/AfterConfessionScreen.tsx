@@ -37,7 +37,7 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
   const dates = useDateWords();
   const { editor, rows } = useConfessionEditor(route.params);
   const { day, cleanup } = editor.form;
-  const [tapsOnConsequence, setTaps] = useState(0);
+  const [choiceCue, setChoiceCue] = useState<object>();
   const last = useAppState(selectLastConfession);
   useEffect(() => void attempt(confession.findUnreadable()), [attempt, confession]);
 
@@ -54,7 +54,7 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
       aria-label={consequence}
       accessibilityHint="Shows the choices for your list"
       style={[layout.row, styles.consequence]}
-      onPress={() => setTaps(tapsOnConsequence + 1)}
+      onPress={() => setChoiceCue({})}
     >
       <Text variant="footMinor" tone="primary" style={layout.fill}>
         {consequence}
@@ -76,7 +76,7 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
         <Footnote>{`Home goes on counting from ${dates.inFull(last)}. To correct that date, tap the number of days on Home.`}</Footnote>
       )}
       <PenanceFields editor={editor} caption="Your penance (optional)" />
-      <InView cue={tapsOnConsequence}>
+      <InView cue={choiceCue}>
         <CleanupChoice
           rows={rows}
           cleanup={cleanup}

@@ -25,9 +25,7 @@ export function ClosingScreen({ route, navigation }: ScreenProps<'Closing'>): Re
     >
       <Spoken>
         <Text>{THANKS.words}</Text>
-        <Text variant="note" tone="dim">
-          {THANKS.source}
-        </Text>
+        <Text variant="note">{THANKS.source}</Text>
       </Spoken>
       {namedCards(given).map((card) => (
         <PenanceCard key={card.penance.id} {...card} />

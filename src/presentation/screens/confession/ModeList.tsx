@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
-import { selectListRows, selectSinceLast, selectToday } from '@/application/selectors';
+import { selectDaysSince, selectListRows, selectToday } from '@/application/selectors';
 import { OPENING_WORDS } from '@/content/confessionWords';
 import type { ListRow } from '@/domain/list';
 import { sinceLastSentence } from '@/domain/sinceLast';
@@ -13,8 +12,9 @@ import { TopBar } from '../../components/Frame';
 import { outOfReach } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Spoken } from '../../components/reading/Spoken';
-import { itemLooks, RowFace, usedCues } from '../../components/RowFace';
+import { itemLooks, RowFace } from '../../components/RowFace';
 import { RowList } from '../../components/RowList';
+import { usedCues } from '../../components/scroll/InView';
 import { useScroller } from '../../components/scroll/useScroller';
 import { Text } from '../../components/Text';
 import { useScreenReader } from '../../hooks/useAccessibilitySetting';
@@ -26,7 +26,7 @@ import { AnxiousLink } from '../examination/AnxiousLink';
 const HEADPHONES = 'An item that you reveal is read aloud. You may want to use headphones.';
 
 const Opening = memo(function Opening(): ReactElement {
-  const since = useAppState(useShallow(selectSinceLast));
+  const days = useAppState(selectDaysSince);
   const readsAloud = useScreenReader();
   return (
     <View style={styles.opening}>
@@ -37,9 +37,9 @@ const Opening = memo(function Opening(): ReactElement {
         </Text>
       </Spoken>
       <Text variant="pinned" tone="primary">
-        {sinceLastSentence(since)}
+        {sinceLastSentence(days)}
       </Text>
-      {!since && <Text tone="dim">Not set: a rough guess is enough.</Text>}
+      {days === null && <Text tone="dim">Not set: a rough guess is enough.</Text>}
     </View>
   );
 });
@@ -50,12 +50,9 @@ function NoItems(): ReactElement {
 
 const SEEK_MS = 100;
 
-const ModeRow = memo(function ModeRow(props: {
-  row: ListRow;
-  index: number;
-  cue: object | null;
-}): ReactElement {
-  const { row, index, cue } = props;
+type RowProps = { row: ListRow; index: number; cue: object | null };
+
+const ModeRow = memo(function ModeRow({ row, index, cue }: RowProps): ReactElement {
   const { mode, attempt } = useApp();
   const progress = useAppState(({ modeProgress: { place, passed } }) =>
     place === row.id ? 'current' : passed.has(row.id) ? 'passed' : undefined,

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Problem } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useTask } from '../../hooks/useTask';
@@ -14,12 +13,8 @@ export function LockScreen(): ReactElement {
   return (
     <Page
       title="Quiet Prep"
-      footer={
-        <>
-          <Problem text={task.problem} />
-          <Button label="Open" onPress={() => task.run(lock.authenticate)} />
-        </>
-      }
+      problem={task.problem}
+      footer={<Button label="Open" onPress={() => task.run(lock.authenticate)} />}
     >
       <EmptyState
         icon="lock-closed-outline"

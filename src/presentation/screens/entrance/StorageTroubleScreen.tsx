@@ -34,26 +34,13 @@ const WORDS: Record<StorageFault, [title: string, text: string]> = {
 };
 
 export function StorageTroubleScreen({ fault }: { fault: StorageFault }): ReactElement {
-  const { erase, lifecycle } = useApp();
+  const { lifecycle } = useApp();
   const task = useTask();
   const [erasing, setErasing] = useState(false);
   const [title, text] = WORDS[fault];
+  const stop = (): void => setErasing(false);
 
-  async function eraseAndOpen(confirmation: string): Promise<void> {
-    await erase.everything(confirmation);
-    await lifecycle.open();
-    setErasing(false);
-  }
-
-  if (erasing) {
-    return (
-      <ErasePage
-        unlockNote="If you bought the unlock, you keep it. Should it be missing, Restore purchase in Settings brings it back."
-        onErase={eraseAndOpen}
-        onCancel={() => setErasing(false)}
-      />
-    );
-  }
+  if (erasing) return <ErasePage onErased={() => lifecycle.open().then(stop)} onCancel={stop} />;
   return (
     <Page
       title={title}

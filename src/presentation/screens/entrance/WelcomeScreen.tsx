@@ -4,7 +4,6 @@ import { DISCLAIMER, PRIVACY } from '@/content/notes';
 
 import { Button } from '../../components/Button';
 import { NoteCard } from '../../components/Card';
-import { Problem } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { RepairNotice } from '../../components/Repair';
 import { useApp } from '../../hooks/useApp';
@@ -18,12 +17,8 @@ export function WelcomeScreen(): ReactElement {
       caption="Private Confession Prep"
       title="Welcome"
       intro="A quiet place to get ready for confession."
-      footer={
-        <>
-          <Problem text={task.problem} />
-          <Button label="Continue" onPress={() => task.run(settings.finishOnboarding)} />
-        </>
-      }
+      problem={task.problem}
+      footer={<Button label="Continue" onPress={() => task.run(settings.finishOnboarding)} />}
     >
       <RepairNotice />
       <NoteCard {...PRIVACY} />

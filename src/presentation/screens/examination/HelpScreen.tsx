@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FORGOTTEN_PENANCE, HELP } from '@/content/notes';
 
-import { LinkCard, NoteCard } from '../../components/Card';
+import { LinkCard, NoteCards } from '../../components/Card';
 import { Page } from '../../components/Page';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpen } from '../../navigation/useOpen';
@@ -21,9 +21,7 @@ export function HelpScreen({ route }: ScreenProps<'Help'>): ReactElement {
           onPress={() => open.screen('WhatHappens', {})}
         />
       )}
-      {Array.from(notes, (note) => (
-        <NoteCard key={note.title} {...note} />
-      ))}
+      <NoteCards notes={[...notes]} />
     </Page>
   );
 }

@@ -20,8 +20,7 @@ function SectionRow({ section }: { section: Section }): ReactElement {
     <Row
       label={section.title}
       detail={section.summary}
-      paywalled={gate.paywalled}
-      onPress={gate.guard(() => navigate('Section', { id: section.id }))}
+      {...gate.guard(() => navigate('Section', { id: section.id }))}
     />
   );
 }

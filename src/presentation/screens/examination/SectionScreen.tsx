@@ -63,8 +63,7 @@ function NextSection({ section }: { section: Section }): ReactElement {
         icon="compass-outline"
         title="Next section"
         detail={section.title}
-        paywalled={gate.paywalled}
-        onPress={gate.guard(() => open.screen('Section', { id: section.id }, 'instead'))}
+        {...gate.guard(() => open.screen('Section', { id: section.id }, 'instead'))}
       />
     </>
   );

@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 
 import { WHAT_HAPPENS } from '@/content/whatHappens';
 
-import { NoteCard } from '../../components/Card';
+import { NoteCards } from '../../components/Card';
 import { Page } from '../../components/Page';
 
 export function WhatHappensScreen(): ReactElement {
   return (
     <Page back title="What happens" intro="Customs differ a little, and the priest will guide you.">
-      {WHAT_HAPPENS.map((note) => (
-        <NoteCard key={note.title} {...note} />
-      ))}
+      <NoteCards notes={WHAT_HAPPENS} />
     </Page>
   );
 }

@@ -83,8 +83,7 @@ export function HomeScreen(): ReactElement {
         icon="book-outline"
         title="Journal"
         detail="Your private pages"
-        paywalled={gate.paywalled}
-        onPress={gate.guard(() => navigate('Journal'))}
+        {...gate.guard(() => navigate('Journal'))}
       />
     </Page>
   );

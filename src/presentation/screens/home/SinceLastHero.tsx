@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
-import { selectLastConfession, selectSinceLast } from '@/application/selectors';
+import { selectDaysSince, selectLastConfession } from '@/application/selectors';
 import { THE_ESTIMATE } from '@/domain/draft';
 import { roughly } from '@/domain/sinceLast';
 import { countWithNoun, numeral } from '@/domain/wording';
@@ -29,38 +28,34 @@ function Figure({ days }: { days: number }): ReactElement {
 
 export function SinceLastHero(): ReactElement {
   const open = useOpen();
-  const since = useAppState(useShallow(selectSinceLast));
+  const days = useAppState(selectDaysSince);
   const day = useAppState(selectLastConfession);
-  const estimate = since ? roughly(since.days) : 'Not set';
-  const days = since?.days ? countWithNoun(since.days, 'day') : 'Today';
+  const estimate = days === null ? 'Not set' : roughly(days);
+  const exactly = days ? countWithNoun(days, 'day') : 'Today';
   const correct = (): void =>
     day ? open.screen('CorrectDate', { day }) : open.editor('estimate', { recordId: THE_ESTIMATE });
 
   return (
     <View style={styles.hero}>
       <Text variant="detail" tone="primary">
-        {since && !since.exact ? 'Since last confession' : 'Days since last confession'}
+        {days !== null && !day ? 'Since last confession' : 'Days since last confession'}
       </Text>
       <Touchable
-        aria-label={`${day ? days : estimate}, time since last confession`}
+        aria-label={`${day ? exactly : estimate}, time since last confession`}
         accessibilityHint="Corrects it"
         style={[layout.row, styles.figure]}
         onPress={correct}
       >
-        {since?.exact ? (
-          <Figure days={since.days} />
+        {day ? (
+          <Figure days={days ?? 0} />
         ) : (
-          <Text variant="title" tone={since ? 'text' : 'dim'} style={layout.shrink}>
+          <Text variant="title" tone={days === null ? 'dim' : 'text'} style={layout.shrink}>
             {estimate}
           </Text>
         )}
         <Icon name="create-outline" />
       </Touchable>
-      {!since && (
-        <Text variant="note" tone="dim">
-          A rough guess is enough.
-        </Text>
-      )}
+      {days === null && <Text variant="note">A rough guess is enough.</Text>}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { ENTRY_BODY, ENTRY_TITLE, type EntryForm } from '@/domain/journal';
 
 import { Button } from '../../components/Button';
 import { FormPage } from '../../components/form/FormPage';
-import { useConfirmDelete } from '../../components/sheet/useAsk';
+import { useConfirm } from '../../components/sheet/useAsk';
 import { TextField } from '../../components/TextField';
 import { WithStored } from '../../components/form/WithStored';
 import { useApp } from '../../hooks/useApp';
@@ -13,11 +13,9 @@ import type { EditorParams, ScreenProps } from '../../navigation/routes';
 
 const BLANK = { title: '', body: '' };
 
-function DeleteEntry({ onConfirmed }: { onConfirmed(): void }): ReactElement {
-  const confirm = useConfirmDelete();
-  async function onPress(): Promise<void> {
-    if (await confirm('Delete this entry?')) onConfirmed();
-  }
+function DeleteEntry({ onConfirmed }: { onConfirmed(): unknown }): ReactElement {
+  const confirm = useConfirm();
+  const onPress = (): void => confirm({ title: 'Delete this entry?' }, onConfirmed);
   return <Button label="Delete entry" kind="danger" onPress={onPress} />;
 }
 
@@ -53,11 +51,11 @@ function EntryEditor(props: { params: EditorParams; initial: EntryForm }): React
 }
 
 export function EntryEditorScreen({ route, navigation }: ScreenProps<'EntryEditor'>): ReactElement {
-  const { journal, attempt } = useApp();
+  const { journal } = useApp();
   const { params } = route;
   const { recordId } = params;
   if (!recordId) return <EntryEditor params={params} initial={BLANK} />;
-  const remove = (): void => void attempt(journal.remove(recordId).then(navigation.goBack));
+  const remove = (): Promise<void> => journal.remove(recordId).then(navigation.goBack);
   return (
     <WithStored
       title="Edit entry"

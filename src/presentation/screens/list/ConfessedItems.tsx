@@ -37,13 +37,9 @@ function ConfessedRow({ item, name }: { item: ConfessedItem; name: string }): Re
 
 export const ConfessedItems = memo(function ConfessedItems(): ReactElement | null {
   const confessed = useAppState((state) => state.confessed);
-  const remembered = useScreenMemory('confessedListed');
+  const remembered = useScreenMemory<number>('confessedListed');
   const [listed, setListed] = useState(remembered.get() ?? AT_A_TIME);
-
-  function showMore(): void {
-    remembered.set(listed + AT_A_TIME);
-    setListed(listed + AT_A_TIME);
-  }
+  const showMore = (): void => setListed(remembered.set(listed + AT_A_TIME));
 
   if (confessed.length === 0) return null;
   return (

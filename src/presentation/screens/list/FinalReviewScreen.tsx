@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { MaskedRow } from '../../components/MaskedRow';
 import { itemLooks } from '../../components/RowFace';
-import { Footnote, Notice, Problem } from '../../components/Notice';
+import { Footnote, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useConfirm } from '../../components/sheet/useAsk';
 import { Text } from '../../components/Text';
@@ -32,11 +32,10 @@ export function FinalReviewScreen({ route, navigation }: ScreenProps<'FinalRevie
   const position = row ? `Item ${numeral(step + 1)} of ${numeral(rows.length)}` : 'Summary';
   useAnnouncement(position);
 
-  usePreventRemove(Object.keys(choices).length > 0 && !task.busy, async ({ data }) => {
+  usePreventRemove(Object.keys(choices).length > 0 && !task.busy, ({ data }) => {
     const message = 'Your choices will be forgotten, and nothing will be removed.';
-    if (await confirm({ title: 'Leave the review?', message, action: 'Leave', kind: 'text' })) {
-      navigation.dispatch(data.action);
-    }
+    const question = { title: 'Leave the review?', message, action: 'Leave' };
+    confirm({ ...question, kind: 'text' }, () => navigation.dispatch(data.action));
   });
 
   const stepBack = step > 0 && (
@@ -75,13 +74,12 @@ export function FinalReviewScreen({ route, navigation }: ScreenProps<'FinalRevie
   }
   const footer = (
     <>
-      <Problem text={task.problem} />
       {stepBack}
       <Button label="Continue to Confession Mode" onPress={() => task.run(finish)} />
     </>
   );
   return (
-    <Page back title="Final Review" intro={position} footer={footer}>
+    <Page back title="Final Review" intro={position} problem={task.problem} footer={footer}>
       <Card>
         <Text variant="heading">{`${countWithNoun(rows.length - going.length, 'item')} kept`}</Text>
         <Text tone="dim">

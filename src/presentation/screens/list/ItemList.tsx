@@ -36,7 +36,7 @@ const GestureRow = memo(function GestureRow(props: { row: ListRow; index: number
 
   function onSwiped(): void {
     swipeable.current?.close();
-    void confirmDelete();
+    confirmDelete();
   }
 
   return (

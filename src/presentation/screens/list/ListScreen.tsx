@@ -25,7 +25,7 @@ function WholeListActions(): ReactElement {
         icon={gate.paywalled ? 'lock-closed' : undefined}
         kind="tinted"
         style={layout.grow}
-        onPress={gate.guard(() => open.screen('FinalReview', { step: 0, choices: {} }))}
+        onPress={gate.guard(() => open.screen('FinalReview', { step: 0, choices: {} })).onPress}
       />
       <Button
         label="Mark all confessed"

@@ -21,6 +21,8 @@ import { useTask } from '../../hooks/useTask';
 import { PrayerFoot } from './PrayerFoot';
 import { usePenanceDay } from './usePenanceDay';
 
+const QUIET = { kind: 'text', variant: 'footMinor', style: layout.target } as const;
+
 /**
  * Says that the penance is marked or, where it has words too, asks. The thumb was tapping the page
  * or the foot's right half, so nothing that marks or undoes stands in either.
@@ -49,29 +51,15 @@ export function AfterAmen({ penance, day }: { penance: Penance; day: Day }): Rea
     asks ? actions.notePlace(id, placeBeforeAmen(PRAYERS, penance, day)) : actions.undo(id);
   const footer = (
     <PrayerFoot
-      problem={task.problem}
       aside={asks && { label: 'Mark done', onPress: () => task.run(() => actions.mark(id, day)) }}
       onward={{ label: asks ? 'Not yet' : 'Close', kind: 'tinted', onPress: close }}
     />
   );
-  const mayUndo = !asks || prayersAreDone(penance, day);
+  const undoButton = (!asks || prayersAreDone(penance, day)) && (
+    <Button label="Undo" {...QUIET} onPress={() => task.run(undo)} />
+  );
   return (
-    <Page
-      back
-      title="Amen"
-      besideBack={
-        mayUndo && (
-          <Button
-            label="Undo"
-            kind="text"
-            variant="footMinor"
-            style={layout.target}
-            onPress={() => task.run(undo)}
-          />
-        )
-      }
-      footer={footer}
-    >
+    <Page back title="Amen" besideBack={undoButton} problem={task.problem} footer={footer}>
       <EmptyState
         icon="leaf-outline"
         headline={headline}

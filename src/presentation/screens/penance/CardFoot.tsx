@@ -31,17 +31,13 @@ export function CardFoot({ penance, name }: { penance: Penance; name: string }):
   // Only a mark made since the card appeared is news to announce.
   const [appearedAwaiting] = useState(awaiting);
 
-  const button = (
-    label: string,
-    kind: ButtonKind,
-    press: () => Promise<void> | void,
-  ): ReactElement => (
+  const button = (label: string, kind: ButtonKind, press: () => unknown): ReactElement => (
     <Button
       label={label}
       aria-label={`${label}, ${name}`}
       kind={kind}
       style={layout.grow}
-      onPress={() => attempt(Promise.resolve(press()))}
+      onPress={() => attempt(press())}
     />
   );
 

@@ -15,37 +15,27 @@ import { reminderMoment } from '@/domain/reminderPlan';
 import { reminderPresets } from '@/domain/reminderTime';
 
 import { IconButton } from '../../components/Button';
-import { useAsk, useConfirm, type Option } from '../../components/sheet/useAsk';
+import { FOR_GOOD, useAsk, useConfirm, type Option } from '../../components/sheet/useAsk';
 import { useApp } from '../../hooks/useApp';
 import { useOpen } from '../../navigation/useOpen';
 
 export function CardMenu({ penance, name }: { penance: Penance; name: string }): ReactElement {
   const { id, days, daysDone, damaged } = penance;
-  const { penance: actions, reminders, memory, clock, attempt } = useApp();
+  const { penance: actions, reminders, memory, clock } = useApp();
   const open = useOpen();
   const ask = useAsk();
   const confirm = useConfirm();
 
-  const option = (label: string, work: () => Promise<unknown>): Option => ({
-    label,
-    onChosen: () => attempt(work()),
-  });
-
-  async function remove(): Promise<void> {
-    const question = {
-      title: 'Delete this penance?',
-      message: `${name}\nThis cannot be undone.`,
-      action: 'Delete',
-    };
-    if (await confirm(question)) await actions.remove(id);
-  }
+  const option = (label: string, onChosen: () => unknown): Option => ({ label, onChosen });
+  const deletion = { title: 'Delete this penance?', message: `${name}\n${FOR_GOOD}` };
+  const remove = (): void => confirm(deletion, () => actions.remove(id));
 
   function remindAgain(): void {
     const presets = reminderPresets(clock.now()).map(({ label, moment }) =>
       option(label, () => actions.remindAgain(penance, moment)),
     );
     const pick = (): void => open.editor('penance', { recordId: id, atReminder: true });
-    ask({ title: 'When?', options: [...presets, { label: 'Another time', onChosen: pick }] });
+    ask({ title: 'When?', options: [...presets, option('Another time', pick)] });
   }
 
   function reminderOption(): Option | null {
@@ -55,7 +45,7 @@ export function CardMenu({ penance, name }: { penance: Penance; name: string }):
     if (!moment) return null;
     if (state.permission !== 'granted')
       return openSettings && option('Open settings', openSettings);
-    return moment.at <= state.now ? { label: 'Remind me again', onChosen: remindAgain } : null;
+    return moment.at <= state.now ? option('Remind me again', remindAgain) : null;
   }
 
   function show(): void {
@@ -65,14 +55,12 @@ export function CardMenu({ penance, name }: { penance: Penance; name: string }):
       awaitsMark(penance, day) &&
         prayersAreDone(penance, day) &&
         option('Undo “Amen”', () => actions.notePlace(id, placeBeforeAmen(PRAYERS, penance, day))),
-      isDaily(penance) && {
-        label: 'Change days done',
-        onChosen: () => open.screen('DaysDone', { id, days, daysDone }),
-      },
+      isDaily(penance) &&
+        option('Change days done', () => open.screen('DaysDone', { id, days, daysDone })),
       isDaily(penance) &&
         isOpen(penance) &&
         option('I have finished this penance', () => actions.setDaysDone(id, days)),
-      !damaged && { label: 'Edit', onChosen: () => open.editor('penance', { recordId: id }) },
+      !damaged && option('Edit', () => open.editor('penance', { recordId: id })),
       { ...option('Delete', remove), kind: 'danger' as const },
     ];
     ask({ title: name, options: options.filter((one) => !!one) });

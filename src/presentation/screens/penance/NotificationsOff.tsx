@@ -12,7 +12,7 @@ export function NotificationsOff(): ReactElement {
   const { openSettings } = reminders;
   return (
     <Notice icon="notifications-off-outline" text="Notifications are off" announced>
-      <Text variant="note" tone="dim">
+      <Text variant="note">
         {openSettings ? STILL_SAVED : `${STILL_SAVED} Allow them in the browser’s site settings.`}
       </Text>
       {openSettings && (

@@ -25,17 +25,13 @@ export function PenanceEditorScreen({ route }: ScreenProps<'PenanceEditor'>): Re
     newTime: form.newTime ?? offered,
   });
 
-  async function save(): Promise<void> {
-    const dropped = stored
-      ? daysDroppedBy(editor.form, stored, penanceDay(memory.getState().now))
-      : 0;
-    const question = {
-      title: 'Turn “Each day” off?',
-      message: `The app will forget the ${countWithNoun(dropped, 'day')} that you have done.`,
-      action: 'Turn off and clear the count',
-    };
-    if (dropped > 0 && !(await confirm(question))) return;
-    editor.finish((slot, form) => actions.save(slot, withTime(form)));
+  function save(): void {
+    const finish = (): void => editor.finish((slot, form) => actions.save(slot, withTime(form)));
+    const dropped = stored && daysDroppedBy(editor.form, stored, penanceDay(memory.getState().now));
+    if (!dropped) return finish();
+    const message = `The app will forget the ${countWithNoun(dropped, 'day')} that you have done.`;
+    const action = 'Turn off and clear the count';
+    confirm({ title: 'Turn “Each day” off?', message, action }, finish);
   }
 
   return (

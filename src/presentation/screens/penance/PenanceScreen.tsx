@@ -1,12 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { CollectionHeader } from '../../components/CollectionHeader';
 import { DraftNotices } from '../../components/form/DraftNotices';
 import { ScrollingFrame } from '../../components/Page';
 import { InView } from '../../components/scroll/InView';
-import { useApp, useAppState } from '../../hooks/useApp';
+import { useAppState } from '../../hooks/useApp';
 import { namedCards, PenanceCard } from './PenanceCard';
 
 const EMPTY = {
@@ -16,14 +16,10 @@ const EMPTY = {
 } as const;
 
 export function PenanceScreen(): ReactElement {
-  const { penance: actions } = useApp();
   const { navigate } = useNavigation();
   const penances = useAppState((state) => state.penances);
   const focused = useIsFocused();
-  const justSavedId = useAppState((state) => focused && state.justSavedPenanceId);
-  useEffect(() => {
-    if (justSavedId) actions.clearJustSaved();
-  }, [justSavedId, actions]);
+  const lastSaved = useAppState((state) => (focused ? state.lastSavedPenance : null));
   const isEmpty = penances.length === 0;
 
   return (
@@ -44,7 +40,7 @@ export function PenanceScreen(): ReactElement {
         )}
       </CollectionHeader>
       {namedCards(penances).map(({ penance, name }) => (
-        <InView key={penance.id} cue={penance.id === justSavedId}>
+        <InView key={penance.id} cue={penance.id === lastSaved?.id && lastSaved}>
           <PenanceCard penance={penance} name={name} />
         </InView>
       ))}

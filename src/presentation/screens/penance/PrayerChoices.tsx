@@ -17,15 +17,10 @@ interface Props {
 
 export function PrayerChoices({ caption, counts, onChange }: Props): ReactElement {
   const choices = bookCovering(PRAYERS, counts).filter(({ offered }) => offered !== 'onlyInSets');
-  const remembered = useScreenMemory('morePrayers');
+  const remembered = useScreenMemory<boolean>('morePrayers');
   const [showsAll, setShowsAll] = useState(
     () => !!remembered.get() || choices.some(({ id, offered }) => !offered && counts[id]),
   );
-
-  function showAll(): void {
-    remembered.set(1);
-    setShowsAll(true);
-  }
 
   return (
     <Group caption={caption}>
@@ -44,7 +39,7 @@ export function PrayerChoices({ caption, counts, onChange }: Props): ReactElemen
           label="More prayers"
           tone="primary"
           trailing={<Icon name="chevron-down" size={18} />}
-          onPress={showAll}
+          onPress={() => setShowsAll(remembered.set(true))}
         />
       )}
     </Group>

@@ -2,24 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
-import { Problem } from '../../components/Notice';
 import { space } from '../../theme/scales';
 
-interface Props {
-  problem: string | null;
-  aside: ButtonProps | false;
-  onward: ButtonProps;
-}
+type Props = { aside: ButtonProps | false; onward: ButtonProps };
 
-export function PrayerFoot({ problem, aside, onward }: Props): ReactElement {
+export function PrayerFoot({ aside, onward }: Props): ReactElement {
   return (
-    <>
-      <Problem text={problem} />
-      <View style={styles.pair}>
-        {aside && <Button kind="tinted" variant="footMain" style={styles.half} {...aside} />}
-        <Button variant="footMain" style={styles.half} {...onward} />
-      </View>
-    </>
+    <View style={styles.pair}>
+      {aside && <Button kind="tinted" variant="footMain" style={styles.half} {...aside} />}
+      <Button variant="footMain" style={styles.half} {...onward} />
+    </View>
   );
 }
 

@@ -56,7 +56,7 @@ export function Prayers({ penance, day }: { penance: Penance; day: Day }): React
   const directions = [isBeginning && text && `You noted: “${text}”`, step.note];
 
   return (
-    <Frame footer={<PrayerFoot problem={task.problem} aside={back} onward={onward} />}>
+    <Frame problem={task.problem} footer={<PrayerFoot aside={back} onward={onward} />}>
       <Pane
         reading={reading}
         leading={<BackButton />}

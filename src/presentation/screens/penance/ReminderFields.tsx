@@ -100,18 +100,18 @@ export function ReminderFields({ editor, stored, atReminder }: Props): ReactElem
   }
 
   // Someone who went from this switch to Unlock, and bought it, has asked for a reminder.
-  const wentToUnlock = useScreenMemory('wentToUnlock');
+  const wentToUnlock = useScreenMemory<boolean>('wentToUnlock');
   const navigation = useNavigation();
   const onReturn = useEffectEvent(() => {
     if (wentToUnlock.get() && !gate.paywalled) turnOn();
-    wentToUnlock.set(0);
+    wentToUnlock.set(false);
   });
   useEffect(() => navigation.addListener('focus', () => onReturn()), [navigation]);
 
   function toggle(): void {
     if (on) return editor.update({ remind: false, newTime: null });
-    wentToUnlock.set(Number(gate.paywalled));
-    gate.guard(turnOn)();
+    wentToUnlock.set(gate.paywalled);
+    gate.guard(turnOn).onPress();
   }
 
   return (

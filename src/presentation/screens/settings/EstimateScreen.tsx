@@ -15,11 +15,8 @@ import type { ScreenProps } from '../../navigation/routes';
 export function EstimateScreen({ route }: ScreenProps<'Estimate'>): ReactElement {
   const { settings } = useApp();
   const stored = useAppState((state) => state.settings.manualEstimate);
-  const editor = useEditor(
-    'estimate',
-    route.params,
-    estimateForm(stored, useAppState(selectToday)),
-  );
+  const today = useAppState(selectToday);
+  const editor = useEditor('estimate', route.params, estimateForm(stored, today));
   const last = useAppState((state) => state.settings.lastConfessionMarkedAt);
   const dates = useDateWords();
 

@@ -23,14 +23,10 @@ export function HistoryGroup(): ReactElement {
   const on = useAppState(selectHistoryOn);
   const hasDates = useAppState((state) => state.recentDates.length > 0);
 
-  function turnOn(): Promise<void> {
-    if (!effectOnHome(TURN_ON)) return apply(TURN_ON);
-    return confirmAndApply(TURN_ON, {
-      title: 'Turn history on?',
-      message: 'It still holds dates from before.',
-      action: 'Turn on',
-      kind: 'filled',
-    });
+  function turnOn(): void {
+    if (!effectOnHome(TURN_ON)) return void apply(TURN_ON);
+    const question = { title: 'Turn history on?', message: 'It still holds dates from before.' };
+    confirmAndApply(TURN_ON, { ...question, action: 'Turn on', kind: 'filled' });
   }
 
   function turnOff(): void {
@@ -57,17 +53,8 @@ export function HistoryGroup(): ReactElement {
 
   return (
     <Group caption="Dates" note="History holds only dates, never anything you wrote.">
-      <SwitchRow
-        label="Date-only history"
-        on={on}
-        paywalled={gate.paywalled}
-        onPress={gate.guard(on ? turnOff : turnOn)}
-      />
-      <Row
-        label="History"
-        paywalled={gate.paywalled}
-        onPress={gate.guard(() => navigate('History'))}
-      />
+      <SwitchRow label="Date-only history" on={on} {...gate.guard(on ? turnOff : turnOn)} />
+      <Row label="History" {...gate.guard(() => navigate('History'))} />
     </Group>
   );
 }

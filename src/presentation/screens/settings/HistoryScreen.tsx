@@ -19,19 +19,14 @@ import { space } from '../../theme/scales';
 import { useDateChange } from './useDateChange';
 
 const IS_OFF = 'History is off. Turn it on in Settings to keep the date of each confession.';
-const FOR_GOOD = 'This cannot be undone.';
 
 const Header = memo(function Header(): ReactElement {
   const navigation = useNavigation();
   const { confirmAndApply } = useDateChange();
   const on = useAppState(selectHistoryOn);
   const loaded = useAppState((state) => state.history);
-
-  const clear = (): Promise<void> =>
-    confirmAndApply(
-      { erase: 'all' },
-      { title: 'Clear all dates?', message: FOR_GOOD, action: 'Clear all' },
-    );
+  const clear = (): void =>
+    confirmAndApply({ erase: 'all' }, { title: 'Clear all dates?', action: 'Clear all' });
 
   if (loaded && loaded.rows.length > 0) {
     return (
@@ -65,12 +60,7 @@ const Header = memo(function Header(): ReactElement {
 
 function DateRow({ day }: { day: Day }): ReactElement {
   const { confirmAndApply } = useDateChange();
-  const remove = (): Promise<void> =>
-    confirmAndApply(
-      { erase: day },
-      { title: 'Delete this date?', message: FOR_GOOD, action: 'Delete' },
-    );
-
+  const remove = (): void => confirmAndApply({ erase: day }, { title: 'Delete this date?' });
   const label = useDateWords().inFull(day);
   const bin = <IconButton bare label={`Delete ${label}`} icon="trash-outline" onPress={remove} />;
   return (

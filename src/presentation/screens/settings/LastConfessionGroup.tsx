@@ -23,11 +23,10 @@ export function LastConfessionGroup(): ReactElement {
   const today = useAppState(selectToday);
   const clearing = last ? 'Clear last confession' : 'Clear the estimate';
 
-  function clear(): Promise<void> {
+  function clear(): void {
     const erase = (fromHistory && last) || undefined;
     const message = `${erase ? 'That date is deleted from History too. ' : ''}This cannot be undone.`;
-    const question = { title: `${clearing}?`, message, action: 'Clear' };
-    return confirmAndApply({ forget: true, erase }, question);
+    confirmAndApply({ forget: true, erase }, { title: `${clearing}?`, message, action: 'Clear' });
   }
 
   return (

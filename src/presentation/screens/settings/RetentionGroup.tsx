@@ -16,26 +16,16 @@ function RetentionRow({ retention }: { retention: Retention }): ReactElement {
   const gate = useGate(RETENTIONS[retention]);
   const chosen = useAppState(selectRetention) === retention;
 
-  async function choose(): Promise<void> {
+  function choose(): void {
     const going = expiredItems(memory.getState().confessed, retention, clock.now()).length;
-    const confirmed =
-      going === 0 ||
-      (await confirm({
-        title: 'Keep items for less time?',
-        message: `${countWithNoun(going, 'confessed item')} will be deleted now.`,
-        action: `Delete ${countWithNoun(going, 'item')}`,
-      }));
-    if (confirmed) await attempt(settings.setRetention(retention));
+    const apply = (): Promise<void> => attempt(settings.setRetention(retention));
+    if (going === 0) return void apply();
+    const message = `${countWithNoun(going, 'confessed item')} will be deleted now.`;
+    const action = `Delete ${countWithNoun(going, 'item')}`;
+    confirm({ title: 'Keep items for less time?', message, action }, apply);
   }
 
-  return (
-    <ChoiceRow
-      label={RETENTIONS[retention].label}
-      chosen={chosen}
-      paywalled={gate.paywalled}
-      onPress={gate.guard(choose)}
-    />
-  );
+  return <ChoiceRow label={RETENTIONS[retention].label} chosen={chosen} {...gate.guard(choose)} />;
 }
 
 export function RetentionGroup(): ReactElement {

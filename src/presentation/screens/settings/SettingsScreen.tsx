@@ -49,7 +49,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       </Group>
       <View style={[layout.row, styles.foot]}>
         <Icon name="lock-closed-outline" tone="dim" size={16} />
-        <Text variant="note" tone="dim" style={layout.shrink}>
+        <Text variant="note" style={layout.shrink}>
           What you write stays on this device.
         </Text>
       </View>

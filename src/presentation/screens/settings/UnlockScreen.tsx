@@ -1,6 +1,6 @@
-import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { Icon, type IconName } from '../../components/Icon';
 import { Notice, Problem } from '../../components/Notice';
@@ -9,9 +9,9 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useApp, useAppState } from '../../hooks/useApp';
 import { useGate } from '../../hooks/useGate';
+import { useLoad } from '../../hooks/useLoad';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/routes';
-import { usePrice } from './usePrice';
 
 const BENEFITS: [icon: IconName, label: string, detail: string][] = [
   ['compass-outline', 'The complete examination', 'All eight sections'],
@@ -23,10 +23,10 @@ const BENEFITS: [icon: IconName, label: string, detail: string][] = [
 ];
 
 export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElement {
-  const { purchase, showToast } = useApp();
+  const { purchase, memory, showToast } = useApp();
   const { paywalled } = useGate();
   const historyOn = useAppState((state) => state.settings.historyEnabled);
-  const { price, problem: priceProblem, askAgain } = usePrice();
+  const { value: product, problem: priceProblem, reload } = useLoad(purchase.product);
   const [asked, setAsked] = useState<'buy' | 'restore' | null>(null);
   const task = useTask();
 
@@ -38,7 +38,15 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
     navigation.goBack();
   }, [paywalled, historyOn, navigation, showToast]);
 
-  const action = (name: 'buy' | 'restore'): Omit<ComponentProps<typeof Button>, 'label'> => ({
+  // Someone who comes back to the app may have been away to get a connection.
+  useEffect(() => {
+    if (!priceProblem) return;
+    return memory.subscribe(
+      ({ phase }, before) => phase === 'active' && before.phase !== phase && reload(),
+    );
+  });
+
+  const action = (name: 'buy' | 'restore'): Partial<ButtonProps> => ({
     waiting: task.busy && asked === name,
     disabled: task.busy && asked !== name,
     onPress() {
@@ -50,8 +58,8 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
   const footer = (
     <>
       <Problem text={(asked && task.problem) ?? priceProblem} />
-      {price && <Text variant="label" centred>{`${price}, once`}</Text>}
-      {price ? (
+      {product && <Text variant="label" centred>{`${product.price}, once`}</Text>}
+      {product ? (
         <Button label="Buy" {...action('buy')} />
       ) : (
         <Button
@@ -60,7 +68,7 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
           disabled={task.busy}
           onPress={() => {
             setAsked(null);
-            askAgain();
+            reload();
           }}
         />
       )}

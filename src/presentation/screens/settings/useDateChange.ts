@@ -1,8 +1,8 @@
 import { afterDateChange, type DateChange } from '@/application/dateChanges';
-import { selectLastConfession, selectSinceLast } from '@/application/selectors';
+import { selectLastConfession } from '@/application/selectors';
 import type { State } from '@/application/state';
 
-import { useConfirm, type Confirmation } from '../../components/sheet/useAsk';
+import { FOR_GOOD, useConfirm, type Confirmation } from '../../components/sheet/useAsk';
 import { useApp } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
 
@@ -11,7 +11,7 @@ interface DateChanges {
   effectOnHome(change: DateChange): string;
   apply(change: DateChange): Promise<void>;
   /** Asks first, with that sentence after the message. */
-  confirmAndApply(change: DateChange, confirmation: Confirmation): Promise<void>;
+  confirmAndApply(change: DateChange, confirmation: Confirmation): void;
 }
 
 export function useDateChange(): DateChanges {
@@ -23,7 +23,7 @@ export function useDateChange(): DateChanges {
   function onHome(state: State): string {
     const day = selectLastConfession(state);
     if (day) return `Home will count from ${dates.inFull(day)}.`;
-    if (selectSinceLast(state)) return 'Home will count from your estimate.';
+    if (state.settings.manualEstimate) return 'Home will count from your estimate.';
     return 'Home will no longer know when your last confession was.';
   }
 
@@ -35,9 +35,9 @@ export function useDateChange(): DateChanges {
   return {
     effectOnHome,
     apply,
-    async confirmAndApply(change, confirmation) {
-      const message = `${confirmation.message} ${effectOnHome(change)}`.trim();
-      if (await confirm({ ...confirmation, message })) await apply(change);
+    confirmAndApply(change, confirmation) {
+      const message = `${confirmation.message ?? FOR_GOOD} ${effectOnHome(change)}`.trim();
+      confirm({ ...confirmation, message }, () => apply(change));
     },
   };
 }
