@@ -9,6 +9,7 @@ import {
   type ActiveItem,
   type ListRow,
 } from '@/domain/list';
+import { penanceDay } from '@/domain/penanceDay';
 import { retentionInForce, type Retention } from '@/domain/retention';
 import { daysSince } from '@/domain/sinceLast';
 
@@ -99,6 +100,7 @@ export function selectCleanupFacts(state: State): CleanupFacts {
   return {
     rows: selectDatedRows(state),
     today: selectToday(state),
+    wakingDay: penanceDay(state.now),
     lastConfession: selectLastConfession(state),
     itemMarks,
     unreadableIds: state.unreadableIds,
@@ -108,7 +110,7 @@ export function selectCleanupFacts(state: State): CleanupFacts {
 /** Whether an item's mark would keep it out of a confession made today. */
 export const selectIsLeftForNextTime = (state: State, id: string): boolean =>
   id in state.itemMarks &&
-  isLeftForNextTime(state.itemMarks[id], selectToday(state), selectToday(state));
+  isLeftForNextTime(state.itemMarks[id], penanceDay(state.now), selectToday(state));
 
 export const selectHasUnstoredTyping = (state: State): boolean =>
   Object.keys(state.draftProblems).length > 0;

@@ -29,6 +29,8 @@ export interface CleanupRow extends ListRow, LastChange {
 export interface CleanupFacts {
   rows: (ListRow & LastChange)[];
   today: Day;
+  /** Yesterday until 03:00, since a form opened just after midnight may be for last evening. */
+  wakingDay: Day;
   lastConfession: Day | null;
   itemMarks: Record<string, ItemMarks>;
   unreadableIds: string[];
@@ -38,19 +40,20 @@ export interface CleanupFacts {
 export function planCleanup(form: Coverage, facts: CleanupFacts): CleanupRow[] {
   const { rows, today, lastConfession, itemMarks, unreadableIds } = facts;
   const day = isDay(form.day) ? form.day : today;
+  const earliest = day === today ? facts.wakingDay : day;
   const known = new Set(form.knownConfessed?.on === day ? form.knownConfessed.ids : []);
   const isBelieved = (stored?: Day): stored is Day => !!stored && !isFromWrongClock(stored, today);
 
   function reasonFor({ id, changedAt, changedOn }: (typeof rows)[number]): ReasonToStay | null {
-    if (isLeftForNextTime(itemMarks[id], day, today)) return 'leftForNextTime';
+    if (isLeftForNextTime(itemMarks[id], earliest, today)) return 'leftForNextTime';
     // Neither a choice nor the note reaches words that were written afterwards.
     if (form.chosenToCover[id] === changedAt) return null;
     if (unreadableIds.includes(id)) return 'unreadable';
     if (form.noted[id] !== changedAt) return 'notNoted';
     if (known.has(id)) return null;
-    if (lastConfession && day <= lastConfession) return 'alreadyCleanedUp';
+    if (lastConfession && earliest <= lastConfession) return 'alreadyCleanedUp';
     const addedOn = itemMarks[id]?.addedInModeOn;
-    if (isBelieved(addedOn) && day <= addedOn) return 'addedInMode';
+    if (isBelieved(addedOn) && earliest <= addedOn) return 'addedInMode';
     return isBelieved(changedOn) && day < changedOn ? 'changedAfterTheDay' : null;
   }
 

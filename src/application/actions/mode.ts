@@ -41,7 +41,7 @@ export interface ModeActions {
   openNext(): Promise<void>;
   /** A tap on a row. */
   openRow(id: string): Promise<void>;
-  /** The screen says that every word of a text has now been in view. */
+  /** The screen says that every word of a text has been in view. An interruption does not count. */
   noteReadWhole(id: string): void;
   /** Starts the hour afresh in which the place outlasts a kill, or tries again to erase it. */
   renewPlace(): void;
@@ -88,7 +88,7 @@ export function modeActions(context: Context, reveal: RevealActions): ModeAction
   return {
     setStage(darkStage) {
       const changes = modeIsOpen({ darkStage }) !== modeIsOpen(memory.getState());
-      memory.setState({ darkStage, ...(changes && { modeProgress: UNBEGUN }) });
+      memory.setState({ darkStage, ...(changes && { modeProgress: UNBEGUN, toast: null }) });
       if (changes) storePlace();
     },
 
@@ -105,6 +105,7 @@ export function modeActions(context: Context, reveal: RevealActions): ModeAction
 
     noteReadWhole(id) {
       const { passed, readWhole } = progress();
+      if (memory.getState().phase !== 'active' || (passed.has(id) && readWhole.has(id))) return;
       update({ passed: new Set(passed).add(id), readWhole: new Set(readWhole).add(id) });
       storePlace();
     },

@@ -58,6 +58,7 @@ export function RowFace(props: Props): ReactElement {
   return (
     <InView
       cue={cue}
+      active={large && isCurrent}
       style={[styles.frame, progress && styles[progress], isRevealed && styles.revealed]}
     >
       <Touchable

@@ -36,7 +36,7 @@ describe('After Confession', () => {
     await tap('I went to confession');
     await pick('Date', '2027-01-03T12:00');
     expect(visibleText()).toMatch(
-      /1 item stays: written or changed after that day[^]*Saving deletes 1 item\./,
+      /1 item stays: written or changed after the date that you gave[^]*Saving deletes 1 item\./,
     );
     await tap('Save', 'Close', 'Confession Mode');
     expect(visibleText()).toContain('About 3 days since your last confession');

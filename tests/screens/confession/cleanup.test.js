@@ -70,7 +70,9 @@ describe('which items stay', () => {
     await arrive();
     expect(visibleText()).toContain('Saving deletes 1 item.');
     await pick('Date', '2027-01-08');
-    expect(visibleText()).toContain('1 item stays: written or changed after that day.');
+    expect(visibleText()).toContain(
+      '1 item stays: written or changed after the date that you gave.',
+    );
     await pick('Date', '2027-01-09');
     await tap('Save');
     expect(stored()).toEqual([]);
@@ -116,7 +118,7 @@ describe('which items stay', () => {
     await addItem('Evening');
     await awayFor(3 * DAY);
     await tap('Penance', 'Open the draft');
-    expect(visibleText()).toContain('written or changed since this form was opened');
+    expect(visibleText()).toContain('written or changed since you began this form');
     await tap('Glory Be', 'Save');
     expect(stored()).toEqual(['Evening: active']);
     expect(dump().settings[0].lastConfessionMarkedAt).toBe('2027-01-06');

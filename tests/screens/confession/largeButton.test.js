@@ -125,6 +125,18 @@ describe('an item taller than the screen', () => {
     expect(lastScrolledTo()).toBe(380 - lineHeight());
   });
 
+  test.each([
+    ['a flick', 16, 1],
+    ['a slow drag', 200, 0],
+  ])('%s through it, in steps of %i ms, leaves %i "Read on"', async (_, ms, count) => {
+    await openOn({ height: 380, fontScale: 2 });
+    for (let y = 50; y < linesOf(LONG) * lineHeight() - 300; y += 50) {
+      await scrollTo(y);
+      await settle(ms);
+    }
+    expect(controls('Read on')).toHaveLength(count);
+  });
+
   test('is not marked as read by a late scroll event from the item before', async () => {
     setScreen({ height: 560 });
     await launchWith(withItems([LONG, `Also: ${LONG}`]));
@@ -140,6 +152,17 @@ describe('an item taller than the screen', () => {
     await openOn({ height: 560 });
     expect(await pressToTheEnd()).toEqual(['Short']);
   });
+});
+
+test.each([
+  ['the background', () => awayFor(1000)],
+  ['a kill', restart],
+])('an item that only flashed up before %s is shown again', async (_, interruption) => {
+  await launchWith(threeItems);
+  await tap('Confession Mode', 'Next item', 'Next item');
+  await settle(300);
+  await interruption();
+  expect(await pressToTheEnd()).toEqual(['Beta', 'Gamma']);
 });
 
 test('an edit that was kept as a draft is named on its row, and its words are shown', async () => {
@@ -165,6 +188,7 @@ describe('at item 5', () => {
       await app?.(headless);
     });
     await tap('Confession Mode', ...Array(5).fill('Next item'));
+    await settle(1000);
   }
 
   async function killedFor(ms) {
@@ -214,6 +238,7 @@ describe('at item 5', () => {
       for (const words of ['One', 'Two', 'Three', 'Four']) await app.addItem(words);
     });
     await tap('Confession Mode', 'Next item', 'Hide', 'Item 3, tap to reveal');
+    await settle(1000);
     await restart();
     expect(await pressToTheEnd()).toEqual(['Four', 'Two']);
   });

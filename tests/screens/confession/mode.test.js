@@ -122,6 +122,7 @@ test('18 items are read with 18 taps, through the lock at item 11, and two stay 
     expect(revealedWords()).toEqual([words]);
     if (index !== 10) continue;
 
+    await settle(1000);
     authentication.answer = 'cancel';
     await awayFor(3 * MINUTE);
     expect(wholeTree()).not.toContain('Words of number');

@@ -150,3 +150,13 @@ test.each([[['Discard the draft']], [['Continue the draft', 'Discard the draft',
     expect(dump().drafts).toEqual([]);
   },
 );
+
+test('what is added in the mode just before midnight, and never shown, stays just after it', async () => {
+  jest.setSystemTime(at('2027-01-06T23:55'));
+  await launchWith(threeItems);
+  await tap('Confession Mode');
+  await addItem('Never shown');
+  await awayFor(DAY / 24 / 10);
+  await confessFromTheMode();
+  expect(await listAfterSaving()).toEqual(['Never shown']);
+});

@@ -19,6 +19,7 @@ export function ActOfContritionScreen(props: ScreenProps<'ActOfContrition'>): Re
         title="Act of Contrition"
         before="Your own words are fine too."
         words={ACT_OF_CONTRITION}
+        after="After the absolution, go back and hold Done."
       />
     </Frame>
   );

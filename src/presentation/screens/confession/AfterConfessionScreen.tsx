@@ -2,9 +2,9 @@ import { CommonActions } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { selectLastConfession } from '@/application/selectors';
+import { selectDaysSince, selectLastConfession, selectToday } from '@/application/selectors';
 import type { Cleanup } from '@/domain/confession';
-import { isDay } from '@/domain/day';
+import { daysBetween, isDay } from '@/domain/day';
 import { countWithNoun } from '@/domain/wording';
 
 import { FormPage } from '../../components/form/FormPage';
@@ -39,6 +39,8 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
   const { day, cleanup } = editor.form;
   const [choiceCue, setChoiceCue] = useState<object>();
   const last = useAppState(selectLastConfession);
+  const since = useAppState(selectDaysSince);
+  const today = useAppState(selectToday);
   useEffect(() => void attempt(confession.findUnreadable()), [attempt, confession]);
 
   /** Confession Mode, if it is underneath, goes with this screen. */
@@ -74,6 +76,9 @@ export function AfterConfessionScreen(props: ScreenProps<'AfterConfession'>): Re
       <DateField value={day} onChange={(picked) => editor.update({ day: picked })} />
       {last && isDay(day) && day < last && (
         <Footnote>{`Home goes on counting from ${dates.inFull(last)}. To correct that date, tap the number of days on Home.`}</Footnote>
+      )}
+      {!last && isDay(day) && since !== null && daysBetween(day, today) > since && (
+        <Footnote>Home will count from this date, in place of your more recent estimate.</Footnote>
       )}
       <PenanceFields editor={editor} caption="Your penance (optional)" />
       <InView cue={choiceCue}>

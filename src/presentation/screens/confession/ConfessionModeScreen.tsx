@@ -20,6 +20,7 @@ import { useOpen } from '../../navigation/useOpen';
 import { ModeControls } from './ModeControls';
 import { ModeList } from './ModeList';
 
+const GLANCE_MS = 1000;
 const CLOSING = {
   title: 'Closing words',
   words: CLOSING_WORDS,
@@ -50,8 +51,14 @@ export function ConfessionModeScreen({ navigation }: ScreenProps<'ConfessionMode
   const { textId, isAtEnd } = reading;
   useAwake();
 
+  // A text counts as read once the person moves on from its end, or has had time for a glance.
   useEffect(() => {
-    if (textId && isAtEnd) mode.noteReadWhole(textId);
+    if (!textId || !isAtEnd) return;
+    const glance = setTimeout(() => mode.noteReadWhole(textId), GLANCE_MS);
+    return () => {
+      clearTimeout(glance);
+      mode.noteReadWhole(textId);
+    };
   }, [mode, textId, isAtEnd]);
 
   // Android's Back arrives as GO_BACK. The mode's own ways out pop it, or reset the stack.

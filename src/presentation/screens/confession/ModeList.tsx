@@ -28,6 +28,11 @@ const HEADPHONES = 'An item that you reveal is read aloud. You may want to use h
 const Opening = memo(function Opening(): ReactElement {
   const days = useAppState(selectDaysSince);
   const readsAloud = useScreenReader();
+  const since = (
+    <Text variant="pinned" tone="primary">
+      {sinceLastSentence(days)}
+    </Text>
+  );
   return (
     <View style={styles.opening}>
       {readsAloud && <Notice announced icon="headset-outline" text={HEADPHONES} />}
@@ -35,11 +40,9 @@ const Opening = memo(function Opening(): ReactElement {
         <Text variant="pinned" level={1}>
           {OPENING_WORDS}
         </Text>
+        {days === null && since}
       </Spoken>
-      <Text variant="pinned" tone="primary">
-        {sinceLastSentence(days)}
-      </Text>
-      {days === null && <Text tone="dim">Not set: a rough guess is enough.</Text>}
+      {days === null ? <Text tone="dim">Not set: a rough guess is enough.</Text> : since}
     </View>
   );
 });
@@ -67,7 +70,9 @@ export const ModeList = memo(function ModeList({ hidden }: { hidden: boolean }):
   const rows = useAppState(selectListRows);
   const today = useAppState(selectToday);
   const isShowing = useIsFocused() && !hidden;
-  const place = useAppState((state) => isShowing && state.modeProgress.place);
+  const place = useAppState(
+    ({ phase, modeProgress }) => isShowing && phase === 'active' && modeProgress.place,
+  );
   const placeIndex = rows.findIndex(({ id }) => id === place);
   const cue = useMemo(() => (placeIndex < 0 ? null : { index: placeIndex }), [placeIndex]);
   const scroller = useScroller('footer');

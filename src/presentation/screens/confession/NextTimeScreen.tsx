@@ -46,6 +46,7 @@ export function NextTimeScreen({ route, navigation }: ScreenProps<'NextTime'>): 
 
   function renderItem({ item, index }: ListRenderItemInfo<CleanupRow>): ReactElement {
     const row = itemLooks(item, index);
+    const tick = item.reasonToStay === 'leftForNextTime' ? 'checkbox' : 'checkbox-outline';
     const box = (
       <Touchable
         role="checkbox"
@@ -54,7 +55,7 @@ export function NextTimeScreen({ route, navigation }: ScreenProps<'NextTime'>): 
         style={[layout.target, styles.box]}
         onPress={() => toggle(item)}
       >
-        <Icon name={item.reasonToStay ? 'checkbox' : 'square-outline'} size={26} />
+        <Icon name={item.reasonToStay ? tick : 'square-outline'} size={26} />
       </Touchable>
     );
     const caption = item.reasonToStay ? WHY_IT_STAYS[item.reasonToStay] : row.caption;

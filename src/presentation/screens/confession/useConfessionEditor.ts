@@ -15,5 +15,6 @@ export function useConfessionEditor(params: Routes['AfterConfession']): {
   // Until Save, nothing else about the list can change while this form is in front.
   useAppState((state) => state.itemMarks);
   useAppState((state) => state.unreadableIds);
+  useAppState((state) => state.now);
   return { editor, rows: planCleanup(editor.form, selectCleanupFacts(memory.getState())) };
 }

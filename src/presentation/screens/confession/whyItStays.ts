@@ -4,8 +4,8 @@ import type { ReasonToStay } from '@/domain/cleanup';
 export const WHY_IT_STAYS: Record<ReasonToStay, string> = {
   leftForNextTime: 'Left for next time',
   unreadable: 'Could not be read',
-  notNoted: 'Written or changed since this form was opened',
-  alreadyCleanedUp: 'A confession is already recorded for that day or later',
+  notNoted: 'Written or changed since you began this form',
+  alreadyCleanedUp: 'A confession is already recorded for this day or a later one',
   addedInMode: 'Added in Confession Mode, perhaps after you confessed',
-  changedAfterTheDay: 'Written or changed after that day',
+  changedAfterTheDay: 'Written or changed after the date that you gave',
 };

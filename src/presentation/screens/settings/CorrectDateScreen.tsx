@@ -25,7 +25,7 @@ export function CorrectDateScreen({ route, navigation }: ScreenProps<'CorrectDat
     >
       <DateField value={day} onChange={(picked) => navigation.setParams({ day: picked })} />
       {before && !!day && day <= before && (
-        <Footnote>{`History also holds ${dates.inFull(before)}, so Home will count from that.`}</Footnote>
+        <Footnote>{`History also holds ${dates.inFull(before)}, so ${day === before ? 'the two will become one confession' : 'Home will count from that'}.`}</Footnote>
       )}
     </ChoicePage>
   );
