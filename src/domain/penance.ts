@@ -1,4 +1,5 @@
 import { DAY, isFromWrongClock, MINUTE, type ClockTime, type Day, type Instant } from './day';
+import { penanceDay } from './penanceDay';
 import type { Prayer } from './prayerBook';
 import {
   hasPrayers,
@@ -91,10 +92,10 @@ export function placeBeforeAmen(book: Prayer[], penance: Penance, day: Day): Pla
   return last ? { ...place, said: { ...place.said, [last.prayerId]: last.from } } : place;
 }
 
-/** Another day whose last prayer was reached, and which has not been marked or answered for. */
+/** An earlier day whose last prayer was reached, and which has not been marked or answered for. */
 export function dayToAskAbout(penance: Penance, today: Day): Day | null {
   const day = isDaily(penance) && penance.place?.needsAnswer && penance.place.day;
-  return day && day !== today && awaitsMark(penance, day) ? day : null;
+  return day && day < today && awaitsMark(penance, day) ? day : null;
 }
 
 export function requireRoomForPenance(penances: Penance[]): void {
@@ -121,17 +122,28 @@ export function withMark(penance: Penance, day: Day, now: Instant): Penance {
   return withCount({ ...penance, place: placeOn(penance, day) }, change, now);
 }
 
+/** Going back does not undo having reached the last prayer. */
+export function withPlace(penance: Penance, place: Place): Penance {
+  const needsAnswer = place.needsAnswer || placeOn(penance, place.day).needsAnswer;
+  return { ...penance, place: { ...place, needsAnswer } };
+}
+
 export function withQuestionAnswered(penance: Penance): Penance {
   return { ...penance, place: penance.place && { ...penance.place, needsAnswer: false } };
 }
 
+/** Whether a count that the person sets takes in this day, as it has been marked or prayed. */
+export function countIncludes(penance: Penance, day: Day): boolean {
+  return !awaitsMark(penance, day) || placeOn(penance, day).needsAnswer;
+}
+
 /** The person's own count, which takes in any day that the card would ask about. */
 export function withDaysDone(penance: Penance, daysDone: number, now: Instant): Penance {
-  const changed = withCount(
-    penance,
-    { daysDone, markedOn: daysDone > 0 ? penance.markedOn : null },
-    now,
-  );
+  const today = penanceDay(now);
+  const marksToday =
+    daysDone > penance.daysDone && awaitsMark(penance, today) && countIncludes(penance, today);
+  const markedOn = marksToday ? today : daysDone > 0 ? penance.markedOn : null;
+  const changed = withCount(penance, { daysDone, markedOn }, now);
   return isOpen(changed) ? withQuestionAnswered(changed) : changed;
 }
 

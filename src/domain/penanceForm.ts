@@ -1,5 +1,6 @@
 import type { Day, Instant } from './day';
 import {
+  awaitsMark,
   dayToAskAbout,
   isDaily,
   isOpen,
@@ -100,6 +101,8 @@ export function applyPenanceForm(
   const asksMore = !stored.text.includes(text) || !isAllPrayed(prayers, stored.prayers);
   if (isOpen(edited) || !asksMore) return edited;
   // It opens again, for what was added alone.
-  const prayed = { ...edited, place: { day, said: stored.prayers, needsAnswer: false } };
-  return withCount(prayed, { daysDone: days - 1, markedOn: null }, now);
+  const prayed = awaitsMark(stored, day)
+    ? place
+    : { day, said: stored.prayers, needsAnswer: isDaily(form) };
+  return withCount({ ...edited, place: prayed }, { daysDone: days - 1, markedOn: null }, now);
 }

@@ -6,6 +6,7 @@ import {
   listOf,
   PHONES,
   scrollToRow,
+  setScreen,
   smallWithLargeText,
   test,
 } from './phone.mjs';
@@ -202,4 +203,11 @@ test('in a list of 600, the place is found from a long way off, either way', asy
   await person.heading('Item 401 of 600').waitFor();
   await thumb.tap('Act of Contrition', 'Back');
   await expectWhole(person.control('Item 401, tap to reveal, your place'));
+});
+
+test('the place stays in view when the text grows', async ({ page, thumb, openWith }) => {
+  await openWith({ items: listOf(30) });
+  await thumb.tap('Confession Mode', 'Item 21', 'Hide');
+  await setScreen(page, { text: 200 });
+  await expectWhole(page.getByRole('button', { name: /your place$/ }));
 });

@@ -43,6 +43,15 @@ const lists = between(1, 40)
     }),
   );
 
+/** Runs in the page. A hard flick, which passes through every line and rests on none. */
+async function glideToTheEnd(words) {
+  const pane = words.closest('[tabindex="0"]');
+  for (let before = -1; pane.scrollTop > before; await new Promise(requestAnimationFrame)) {
+    before = pane.scrollTop;
+    pane.scrollTop += 120;
+  }
+}
+
 /** Someone with a thumb on one spot, who waits to see what each tap has done. */
 function readerAt({ page, thumb, person }, spot, planned = {}) {
   const button = page.getByRole('button', { name: LEADING }).last();
@@ -51,6 +60,7 @@ function readerAt({ page, thumb, person }, spot, planned = {}) {
   async function suffer({ kind, text, lower }) {
     const wasOpen = await person.control('Hide').isVisible();
     if (kind === 'resize') return setScreen(page, { text });
+    if (kind === 'fling') return page.getByTestId('spoken').evaluate(glideToTheEnd);
     if (kind === 'flick')
       return thumb.scroll({ x: 160, y: page.viewportSize().height - 210 }, lower);
     if (kind === 'interrupt') await awayAndBack(page);
@@ -113,6 +123,11 @@ const CONFESSIONS = {
     items: listOf(2, long(1)),
     screen: { width: 320, height: 548, text: 200 },
     planned: { 4: { kind: 'resize', text: 100 } },
+  },
+  'a hard flick to the end of an item': {
+    items: listOf(2, long(1)),
+    screen: { width: 320, height: 548, text: 200 },
+    planned: { 2: { kind: 'fling' } },
   },
   'an empty list, on a screen shorter than the prayer': {
     items: [],

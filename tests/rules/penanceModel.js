@@ -66,6 +66,8 @@ export class Model {
     return this.penances.filter((other) => other !== penance && isOpen(other)).length < 20;
   }
 
+  mayMark = (penance) => isOpen(penance) && runningDay() > penance.lastMark;
+
   /** Returns whether the form is accepted. */
   save(penance, form) {
     const { days, text } = form;
@@ -74,7 +76,8 @@ export class Model {
     const done = isMadeSingle ? 0 : reopens ? days - 1 : Math.min(days, penance.done);
     const reminder = reminderAfter(penance, form, this.allowed);
     if (reminder === 'refused' || (done < days && !this.hasRoomFor(penance))) return false;
-    if (reopens || days > 1 !== penance.days > 1) penance.reachedEnd = null;
+    if (days > 1 !== penance.days > 1) penance.reachedEnd = null;
+    if (reopens && !this.mayMark(penance)) penance.reachedEnd = days > 1 ? runningDay() : null;
     this.recount(penance, { days, done, ...((reopens || isMadeSingle) && { lastMark: 0 }) });
     Object.assign(penance, { text, reminder });
     if (!this.penances.includes(penance)) this.penances.unshift(penance);
@@ -96,7 +99,9 @@ export class Model {
   }
 
   setCount(penance, done) {
-    this.recount(penance, { done, ...(done === 0 && { lastMark: 0 }) });
+    const addsToday =
+      done > penance.done && this.mayMark(penance) && penance.reachedEnd === runningDay();
+    this.recount(penance, { done, lastMark: addsToday ? runningDay() : done && penance.lastMark });
     if (isOpen(penance)) penance.reachedEnd = null;
   }
 
@@ -104,13 +109,13 @@ export class Model {
   owed(penance) {
     const { days, reachedEnd, lastMark } = penance;
     const isAsked = days > 1 && isOpen(penance) && reachedEnd > lastMark;
-    return isAsked && reachedEnd !== runningDay() ? reachedEnd : null;
+    return isAsked && reachedEnd < runningDay() ? reachedEnd : null;
   }
 
   /** What the card offers. */
   offers(penance) {
     if (this.owed(penance)) return 'question';
-    return isOpen(penance) && runningDay() > penance.lastMark ? 'mark' : 'undo';
+    return this.mayMark(penance) ? 'mark' : 'undo';
   }
 
   undo(penance) {

@@ -7,6 +7,7 @@ import {
   withAmen,
   withDaysDone,
   withMark,
+  withPlace,
   withQuestionAnswered,
   withUndo,
   type Penance,
@@ -133,7 +134,7 @@ export function penanceActions(context: Context, reminders: ReminderActions): Pe
     undo: (id) => changeCount(id, withUndo),
     leaveUnmarked: (id) => update(id, withQuestionAnswered),
     notePlace: (id, place) =>
-      Promise.allSettled([update(id, (penance) => ({ ...penance, place }))]),
+      Promise.allSettled([update(id, (penance) => withPlace(penance, place))]),
 
     sayAmen: (id, day) =>
       changeCount(id, (penance, now) => withAmen(penance, day, now)).then(device.lightHaptic),

@@ -184,6 +184,7 @@ describe('with three items', () => {
     ['the question on leaving', () => holdDone().then(() => tap('Stay in Confession Mode'))],
   ])('the place outlasts %s', async (_, interruption) => {
     await tap('Next item', 'Next item');
+    await settle(1000);
     await interruption();
     expect(revealedWords()).toEqual([]);
     await tap('Next item');

@@ -12,6 +12,7 @@ import {
   tap,
   title,
   visibleText,
+  write,
 } from '../../support/phone';
 import { notifications } from '../../support/standIns/notifications';
 
@@ -86,4 +87,40 @@ test('a confession that is recorded late can count its first days', async () => 
   await changeCount(...more(3));
   expect([title(), controls('Pray now').length]).toEqual(['Go in peace', 1]);
   expect(visibleText()).toContain('3 of 7 days done');
+});
+
+describe('two Hail Marys for two days', () => {
+  const ASKS = 'You reached the last prayer for Wednesday';
+  beforeEach(() => openWithPenance({ prayers: { hailMary: 2 }, days: 2 }));
+
+  test.each([
+    ['unprayed', [], 'Leave out today', 'Pray now\nMark done'],
+    ['prayed', ['Pray now', 'Next', 'Back'], 'Include today', 'Done for today'],
+  ])('with today %s, the count says whether to include it', async (_, praying, asks, card) => {
+    await tap(...praying, 'Actions for penance', 'Change days done');
+    expect(visibleText()).toContain(asks);
+    await tap('More days', 'Save');
+    expect(visibleText()).toContain(`1 of 2 days done\n${card}`);
+  });
+
+  test('Previous, from the last prayer, does not take away the question', async () => {
+    await tap('Pray now', 'Next', 'Previous', 'Back');
+    await awayFor(DAY);
+    expect(visibleText()).toContain(ASKS);
+  });
+
+  test('what follows Amen is still there the next day, and begins no prayer', async () => {
+    await tap('Pray now', 'Next', 'Amen');
+    await awayFor(DAY);
+    expect([title(), visibleText().includes('Done for Wednesday')]).toEqual(['Amen', true]);
+  });
+
+  test('opened again by more words, its last day is asked about and not prayed twice', async () => {
+    await changeCount(...more(2));
+    await tap('Actions for penance', 'Edit');
+    await write('Give alms');
+    await tap('Save');
+    await awayFor(DAY);
+    expect(visibleText()).toContain(ASKS);
+  });
 });

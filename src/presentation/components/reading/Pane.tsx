@@ -48,7 +48,7 @@ export function Pane(props: Props): ReactElement {
           {props.leading}
           <View style={layout.fill}>
             {caption && (
-              <Text variant="footHint" tone="dim">
+              <Text variant="footMinor" tone="primary">
                 {caption}
               </Text>
             )}

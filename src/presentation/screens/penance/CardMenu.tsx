@@ -4,6 +4,7 @@ import { selectPurchased } from '@/application/selectors';
 import { PRAYERS } from '@/content/penancePrayers';
 import {
   awaitsMark,
+  countIncludes,
   isDaily,
   isOpen,
   placeBeforeAmen,
@@ -50,13 +51,16 @@ export function CardMenu({ penance, name }: { penance: Penance; name: string }):
 
   function show(): void {
     const day = penanceDay(clock.now());
+    const withToday = countIncludes(penance, day);
     const options = [
       reminderOption(),
       awaitsMark(penance, day) &&
         prayersAreDone(penance, day) &&
         option('Undo “Amen”', () => actions.notePlace(id, placeBeforeAmen(PRAYERS, penance, day))),
       isDaily(penance) &&
-        option('Change days done', () => open.screen('DaysDone', { id, days, daysDone })),
+        option('Change days done', () =>
+          open.screen('DaysDone', { id, days, daysDone, withToday }),
+        ),
       isDaily(penance) &&
         isOpen(penance) &&
         option('I have finished this penance', () => actions.setDaysDone(id, days)),

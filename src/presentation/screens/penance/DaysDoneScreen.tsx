@@ -7,12 +7,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { DayCounter } from './DayCounter';
 
 export function DaysDoneScreen({ route, navigation }: ScreenProps<'DaysDone'>): ReactElement {
-  const { id, days, daysDone } = route.params;
+  const { id, days, daysDone, withToday } = route.params;
+  const today = withToday ? 'Include today.' : 'Leave out today, which you can still mark done.';
   const { penance } = useApp();
   return (
     <ChoicePage
       title="Days done"
-      intro="Count every day that you have done, with the app or without it."
+      intro={`Count the days that you have done, with the app or without it. ${today}`}
       onSave={() => penance.setDaysDone(id, daysDone)}
     >
       <Card>

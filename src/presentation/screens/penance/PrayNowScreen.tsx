@@ -14,15 +14,13 @@ import { Prayers } from './Prayers';
 function PrayNow({ penance, begunOn }: { penance: Penance; begunOn: string }): ReactElement {
   const day = useAppState(({ now }) => dayBeingPrayed(begunOn, now));
   useAwake();
-  // The day can turn while the last prayer is on screen.
-  const unanswered = dayToAskAbout(penance, day);
-  const isOver =
-    unanswered ||
-    !awaitsMark(penance, day) ||
-    prayersAreDone(penance, day) ||
-    !hasPrayers(penance.prayers);
+  // The day can turn while the last prayer, or what follows Amen, is on screen.
+  const endedDay = awaitsMark(penance, begunOn)
+    ? dayToAskAbout(penance, day)
+    : (penance.markedOn ?? day);
+  const isOver = endedDay || prayersAreDone(penance, day) || !hasPrayers(penance.prayers);
   return isOver ? (
-    <AfterAmen penance={penance} day={unanswered ?? day} />
+    <AfterAmen penance={penance} day={endedDay ?? day} />
   ) : (
     <Prayers key={day} penance={penance} day={day} />
   );
@@ -33,7 +31,7 @@ export function PrayNowScreen({ route }: ScreenProps<'PrayNow'>): ReactElement {
   const penance = useAppState((state) => state.penances.find((candidate) => candidate.id === id));
   if (penance) return <PrayNow penance={penance} begunOn={begunOn} />;
   return (
-    <Page back title="Amen" intro="Your penance is complete.">
+    <Page back title="Amen" intro="Your penance is complete. Thanks be to God.">
       {null}
     </Page>
   );
