@@ -10,5 +10,5 @@ export function Spoken({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  ruled: { paddingLeft: space.m, borderLeftWidth: 2, borderColor: colours.outline },
+  ruled: { gap: space.s, paddingLeft: space.m, borderLeftWidth: 2, borderColor: colours.outline },
 }));
