@@ -6,7 +6,7 @@ const globals = require('globals');
 const LAYERS = {
   domain: { layers: [], packages: ['date-fns'] },
   content: { layers: ['domain'], packages: [] },
-  application: { layers: ['domain'], packages: ['date-fns', 'zustand'] },
+  application: { layers: ['domain'], packages: ['date-fns', 'memoize-one', 'zustand'] },
   infrastructure: {
     layers: ['domain', 'application'],
     packages: ['expo(-[a-z-]+)?', 'react-native', 'superstruct'],

@@ -29,8 +29,6 @@ const project = (displayName, platform, patterns) => ({
   },
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     ...Object.fromEntries(
       Object.entries(STAND_INS).map(([name, file]) => [
         `^${name}$`,

@@ -1,5 +1,7 @@
+import memoizeOne from 'memoize-one';
+
 import type { CleanupFacts } from '@/domain/cleanup';
-import { dayOf, latestCredibleDay, type Day } from '@/domain/day';
+import { dayOf, latestCredibleDay, type Day, type Instant } from '@/domain/day';
 import { isOfKind, isUnfinishedItem, lastChanges, type Draft } from '@/domain/draft';
 import { allows } from '@/domain/entitlement';
 import {
@@ -15,7 +17,12 @@ import { daysSince } from '@/domain/sinceLast';
 
 import type { State } from './state';
 
-export const selectToday = (state: State): Day => dayOf(state.now);
+// Every mounted screen asks for these at each change of state, and the time moves once a minute.
+const daysAt = memoizeOne((now: Instant) => ({ today: dayOf(now), penanceDay: penanceDay(now) }));
+
+export const selectToday = (state: State): Day => daysAt(state.now).today;
+
+export const selectPenanceDay = (state: State): Day => daysAt(state.now).penanceDay;
 
 export const selectPurchased = (state: State): boolean => allows(state.entitlement);
 
@@ -100,7 +107,7 @@ export function selectCleanupFacts(state: State): CleanupFacts {
   return {
     rows: selectDatedRows(state),
     today: selectToday(state),
-    wakingDay: penanceDay(state.now),
+    wakingDay: selectPenanceDay(state),
     lastConfession: selectLastConfession(state),
     itemMarks,
     unreadableIds: state.unreadableIds,
@@ -110,7 +117,7 @@ export function selectCleanupFacts(state: State): CleanupFacts {
 /** Whether an item's mark would keep it out of a confession made today. */
 export const selectIsLeftForNextTime = (state: State, id: string): boolean =>
   id in state.itemMarks &&
-  isLeftForNextTime(state.itemMarks[id], penanceDay(state.now), selectToday(state));
+  isLeftForNextTime(state.itemMarks[id], selectPenanceDay(state), selectToday(state));
 
 export const selectHasUnstoredTyping = (state: State): boolean =>
   Object.keys(state.draftProblems).length > 0;

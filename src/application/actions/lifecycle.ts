@@ -30,6 +30,7 @@ export function lifecycleActions(context: Context, others: Others): LifecycleAct
   let openedBefore = false;
   let wasAway = false;
   let nextTick: ReturnType<typeof setTimeout>;
+  let behindHome: typeof nextTick;
 
   function tick(): void {
     clearTimeout(nextTick);
@@ -65,10 +66,12 @@ export function lifecycleActions(context: Context, others: Others): LifecycleAct
     if (!fault) await Promise.all([shielded, mode.resume()]);
     memory.setState({ status: fault ?? 'ready' });
     if (fault) return attempt(lock.promptOnce());
-    catchUp();
-    void attempt(sweep(context));
-    // Behind Home, which can then offer Repair before anything is typed.
-    void Promise.allSettled([storage.check()]);
+    // Home is drawn first. The early check lets it offer Repair before anything is typed.
+    behindHome = setTimeout(() => {
+      catchUp();
+      void attempt(sweep(context));
+      void Promise.allSettled([storage.check()]);
+    });
   }
 
   function onPhase(phase: Phase): void {
@@ -122,7 +125,7 @@ export function lifecycleActions(context: Context, others: Others): LifecycleAct
       ];
       return () => {
         stops.forEach((stop) => stop());
-        clearTimeout(nextTick);
+        [nextTick, behindHome].forEach(clearTimeout);
         void attempt(storage.close());
       };
     },

@@ -22,6 +22,7 @@ function ThemedShell(): ReactElement {
   const { device } = useApp();
   const theme = useColorScheme() === 'dark' ? DARK : LIGHT;
   const opened = useAppState((state) => state.status !== 'opening');
+  const toast = useAppState((state) => (state.locked ? null : state.toast));
   // Until it has opened, the app cannot know that it is not returning to Confession Mode.
   const outerTheme = useAppState((state) => !!state.darkStage) || !opened ? DARK : theme;
   // The system's own typeface will do if ours cannot be loaded.
@@ -43,7 +44,7 @@ function ThemedShell(): ReactElement {
         <ThemeContext value={theme}>
           <ErrorBoundary>{canDraw && <Entrance />}</ErrorBoundary>
         </ThemeContext>
-        {opened && <Toaster />}
+        {opened && toast && <Toaster toast={toast} />}
       </View>
       <Cover />
     </ThemeContext>

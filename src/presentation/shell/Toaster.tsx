@@ -4,7 +4,7 @@ import { RootSiblingParent } from 'react-native-root-siblings';
 import Toast from 'react-native-root-toast';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useApp, useAppState } from '../hooks/useApp';
+import { useApp } from '../hooks/useApp';
 import { DARK } from '../theme/colours';
 import { corner, space } from '../theme/scales';
 import { typeStyles } from '../theme/typography';
@@ -15,13 +15,11 @@ const ABOVE_THE_FOOT = 148;
 const readingTime = (text: string): number => 1500 + 60 * text.length;
 
 /** Shows and announces the application's toast, where it covers no title and no pinned control. */
-export function Toaster(): ReactElement {
+export function Toaster({ toast }: { toast: { text: string } }): ReactElement {
   const { dismissToast } = useApp();
   const { bottom } = useSafeAreaInsets();
-  const toast = useAppState((state) => (state.locked ? null : state.toast));
 
   useEffect(() => {
-    if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
     const shown = Toast.show(toast.text, {
       duration: 0,
@@ -42,7 +40,7 @@ export function Toaster(): ReactElement {
   }, [toast, dismissToast, bottom]);
 
   return (
-    <View id="toasts" style={[styles.layer, !toast && styles.unused]}>
+    <View id="toasts" style={styles.layer}>
       <RootSiblingParent>{null}</RootSiblingParent>
     </View>
   );
@@ -50,6 +48,5 @@ export function Toaster(): ReactElement {
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  unused: { display: 'none' },
   toast: { paddingVertical: space.m, paddingHorizontal: space.l, borderRadius: corner.button },
 });

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { selectListRows, selectToday } from '@/application/selectors';
+import { selectListRows, selectPenanceDay, selectToday } from '@/application/selectors';
 import type { State } from '@/application/state';
 import { awaitsMark, isOpen } from '@/domain/penance';
-import { penanceDay } from '@/domain/penanceDay';
 import { countWithNoun } from '@/domain/wording';
 
 import { Button, IconButton } from '../../components/Button';
@@ -24,11 +23,12 @@ function ListLink({ onPress }: { onPress(): void }): ReactElement {
   return <LinkCard icon="list-outline" title="My List" detail={detail} onPress={onPress} />;
 }
 
-function selectPenanceDetail({ penances, drafts, now }: State): string {
+function selectPenanceDetail(state: State): string {
+  const { penances, drafts } = state;
   const waits = Object.values(drafts).some(
     ({ kind }) => kind === 'penance' || kind === 'confession',
   );
-  const today = penances.some((one) => awaitsMark(one, penanceDay(now)))
+  const today = penances.some((one) => awaitsMark(one, selectPenanceDay(state)))
     ? 'Still to do'
     : 'Done for today';
   const parts = [penances.some(isOpen) && today, waits && 'You have an unsaved draft'];

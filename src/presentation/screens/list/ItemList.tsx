@@ -1,7 +1,5 @@
-import { memo, useMemo, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useAnimatedScrollHandler } from 'react-native-reanimated';
 import ReorderableList, {
   useReorderableDrag,
@@ -12,42 +10,20 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { moved, type ListRow } from '@/domain/list';
 
-import { Icon } from '../../components/Icon';
-import { layout } from '../../components/layout';
 import { LIST_PROPS } from '../../components/RowList';
 import { ScrollerContext, useScroller } from '../../components/scroll/useScroller';
 import { useApp } from '../../hooks/useApp';
-import { size, space } from '../../theme/scales';
 import { ItemRow } from './ItemRow';
+import { SwipeToDelete } from './SwipeToDelete';
 import { useItemMenu } from './useItemMenu';
-
-function renderBin(): ReactElement {
-  return (
-    <View style={[layout.target, styles.bin]}>
-      <Icon name="trash-outline" tone="danger" />
-    </View>
-  );
-}
 
 const GestureRow = memo(function GestureRow(props: { row: ListRow; index: number }): ReactElement {
   const { confirmDelete } = useItemMenu(props.row.id, '');
   const drag = useReorderableDrag();
-  const swipeable = useRef<SwipeableMethods>(null);
-
-  function onSwiped(): void {
-    swipeable.current?.close();
-    confirmDelete();
-  }
-
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderBin}
-      onSwipeableWillOpen={onSwiped}
-    >
+    <SwipeToDelete onSwiped={confirmDelete}>
       <ItemRow {...props} onHold={drag} />
-    </Swipeable>
+    </SwipeToDelete>
   );
 });
 
@@ -100,5 +76,3 @@ export function ItemList({ rows: stored, header, footer }: Props): ReactElement 
     </ScrollerContext>
   );
 }
-
-const styles = StyleSheet.create({ bin: { width: 2 * size.target, marginTop: space.s } });

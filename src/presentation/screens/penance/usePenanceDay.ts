@@ -1,7 +1,6 @@
-import { selectToday } from '@/application/selectors';
+import { selectPenanceDay, selectToday } from '@/application/selectors';
 import { daysBetween, type Day } from '@/domain/day';
 import { isOpen, type Penance } from '@/domain/penance';
-import { penanceDay } from '@/domain/penanceDay';
 
 import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
@@ -18,7 +17,7 @@ interface PenanceDay {
 export function usePenanceDay(penance: Penance): PenanceDay {
   const dates = useDateWords();
   const today = useAppState(selectToday);
-  const day = useAppState(({ now }) => penanceDay(now));
+  const day = useAppState(selectPenanceDay);
 
   function nameOf(other: Day): string {
     if (other === today) return 'today';
