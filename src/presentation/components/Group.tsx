@@ -6,14 +6,6 @@ import { themedStyles } from '../theme/useTheme';
 import { Footnote } from './Notice';
 import { Text } from './Text';
 
-export function Caption({ children }: { children: string }): ReactElement {
-  return (
-    <Text variant="note" level={2} style={useStyles().caption}>
-      {children}
-    </Text>
-  );
-}
-
 interface Props {
   caption?: string;
   note?: string | null;
@@ -29,7 +21,11 @@ export function Group({ caption, note, radio, lastRow, children }: Props): React
   const styles = useStyles();
   return (
     <View style={styles.group}>
-      {caption && <Caption>{caption}</Caption>}
+      {caption && (
+        <Text variant="note" level={2} style={styles.caption}>
+          {caption}
+        </Text>
+      )}
       <View style={styles.box}>
         <View {...(radio && { role: 'radiogroup', 'aria-label': caption })}>
           {Children.toArray(children).map((row, index) => (

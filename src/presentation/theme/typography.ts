@@ -31,7 +31,7 @@ const FACES = {
   note: { family: 'Nunito-SemiBold', size: 13, line: 18 },
   // What stays put around a text that is read aloud, and must leave it most of a small screen.
   pinned: { family: 'Nunito-Bold', size: 22, line: 28, maxScale: 1.35 },
-  footMain: { family: 'Nunito-Bold', size: 19, line: 24, maxScale: 1.6 },
+  footMain: { family: 'Nunito-Bold', size: 19, line: 24, maxScale: 1.35 },
   footMinor: { family: 'Nunito-Bold', size: 15, line: 20, maxScale: 1.4 },
   footHint: { family: 'Nunito-Bold', size: 13, line: 17, maxScale: 1.2 },
   tab: { family: 'Nunito-Bold', size: 11, line: 14, maxScale: 1.15 },

@@ -6,10 +6,9 @@ import type { ConfessedItem } from '@/domain/list';
 import { expiryDay } from '@/domain/retention';
 
 import { Button } from '../../components/Button';
-import { Caption } from '../../components/Group';
 import { MaskedRow } from '../../components/MaskedRow';
-import { Footnote } from '../../components/Notice';
 import { UNSAVED } from '../../components/RowFace';
+import { Text } from '../../components/Text';
 import { useAppState } from '../../hooks/useApp';
 import { useDateWords } from '../../hooks/useDateWords';
 import { useScreenMemory } from '../../hooks/useScreenMemory';
@@ -44,8 +43,10 @@ export const ConfessedItems = memo(function ConfessedItems(): ReactElement | nul
   if (confessed.length === 0) return null;
   return (
     <View style={styles.group}>
-      <Caption>Confessed</Caption>
-      <Footnote>What was confessed and absolved need not be confessed again.</Footnote>
+      <Text variant="label" level={2}>
+        Confessed
+      </Text>
+      <Text variant="note">What was confessed and absolved need not be confessed again.</Text>
       {confessed.slice(0, listed).map((item, index) => (
         <ConfessedRow key={item.id} item={item} name={`Confessed item ${index + 1}`} />
       ))}

@@ -9,7 +9,7 @@ type Props = { aside: ButtonProps | false; onward: ButtonProps };
 export function PrayerFoot({ aside, onward }: Props): ReactElement {
   return (
     <View style={styles.pair}>
-      {aside && <Button kind="tinted" variant="footMinor" style={styles.half} {...aside} />}
+      {aside && <Button kind="tinted" variant="footMain" style={styles.half} {...aside} />}
       <Button variant="footMain" style={styles.half} {...onward} />
     </View>
   );
