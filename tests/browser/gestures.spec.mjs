@@ -115,6 +115,24 @@ for (const count of [26, 60]) {
   });
 }
 
+test('on a small phone, a drag scrolls up before the finger is at the top edge', async ({
+  page,
+  person,
+  thumb,
+  openWith,
+}) => {
+  await openWith({ items: listOf(8) });
+  await smallWithLargeText(page);
+  await thumb.tap('My List');
+  const start = await thumb.spotOf(page.getByTestId('drag-handle').last());
+  const dragged = person.control('Item 8');
+  const { width } = await dragged.boundingBox();
+  await thumb.down(start);
+  await expect.poll(async () => (await dragged.boundingBox()).width).toBeGreaterThan(width + 2);
+  await thumb.slide(start, 0, 50 - start.y);
+  await expect(person.heading('My List')).toBeInViewport();
+});
+
 test('in large text on a small phone, a revealed row breaks no ordinary word', async ({
   page,
   thumb,

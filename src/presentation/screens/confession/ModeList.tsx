@@ -42,7 +42,7 @@ const Opening = memo(function Opening(): ReactElement {
         </Text>
         {days === null && since}
       </Spoken>
-      {days === null ? <Text tone="dim">Not set: a rough guess is enough.</Text> : since}
+      {days === null ? <Text variant="note">Not set: a rough guess is enough.</Text> : since}
     </View>
   );
 });

@@ -17,6 +17,9 @@ import { ItemRow } from './ItemRow';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useItemMenu } from './useItemMenu';
 
+/** The share of the list, at either end, in which a drag scrolls it. A tenth is under a fingertip. */
+const SCROLLING_EDGE = 0.15;
+
 const GestureRow = memo(function GestureRow(props: { row: ListRow; index: number }): ReactElement {
   const { confirmDelete } = useItemMenu(props.row.id, '');
   const drag = useReorderableDrag();
@@ -67,6 +70,7 @@ export function ItemList({ rows: stored, header, footer }: Props): ReactElement 
         data={rows}
         renderItem={renderItem}
         panGesture={pan}
+        autoscrollThreshold={SCROLLING_EDGE}
         autoscrollThresholdOffset={underTabs}
         onScroll={onScroll}
         onReorder={onReorder}
