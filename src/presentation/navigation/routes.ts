@@ -39,7 +39,7 @@ export type Routes = {
   WhatHappens: Night;
   Help: Night & { topic?: 'penance' };
   PenanceEditor: EditorParams & { givenOn?: Day; atReminder?: boolean };
-  DaysDone: Night & { id: string; days: number; daysDone: number; withToday: boolean };
+  DaysDone: Night & { id: string; days: number; daysDone: number };
   PrayNow: Night & { id: string; begunOn: Day };
   Journal: undefined;
   EntryEditor: EditorParams;

@@ -103,8 +103,16 @@ describe('two Hail Marys for two days', () => {
     expect(visibleText()).toContain(`1 of 2 days done\n${card}`);
   });
 
+  test('a count that is left open overnight no longer asks to include today', async () => {
+    await tap('Mark done', 'Actions for penance', 'Change days done');
+    expect(visibleText()).toContain('Include today');
+    await awayFor(DAY);
+    expect(visibleText()).toContain('Leave out today');
+  });
+
   test('Previous, from the last prayer, does not take away the question', async () => {
     await tap('Pray now', 'Next', 'Previous', 'Back');
+    expect(visibleText()).toContain('You reached the last prayer.\nContinue');
     await awayFor(DAY);
     expect(visibleText()).toContain(ASKS);
   });

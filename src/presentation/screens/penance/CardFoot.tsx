@@ -86,7 +86,7 @@ export function CardFoot({ penance, name }: { penance: Penance; name: string }):
       <View style={layout.wrap}>
         {hasPrayers(penance.prayers) &&
           !prayed &&
-          button(hasPrayers(said) ? 'Continue' : 'Pray now', 'filled', pray)}
+          button(hasPrayers(said) || needsAnswer ? 'Continue' : 'Pray now', 'filled', pray)}
         {button('Mark done', 'tinted', () => actions.mark(id))}
       </View>
     </>

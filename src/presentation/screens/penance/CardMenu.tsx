@@ -4,7 +4,6 @@ import { selectPurchased } from '@/application/selectors';
 import { PRAYERS } from '@/content/penancePrayers';
 import {
   awaitsMark,
-  countIncludes,
   isDaily,
   isOpen,
   placeBeforeAmen,
@@ -51,16 +50,13 @@ export function CardMenu({ penance, name }: { penance: Penance; name: string }):
 
   function show(): void {
     const day = penanceDay(clock.now());
-    const withToday = countIncludes(penance, day);
     const options = [
       reminderOption(),
       awaitsMark(penance, day) &&
         prayersAreDone(penance, day) &&
         option('Undo “Amen”', () => actions.notePlace(id, placeBeforeAmen(PRAYERS, penance, day))),
       isDaily(penance) &&
-        option('Change days done', () =>
-          open.screen('DaysDone', { id, days, daysDone, withToday }),
-        ),
+        option('Change days done', () => open.screen('DaysDone', { id, days, daysDone })),
       isDaily(penance) &&
         isOpen(penance) &&
         option('I have finished this penance', () => actions.setDaysDone(id, days)),

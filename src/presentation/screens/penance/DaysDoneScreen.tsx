@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { selectPenanceDay } from '@/application/selectors';
+import { countIncludes } from '@/domain/penance';
+
 import { Card } from '../../components/Card';
 import { ChoicePage } from '../../components/form/ChoicePage';
-import { useApp } from '../../hooks/useApp';
+import { useApp, useAppState } from '../../hooks/useApp';
 import type { ScreenProps } from '../../navigation/routes';
 import { DayCounter } from './DayCounter';
 
 export function DaysDoneScreen({ route, navigation }: ScreenProps<'DaysDone'>): ReactElement {
-  const { id, days, daysDone, withToday } = route.params;
+  const { id, days, daysDone } = route.params;
+  const withToday = useAppState((state) =>
+    state.penances.some((one) => one.id === id && countIncludes(one, selectPenanceDay(state))),
+  );
   const today = withToday ? 'Include today.' : 'Leave out today, which you can still mark done.';
   const { penance } = useApp();
   return (
