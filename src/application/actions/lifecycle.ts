@@ -107,6 +107,7 @@ export function lifecycleActions(context: Context, others: Others): LifecycleAct
       // The screens are closed meanwhile, so each reads its rows again.
       memory.setState({ status: 'opening', revealed: null });
       await open();
+      drafts.retry();
       return null;
     },
 

@@ -21,6 +21,9 @@ const PRAGMAS = `
   PRAGMA synchronous = EXTRA;
 `;
 
+/** For a repair: SQLite then skips a garbled part of the schema, and reads the rest. */
+export const TOLERANT = `PRAGMA writable_schema = ON; ${PRAGMAS}`;
+
 export interface Connection extends Sql {
   database: SQLiteDatabase;
   /** Never fails: the library lets go of the file even when it reports an error. */
@@ -73,13 +76,13 @@ function connectionTo(database: SQLiteDatabase): Connection {
 }
 
 /** Creates the file if there is none. */
-export async function connect(fileName: string): Promise<Connection> {
+export async function connect(fileName: string, pragmas: string = PRAGMAS): Promise<Connection> {
   await claimDatabase();
   // A connection of our own is not shared, and not offered to Expo's development tools.
   const opening = openDatabaseAsync(fileName, { useNewConnection: true });
   const connection = connectionTo(await opening.catch(asStorageFailure));
   try {
-    await connection.script(PRAGMAS);
+    await connection.script(pragmas);
     return connection;
   } catch (error) {
     await connection.close();
@@ -90,8 +93,9 @@ export async function connect(fileName: string): Promise<Connection> {
 export async function withConnection<T>(
   fileName: string,
   work: (connection: Connection) => Promise<T>,
+  pragmas?: string,
 ): Promise<T> {
-  const connection = await connect(fileName);
+  const connection = await connect(fileName, pragmas);
   try {
     return await work(connection);
   } finally {
@@ -101,13 +105,10 @@ export async function withConnection<T>(
 
 /** Replaces a file's pages with those of a database attached to `source`, in one transaction. */
 export function overwriteFile(fileName: string, source: Connection, name: string): Promise<void> {
-  return withConnection(fileName, ({ database }) =>
-    backupDatabaseAsync({
-      sourceDatabase: source.database,
-      sourceDatabaseName: name,
-      destDatabase: database,
-    }).catch(asStorageFailure),
-  );
+  const from = { sourceDatabase: source.database, sourceDatabaseName: name };
+  const overwrite = ({ database }: Connection): Promise<void> =>
+    backupDatabaseAsync({ ...from, destDatabase: database }).catch(asStorageFailure);
+  return withConnection(fileName, overwrite, TOLERANT);
 }
 
 export async function deleteFile(fileName: string): Promise<void> {

@@ -1,5 +1,7 @@
 // The entitlement is also kept in a small file of its own. So erasing is one deletion of the main
 // file, which needs no free space, reads none of its pages, and cannot be half done.
+import { is } from 'superstruct';
+
 import type { SingleRow } from '@/application/ports/storage';
 import { FREE_TIER, type Entitlement } from '@/domain/entitlement';
 
@@ -50,7 +52,9 @@ export async function updateEntitlementCopy(entitlement: Entitlement): Promise<v
 export async function storedEntitlement(sql: Sql): Promise<Entitlement | null> {
   const reading = sql
     .first<Entitlement>(`SELECT ${COLUMNS.select} FROM entitlement`)
-    .then((row) => row && { ...row, unlocked: !!row.unlocked });
+    .then((row) => row && { ...row, unlocked: !!row.unlocked })
+    // In a damaged file it may be another table's row, whose words would then outlast erasing.
+    .then((row) => (is(row, ENTITLEMENT) ? row : null));
   const own = await reading.catch(() => null);
   if (own?.unlocked) return own;
   const copy = await readCopy();

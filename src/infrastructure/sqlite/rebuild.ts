@@ -2,7 +2,7 @@
 // memory, table by table, and the copy is written over it.
 import { StorageFailure } from '@/application/ports/storage';
 
-import { overwriteFile, withConnection } from './connection';
+import { overwriteFile, TOLERANT, withConnection, type Connection } from './connection';
 import { migrate, MIGRATIONS, PAGE_BYTES } from './migrations';
 import { copyTable } from './salvage';
 import { pragma, type Sql } from './sql';
@@ -57,11 +57,12 @@ async function padCopy(sql: Sql): Promise<void> {
 
 /** See `Storage.repair`. No other connection may have the file open. */
 export function rebuild(fileName: string, mayLose: string[]): Promise<string[] | null> {
-  return withConnection(fileName, async (connection) => {
+  async function repair(connection: Connection): Promise<string[] | null> {
     const lost = await copyIntoMemory(connection);
     if (!lost.every((key) => mayLose.includes(key))) return lost;
     await padCopy(connection);
     await overwriteFile(fileName, connection, 'rebuilt');
     return null;
-  });
+  }
+  return withConnection(fileName, repair, TOLERANT);
 }

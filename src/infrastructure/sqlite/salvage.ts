@@ -1,6 +1,7 @@
 // Copies what can be read of one table from `main` into `rebuilt`.
 import { faultOf, StorageFailure } from '@/application/ports/storage';
 
+import { PAGE_BYTES } from './migrations';
 import type { Sql } from './sql';
 
 /** Worked out again, so that one garbled letter does not fail a whole row at its table's check. */
@@ -38,11 +39,13 @@ async function expectedRows(sql: Sql, table: string): Promise<RowKey[]> {
 export async function copyTable(sql: Sql, table: string): Promise<string[]> {
   const columns = await sql.all<{ name: string }>(`PRAGMA rebuilt.table_info(${table})`);
   const names = columns.map(({ name }) => name).filter((name) => name !== 'spacer');
+  // A row with a spacer in any other column is from another table's page, and has its words.
   const copy = `
     WITH old (n, ${columns.map(({ name }) => name).join()})
       AS (SELECT rowid, * FROM main.${table} NOT INDEXED)
     INSERT OR IGNORE INTO rebuilt.${table} (rowid, ${names.join()})
-    SELECT n, ${names.map((name) => DERIVED[`${table}.${name}`] ?? name).join()} FROM old`;
+    SELECT n, ${names.map((name) => DERIVED[`${table}.${name}`] ?? name).join()} FROM old
+    WHERE zeroblob(${PAGE_BYTES}) IN (${names.join()}) IS NOT TRUE`;
   const expected = await expectedRows(sql, table);
 
   async function leftBehind(): Promise<RowKey[]> {
@@ -53,7 +56,7 @@ export async function copyTable(sql: Sql, table: string): Promise<string[]> {
   // A scan reaches rows that a search cannot, but it stops at the first broken one.
   await unlessDamaged(sql.run(copy));
   for (const n of new Set((await leftBehind()).map((row) => row.n))) {
-    await unlessDamaged(sql.run(`${copy} WHERE n = ?`, n));
+    await unlessDamaged(sql.run(`${copy} AND n = ?`, n));
   }
   return [...new Set((await leftBehind()).map(({ id }) => `${table} ${id}`))];
 }
