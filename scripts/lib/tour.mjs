@@ -136,7 +136,7 @@ export async function tour(page, url, look, words = SAMPLE_WORDS) {
   await tap('History');
   await stop('history-empty', 'No dates');
   await tap('Back', 'Date-only history', 'History');
-  await stop('history', text('1 in the last 12 months'));
+  await stop('history', text('1 confession in the last 12 months'));
   await tap('Back', 'About');
   await stop('about', 'About');
   await tap('Privacy policy');

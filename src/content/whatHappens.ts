@@ -37,7 +37,7 @@ export const WHAT_HAPPENS: Note[] = [
   },
   {
     title: 'If you once held one back',
-    body: 'If you knowingly left a serious sin out of an earlier confession, say so. He will help you make that confession again, along with any that you have made since. Forgetting is not holding back.',
+    body: 'If you knowingly left a serious sin out of an earlier confession, say so, and say whether you have been to confession since. He will help you put them all right. Forgetting is not holding back.',
   },
   {
     title: 'God wants to forgive you',

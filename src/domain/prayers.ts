@@ -12,8 +12,7 @@ export const MAX_PRAYER_COUNT = 20;
 
 const UNKNOWN = {
   name: 'Unknown prayer',
-  note: 'The app cannot read which prayer this was. Pray it from memory, or ask a priest.',
-  text: '',
+  text: 'The app cannot read which prayer this was. Pray it if you remember it, or ask a priest.',
 };
 
 /** One screen of Pray now. */

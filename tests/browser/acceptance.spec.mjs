@@ -78,7 +78,7 @@ test('6. After confession the list is empty, and history has one date', async ({
   await person.tap('Yes', 'Save', 'Close');
   await expect(person.control('My List, No items')).toBeVisible();
   await person.tap('Settings', 'History');
-  await expect(person.text('1 in the last 12 months')).toBeVisible();
+  await expect(person.text('1 confession in the last 12 months')).toBeVisible();
 });
 
 test('7. A reminder 10 minutes ahead fires without the penance text', async ({ page, person }) => {

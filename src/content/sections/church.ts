@@ -15,7 +15,7 @@ export const CHURCH: SectionText = {
     ],
     withheld: [
       'Have I deliberately held back a serious sin in confession?',
-      'Forgetting is not holding back, and neither is being unsure. If you knowingly left one out, tell the priest so, and he will help you make that confession, and any since, again.',
+      'Forgetting is not holding back, and neither is being unsure. If you knowingly left one out, tell the priest so, and he will help you put right that confession and any later ones.',
     ],
     easter: [
       'Have I chosen to let the Easter season pass without receiving Communion?',

@@ -84,7 +84,7 @@ describe('history', () => {
     expect(controls('Manual estimate')).toEqual([]);
     await tap('History');
     expect(visibleText()).toContain(
-      '2 in the last 12 months\nClear all\nJanuary 1, 2027\nJanuary 7, 2026\n',
+      '2 confessions in the last 12 months\nClear all\nJanuary 1, 2027\nJanuary 7, 2026\n',
     );
     await tap('Delete January 1, 2027', 'Delete', 'Back', 'Back');
     expect(visibleText()).toContain('364 days');

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { selectHistoryOn } from '@/application/selectors';
 import type { Day } from '@/domain/day';
-import { numeral } from '@/domain/wording';
+import { countWithNoun } from '@/domain/wording';
 
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -31,7 +31,10 @@ const Header = memo(function Header(): ReactElement {
   if (loaded && loaded.rows.length > 0) {
     return (
       <>
-        <Title title="History" intro={`${numeral(loaded.inLastYear)} in the last 12 months`} />
+        <Title
+          title="History"
+          intro={`${countWithNoun(loaded.inLastYear, 'confession')} in the last 12 months`}
+        />
         {!on && (
           <Notice
             icon="information-circle-outline"
