@@ -135,8 +135,10 @@ test('a reload deep in the list returns to the place, dark and masked', async ({
     await thumb.tap('Next item');
     await expectSpoken(page, words);
   }
-  // A read waits its turn behind a write, so by the second showing the place is stored.
-  await thumb.tap('Hide', 'Item 40', 'Hide', 'Feeling anxious?');
+  // Writes take turns, so once this item is saved the place is stored too.
+  await thumb.tap('Hide', 'Add');
+  await person.field('In your own words').fill('Remembered');
+  await thumb.tap('Save', 'Feeling anxious?');
   await page.reload();
   await expectWhole(person.control('Item 40, tap to reveal, your place'));
   await thumb.tap('Next item');
