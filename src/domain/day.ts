@@ -53,7 +53,7 @@ export function isFromWrongClock(day: Day, today: Day): boolean {
 
 export function latestCredibleDay(days: (Day | null)[], today: Day): Day | null {
   const credible = days.filter((day) => day && !isFromWrongClock(day, today));
-  return credible.sort().at(-1) ?? null;
+  return credible.sort().pop() ?? null;
 }
 
 export function acceptPastDay(day: string, today: Day): Day {
